@@ -1,0 +1,72 @@
+import { z } from "zod";
+
+import { LIMITS } from "@/lib/limits";
+import type { RecordEnvelope } from "@/lib/records";
+import {
+  createOptionalTextSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from "@/lib/textSchemas";
+
+const durationMessage = `Use ${LIMITS.minDurationMin} to ${LIMITS.maxDurationMin} minutes.`;
+
+const caseMemberSchema = z.object({
+  name: createRequiredTextSchema(LIMITS.shortTextLength, "Enter a name."),
+  role: createTextSchema(LIMITS.shortTextLength),
+});
+
+/** The fields that a user writes in the case editor. */
+export const caseDetailsSchema = z.object({
+  cardId: z.uuid().nullable(),
+  procedure: createRequiredTextSchema(
+    LIMITS.shortTextLength,
+    "Enter the procedure.",
+  ),
+  surgeonName: createOptionalTextSchema(LIMITS.surgeonNameLength),
+  specialty: createOptionalTextSchema(LIMITS.shortTextLength),
+  ownerRole: createOptionalTextSchema(LIMITS.shortTextLength),
+  startAt: z.iso.datetime({ offset: true }),
+  durationMin: z
+    .int(durationMessage)
+    .min(LIMITS.minDurationMin, durationMessage)
+    .max(LIMITS.maxDurationMin, durationMessage),
+  orName: createRequiredTextSchema(LIMITS.orNameLength, "Enter the OR."),
+  reminderMin: z.int().min(0).nullable(),
+  members: z
+    .array(caseMemberSchema)
+    .max(
+      LIMITS.membersPerCase,
+      `A case holds at most ${LIMITS.membersPerCase} team members.`,
+    ),
+});
+
+export type CaseMember = z.infer<typeof caseMemberSchema>;
+export type CaseDetails = z.infer<typeof caseDetailsSchema>;
+export type CaseStatus =
+  "scheduled" | "in_progress" | "completed" | "cancelled";
+export type PickStatus = "picked" | "missing";
+
+export interface CaseData extends CaseDetails {
+  status: CaseStatus;
+  completedAt: string | null;
+  /** Keyed by `<item id>:open` or `<item id>:hold`. */
+  pickStatuses: Record<string, PickStatus>;
+  unusedItemIds: string[];
+  reviewedAt: string | null;
+  deletedAt: string | null;
+}
+
+export type Case = RecordEnvelope & CaseData;
+
+export type MilestoneType =
+  "in_room" | "time_out" | "incision" | "closure" | "out_room" | "custom";
+
+export interface MilestoneData {
+  caseId: string;
+  type: MilestoneType;
+  label: string | null;
+  at: string;
+  deletedAt: string | null;
+}
+
+export type Milestone = RecordEnvelope & MilestoneData;

@@ -1,0 +1,54 @@
+const moduleNameMapper = {
+  "^@/(.*)$": "<rootDir>/client/$1",
+  "^@test/(.*)$": "<rootDir>/test/$1",
+};
+
+const untranspiledPackages = [
+  "react-native",
+  "@react-native",
+  "expo",
+  "@expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@gorhom",
+  "lucide-react-native",
+];
+
+function createPhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: [
+      "<rootDir>/client/**/__tests__/*.test.tsx",
+      "<rootDir>/client/services/**/__tests__/*.test.ts",
+    ],
+    resolver: "react-native-worklets/jest/resolver",
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // The compiled build lacks the worklet metadata that Reanimated needs in Jest.
+      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts",
+    },
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${untranspiledPackages.join("|")}))`,
+      "/node_modules/react-native-(reanimated|worklets)/plugin/",
+      "/node_modules/@react-native/babel-preset/",
+    ],
+    setupFilesAfterEnv: ["<rootDir>/test/setupPhoneTests.ts"],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: "logic",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/{client,plugins,scripts}/**/__tests__/*.test.ts"],
+      testPathIgnorePatterns: ["<rootDir>/client/services/"],
+      moduleNameMapper,
+    },
+    createPhoneProject("ios"),
+    createPhoneProject("android"),
+  ],
+};

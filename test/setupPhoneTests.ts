@@ -1,0 +1,16 @@
+import "react-native-gesture-handler/jestSetup";
+
+import { configure } from "@testing-library/react-native";
+import { setUpTests } from "react-native-reanimated";
+
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+
+setUpTests();
+// The first render of a test file also loads the app's modules.
+configure({ asyncUtilTimeout: 15_000 });
