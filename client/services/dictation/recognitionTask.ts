@@ -1,0 +1,100 @@
+import {
+  ExpoSpeechRecognitionModule,
+  type ExpoSpeechRecognitionErrorCode,
+  type ExpoSpeechRecognitionResultEvent,
+} from "expo-speech-recognition";
+
+import type {
+  DictationErrorReason,
+  DictationListener,
+  DictationOptions,
+} from "./types";
+
+/** Before iOS 18, a continuous task reports no final result until it is stopped. */
+const PHRASE_TIMEOUT_MS = 1500;
+/** Android can leave `stop` unanswered when it has heard no speech. */
+const STOP_TIMEOUT_MS = 1000;
+
+const ERROR_REASONS: Partial<
+  Record<ExpoSpeechRecognitionErrorCode, DictationErrorReason>
+> = {
+  "not-allowed": "permission-denied",
+  "service-not-allowed": "unsupported",
+  "language-not-supported": "unsupported",
+  "no-speech": "no-speech",
+  "speech-timeout": "no-speech",
+  interrupted: "interrupted",
+  "audio-capture": "interrupted",
+};
+
+/** One run of the native recognizer, from `start` to its `end` event. */
+export class RecognitionTask {
+  private interimText = "";
+  private isStopping = false;
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly listener: DictationListener) {}
+
+  /** Resolves when the recognizer has ended, to the reason of its error or null. */
+  async run(
+    languageTag: string,
+    options: DictationOptions,
+  ): Promise<DictationErrorReason | null> {
+    const recognizer = ExpoSpeechRecognitionModule;
+    let errorReason: DictationErrorReason | null = null;
+    const subscriptions = [
+      recognizer.addListener("start", () => this.listener({ type: "start" })),
+      recognizer.addListener("result", (event) => this.handleResult(event)),
+      recognizer.addListener("error", ({ error }) => {
+        if (!this.isStopping) errorReason = ERROR_REASONS[error] ?? "failed";
+      }),
+    ];
+    try {
+      await new Promise((resolve) => {
+        subscriptions.push(recognizer.addListener("end", resolve));
+        recognizer.start({
+          lang: languageTag,
+          requiresOnDeviceRecognition: true,
+          continuous: options.isContinuous,
+          contextualStrings: [...options.contextualStrings],
+          interimResults: true,
+          maxAlternatives: 1,
+          // Android would replace some anatomical terms with asterisks.
+          androidIntentOptions: { EXTRA_MASK_OFFENSIVE_WORDS: false },
+        });
+      });
+    } finally {
+      clearTimeout(this.timer);
+      subscriptions.forEach((subscription) => subscription.remove());
+    }
+    this.reportText(this.interimText, true);
+    return errorReason;
+  }
+
+  stop(): void {
+    if (this.isStopping) return;
+    this.isStopping = true;
+    clearTimeout(this.timer);
+    this.timer = setTimeout(
+      () => ExpoSpeechRecognitionModule.abort(),
+      STOP_TIMEOUT_MS,
+    );
+    ExpoSpeechRecognitionModule.stop();
+  }
+
+  private handleResult(event: ExpoSpeechRecognitionResultEvent): void {
+    const text = event.results[0]?.transcript.trim() || this.interimText;
+    if (!this.isStopping) {
+      clearTimeout(this.timer);
+      if (!event.isFinal) {
+        this.timer = setTimeout(() => this.stop(), PHRASE_TIMEOUT_MS);
+      }
+    }
+    this.reportText(text, event.isFinal);
+  }
+
+  private reportText(text: string, isFinal: boolean): void {
+    this.interimText = isFinal ? "" : text;
+    if (text !== "") this.listener({ type: "text", text, isFinal });
+  }
+}
