@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
+import type { PaidPlanId, PlanStatus } from "@/lib/account/plans";
+
 import type { Dictation } from "./dictation/types";
 
 export type Unsubscribe = () => void;
@@ -53,6 +55,7 @@ export interface DateTimePickerProps {
   /** Shown above the picker and used as its accessibility label. */
   title: string;
   value: Date;
+  /** Receives `value` with only its day or only its time replaced. */
   onConfirm(value: Date): void;
   onCancel(): void;
 }
@@ -89,6 +92,7 @@ export interface Printer {
 
 export interface Sharing {
   shareText(text: string): Promise<void>;
+  /** `fileName` includes its extension. */
   shareCsv(fileName: string, content: string): Promise<void>;
 }
 
@@ -108,6 +112,16 @@ export interface Clipboard {
   writeText(text: string): Promise<void>;
 }
 
+export type PurchaseResult = "purchased" | "cancelled" | "unavailable";
+
+/** The server owns the plan: no implementation can grant one from the phone alone. */
+export interface Billing {
+  getPlan(): Promise<PlanStatus>;
+  /** Rejects when the purchase fails. */
+  purchase(planId: PaidPlanId): Promise<PurchaseResult>;
+  restore(): Promise<PlanStatus>;
+}
+
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface Services {
   apiUrl: string;
@@ -118,6 +132,7 @@ export interface Services {
   connectivity: Connectivity;
   haptics: Haptics;
   screenWakeLock: ScreenWakeLock;
+  billing: Billing;
   dictation: Dictation;
   reminders: Reminders;
   printer: Printer;

@@ -1,0 +1,21 @@
+import type { PrintDocument, Printer } from "@/services/types";
+
+interface FakePrinter extends Printer {
+  readonly printedDocuments: PrintDocument[];
+  readonly sharedDocuments: PrintDocument[];
+}
+
+export function createFakePrinter(): FakePrinter {
+  const printedDocuments: PrintDocument[] = [];
+  const sharedDocuments: PrintDocument[] = [];
+  return {
+    printedDocuments,
+    sharedDocuments,
+    async print(document) {
+      printedDocuments.push(document);
+    },
+    async sharePdf(document) {
+      sharedDocuments.push(document);
+    },
+  };
+}
