@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import type { Dictation } from "@/services/dictation/types";
 import type { LocaleSettings, Services } from "@/services/types";
 
 import { createFakeBilling } from "./fakeBilling";
 import { createFakeClipboard } from "./fakeClipboard";
 import { createFakeConnectivity } from "./fakeConnectivity";
 import { FakeDateTimePicker } from "./FakeDateTimePicker";
+import { createScriptedDictation } from "./fakeDictation";
 import { createFakeFilePicker } from "./fakeFilePicker";
 import { createFakeHaptics } from "./fakeHaptics";
 import { createFakeKeyValueStore } from "./fakeKeyValueStore";
@@ -14,14 +14,6 @@ import { createFakePrinter } from "./fakePrinter";
 import { createFakeReminders } from "./fakeReminders";
 import { createFakeScreenWakeLock } from "./fakeScreenWakeLock";
 import { createFakeSharing } from "./fakeSharing";
-
-function createFakeDictation(): Dictation {
-  return {
-    start: async () => undefined,
-    stop: () => undefined,
-    subscribe: () => () => undefined,
-  };
-}
 
 function createDefaultFakes() {
   return {
@@ -32,7 +24,7 @@ function createDefaultFakes() {
     haptics: createFakeHaptics(),
     screenWakeLock: createFakeScreenWakeLock(),
     billing: createFakeBilling(),
-    dictation: createFakeDictation(),
+    dictation: createScriptedDictation(),
     reminders: createFakeReminders(),
     printer: createFakePrinter(),
     sharing: createFakeSharing(),

@@ -1,0 +1,57 @@
+import { TextInput } from "react-native";
+
+import { getDeviceLocaleSettings } from "@/services/localeSettings";
+import type { Services } from "@/services/types";
+
+import { getDevApiUrl } from "../apiUrl";
+import { browserConnectivity } from "./browserConnectivity";
+import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { createBrowserDictation } from "./browserDictation";
+import { browserFilePicker } from "./browserFilePicker";
+import { browserPrinter } from "./browserPrinter";
+import { browserReminders } from "./browserReminders";
+import { browserSecureStore } from "./browserSecureStore";
+import { browserSharing } from "./browserSharing";
+import { createIndexedDbStore } from "./indexedDbStore";
+import { readPreviewSetting, recordPreviewOutput } from "./previewSettings";
+
+function doNothing(): void {}
+
+export function createBrowserServices(): Services {
+  // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => document.activeElement,
+  });
+
+  return {
+    apiUrl: readPreviewSetting("apiUrl") ?? getDevApiUrl(location.hostname),
+    keyValueStore: createIndexedDbStore(),
+    secureStore: browserSecureStore,
+    connectivity: browserConnectivity,
+    haptics: {
+      playSelection: doNothing,
+      playSuccess: doNothing,
+      playWarning: doNothing,
+    },
+    screenWakeLock: { acquire: () => doNothing },
+    billing: {
+      getPlan: async () => ({ plan: "free", planExpiresAt: null }),
+      purchase: async () => "unavailable",
+      restore: async () => ({ plan: "free", planExpiresAt: null }),
+    },
+    dictation: createBrowserDictation(),
+    reminders: browserReminders,
+    printer: browserPrinter,
+    sharing: browserSharing,
+    filePicker: browserFilePicker,
+    clipboard: {
+      readText: async () => navigator.clipboard.readText(),
+      writeText: async (text) => navigator.clipboard.writeText(text),
+    },
+    DateTimePicker: BrowserDateTimePicker,
+    createId: () => crypto.randomUUID(),
+    getLocaleSettings: getDeviceLocaleSettings,
+    openSettings: async () =>
+      recordPreviewOutput("settingsOpenedAt", new Date()),
+  };
+}
