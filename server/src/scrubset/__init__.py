@@ -1,0 +1,3 @@
+from scrubset.app import create_app
+
+__all__ = ["create_app"]

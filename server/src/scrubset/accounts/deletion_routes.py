@@ -1,0 +1,3 @@
+from flask import Blueprint
+
+blueprint = Blueprint("account_deletion", __name__)

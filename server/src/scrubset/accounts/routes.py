@@ -1,0 +1,24 @@
+from flask import Blueprint
+
+from scrubset.accounts.schemas import UpdateAccountRequest, UserResponse
+from scrubset.accounts.service import update_profile
+from scrubset.api import api_operation
+from scrubset.auth.sessions import get_authenticated_user
+
+blueprint = Blueprint("accounts", __name__)
+
+
+@blueprint.get("/account")
+@api_operation({200: UserResponse})
+def get_account() -> UserResponse:
+    """Return the user's profile and plan."""
+    return UserResponse.model_validate(get_authenticated_user())
+
+
+@blueprint.patch("/account")
+@api_operation({200: UserResponse})
+def update_account(json: UpdateAccountRequest) -> UserResponse:
+    """Change the user's display name or role."""
+    user = get_authenticated_user()
+    update_profile(user, json)
+    return UserResponse.model_validate(user)

@@ -1,0 +1,38 @@
+from flask import Flask
+from flask_compress import Compress
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from scrubset.auth.sessions import init_tokens
+from scrubset.blueprints import register_blueprints
+from scrubset.config import Settings
+from scrubset.database import init_database
+from scrubset.errors import register_error_handlers
+from scrubset.mail import init_mail
+from scrubset.sync.notifications import AsyncMode, init_notifications
+from scrubset.task_queue import init_task_queue
+
+
+def create_app(settings: Settings | None = None, async_mode: AsyncMode = "threading") -> Flask:
+    """Creates the app. `settings` defaults to the environment's."""
+    settings = settings or Settings()
+    app = Flask("scrubset", static_folder=None)
+
+    init_database(app, settings)
+    init_tokens(app, settings)
+    init_mail(app, settings)
+    init_task_queue(app, settings)
+    init_notifications(app, settings, async_mode)
+    _init_compression(app)
+    register_error_handlers(app)
+    register_blueprints(app)
+
+    proxy_count = settings.trusted_proxy_count
+    # Assigning to `wsgi_app` is Flask's documented way to add middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+    return app
+
+
+def _init_compression(app: Flask) -> None:
+    # Higher levels cost several times the CPU for about a fifth fewer bytes.
+    app.config.update(COMPRESS_ALGORITHM="gzip", COMPRESS_LEVEL=1, COMPRESS_MIN_SIZE=1400)
+    Compress(app)

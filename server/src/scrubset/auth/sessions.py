@@ -1,0 +1,111 @@
+"""Sessions and their tokens. A token's subject is a session id, which every request checks."""
+
+from datetime import timedelta
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID, uuid4
+
+from flask import Flask, Response
+from flask_jwt_extended import (
+    JWTManager,
+    create_access_token,
+    create_refresh_token,
+    decode_token,
+    get_current_user,
+)
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import bindparam, delete, select, update
+
+from scrubset.accounts.models import User
+from scrubset.accounts.schemas import UserResponse
+from scrubset.auth.models import UserSession
+from scrubset.auth.schemas import RefreshResponse, SignInResponse
+from scrubset.clock import get_current_time
+from scrubset.config import Settings
+from scrubset.database import db
+from scrubset.errors import ApiError, build_error_response
+
+ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
+SESSION_IDLE_TIMEOUT = timedelta(days=180)
+
+SESSION_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+)
+
+
+class UnauthorizedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(
+            HTTPStatus.UNAUTHORIZED,
+            "unauthorized",
+            "The bearer token is missing, invalid, expired or revoked",
+            headers={"WWW-Authenticate": "Bearer"},
+        )
+
+
+def init_tokens(app: Flask, settings: Settings) -> None:
+    app.config.update(
+        JWT_SECRET_KEY=settings.jwt_secret_key.get_secret_value(),
+        JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
+        # The session row expires instead, so that use can extend it.
+        JWT_REFRESH_TOKEN_EXPIRES=False,
+        JWT_DECODE_LEEWAY=5,
+    )
+    manager = JWTManager(app)
+    manager.user_lookup_loader(lambda _header, claims: _find_session_user(claims))
+    manager.unauthorized_loader(_reject_token)
+    manager.invalid_token_loader(_reject_token)
+    manager.expired_token_loader(_reject_token)
+    manager.user_lookup_error_loader(_reject_token)
+
+
+def get_authenticated_user() -> User:
+    """Returns the user whose token `api_operation` verified."""
+    user: User = get_current_user()
+    return user
+
+
+def find_user_by_access_token(token: str) -> User | None:
+    try:
+        claims = decode_token(token)
+    except (PyJWTError, JWTExtendedException, UnicodeError):
+        return None
+    return _find_session_user(claims) if claims["type"] == "access" else None
+
+
+def start_session(user: User) -> SignInResponse:
+    session_id = uuid4()
+    expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
+    db.session.add(UserSession(id=session_id, user_id=user.id, expires_at=expires_at))
+    db.session.commit()
+    return SignInResponse(
+        access_token=create_access_token(str(session_id)),
+        refresh_token=create_refresh_token(str(session_id)),
+        user=UserResponse.model_validate(user),
+    )
+
+
+def extend_session(session_id: UUID) -> RefreshResponse:
+    expires_at = get_current_time() + SESSION_IDLE_TIMEOUT
+    db.session.execute(
+        update(UserSession).where(UserSession.id == session_id).values(expires_at=expires_at)
+    )
+    db.session.commit()
+    return RefreshResponse(access_token=create_access_token(str(session_id)))
+
+
+def end_session(session_id: UUID) -> None:
+    db.session.execute(delete(UserSession).where(UserSession.id == session_id))
+    db.session.commit()
+
+
+def _find_session_user(claims: dict[str, Any]) -> User | None:
+    parameters = {"session_id": UUID(claims["sub"]), "now": get_current_time()}
+    return db.session.scalar(SESSION_USER_QUERY, parameters)
+
+
+def _reject_token(*_details: object) -> Response:
+    return build_error_response(UnauthorizedError())

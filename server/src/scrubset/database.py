@@ -1,0 +1,48 @@
+from datetime import datetime
+from pathlib import Path
+
+from flask import Flask
+from flask_migrate import Migrate
+from flask_sqlalchemy import SQLAlchemy
+from pydantic_core import from_json, to_json
+from sqlalchemy import DateTime, MetaData, Text, make_url
+from sqlalchemy.orm import DeclarativeBase
+
+from scrubset.config import Settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map = {datetime: DateTime(timezone=True), str: Text}
+
+
+db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def init_database(app: Flask, settings: Settings) -> None:
+    url = make_url(settings.database_url).set(drivername="postgresql+psycopg")
+    app.config["SQLALCHEMY_DATABASE_URI"] = url
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
+        "hide_parameters": True,
+        "json_serializer": to_json,
+        "json_deserializer": from_json,
+        "max_overflow": 0,
+        "pool_pre_ping": True,
+        "pool_size": settings.database_pool_size,
+        "pool_timeout": POOL_TIMEOUT_SECONDS,
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))

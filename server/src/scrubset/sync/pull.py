@@ -1,0 +1,130 @@
+"""Reads a page of a user's change feed.
+
+One statement builds the whole response. It therefore sees a single snapshot, and the records'
+JSON reaches the client without being parsed in Python. Field names come from the response schemas.
+"""
+
+from uuid import UUID
+
+from sqlalchemy import (
+    CTE,
+    BigInteger,
+    Executable,
+    Text,
+    Uuid,
+    bindparam,
+    case,
+    cast,
+    exists,
+    func,
+    literal_column,
+    or_,
+    select,
+)
+from sqlalchemy.dialects.postgresql import aggregate_order_by
+
+from scrubset.accounts.models import User
+from scrubset.accounts.schemas import UserResponse
+from scrubset.auth.sessions import UnauthorizedError
+from scrubset.cards.models import Card
+from scrubset.cards.schemas import PulledCardData
+from scrubset.cases.models import Case, Milestone
+from scrubset.cases.schemas import CaseData, MilestoneData
+from scrubset.database import db
+from scrubset.schemas import ApiModel
+from scrubset.sync.cursors import CURSOR_SEPARATOR, get_sequence_number, require_current_epoch
+from scrubset.sync.models import SyncCounter, SyncedRecord, SyncEntry, SyncEpoch
+from scrubset.sync.schemas import RecordEnvelope
+from scrubset.sync.sql_json import (
+    Expression,
+    aggregate_json_array,
+    build_json_object,
+    build_text_constant,
+    get_schema_columns,
+)
+from scrubset.teams.models import Team, TeamMember
+
+PAGE_SIZE = 500
+
+USER_ID = bindparam("user_id", type_=Uuid)
+SINCE = bindparam("since", type_=BigInteger)
+
+
+def _select_record(
+    page: CTE, model: type[SyncedRecord], data_schema: type[ApiModel], is_visible: Expression
+) -> Expression:
+    """Returns the JSON of a page entry's record, or NULL if the user may not see it."""
+    record = build_json_object(
+        type=page.c.record_type,
+        **get_schema_columns(model, RecordEnvelope),
+        data=build_json_object(**get_schema_columns(model, data_schema)),
+    )
+    query = select(record).where(model.id == page.c.record_id, is_visible)
+    return query.correlate(page).scalar_subquery()
+
+
+def _select_page_entries() -> CTE:
+    page = (
+        select(SyncEntry)
+        .where(SyncEntry.user_id == USER_ID, SyncEntry.sequence_number > SINCE)
+        .order_by(SyncEntry.sequence_number)
+        .limit(literal_column(str(PAGE_SIZE)))
+        .cte("page")
+    )
+    team_ids = select(TeamMember.team_id).where(TeamMember.user_id == USER_ID)
+    is_card_visible = or_(Card.owner_id == USER_ID, Card.team_id.in_(team_ids))
+    records_by_type = {
+        "card": _select_record(page, Card, PulledCardData, is_card_visible),
+        "case": _select_record(page, Case, CaseData, Case.owner_id == USER_ID),
+        "milestone": _select_record(page, Milestone, MilestoneData, Milestone.owner_id == USER_ID),
+    }
+    record = case(
+        {build_text_constant(name): query for name, query in records_by_type.items()},
+        value=page.c.record_type,
+    )
+    return select(page, record.label("record")).cte("entries")
+
+
+def _select_memberships() -> Expression:
+    membership = build_json_object(team_id=Team.id, team_name=Team.name, role=TeamMember.role)
+    return (
+        select(aggregate_json_array(aggregate_order_by(membership, Team.name, Team.id)))
+        .join_from(TeamMember, Team)
+        .where(TeamMember.user_id == USER_ID)
+        .scalar_subquery()
+    )
+
+
+def _build_page_query() -> Executable:
+    entries = _select_page_entries()
+    removal = build_json_object(type=entries.c.record_type, id=entries.c.record_id)
+    records = select(aggregate_json_array(entries.c.record)).where(entries.c.record.is_not(None))
+    removals = select(aggregate_json_array(removal)).where(entries.c.record.is_(None))
+    page_end = select(func.coalesce(func.max(entries.c.sequence_number), SINCE)).scalar_subquery()
+    epoch = select(SyncEpoch.epoch).scalar_subquery()
+    response = build_json_object(
+        records=records.scalar_subquery(),
+        removals=removals.scalar_subquery(),
+        cursor=func.concat(epoch, build_text_constant(CURSOR_SEPARATOR), page_end),
+        has_more=exists().where(
+            SyncCounter.user_id == USER_ID, SyncCounter.last_sequence_number > page_end
+        ),
+        user=build_json_object(**get_schema_columns(User, UserResponse)),
+        memberships=_select_memberships(),
+    )
+    return select(epoch.label("epoch"), cast(response, Text).label("body")).where(
+        User.id == USER_ID
+    )
+
+
+PAGE_QUERY = _build_page_query()
+
+
+def read_feed_page(user_id: UUID, cursor: str | None) -> str:
+    """Returns a `PullResponse` as JSON text."""
+    parameters = {"user_id": user_id, "since": get_sequence_number(cursor)}
+    page = db.session.connection().execute(PAGE_QUERY, parameters).one_or_none()
+    if page is None:
+        raise UnauthorizedError
+    require_current_epoch(cursor, page.epoch)
+    return str(page.body)

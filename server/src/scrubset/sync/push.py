@@ -1,0 +1,61 @@
+from collections.abc import Mapping, Sequence
+from uuid import UUID
+
+from sqlalchemy import select
+
+from scrubset.accounts.models import User
+from scrubset.accounts.service import has_paid_plan
+from scrubset.clock import get_current_time
+from scrubset.database import db
+from scrubset.sync.batch import ChangeBatch, get_record_ids
+from scrubset.sync.cursors import require_current_epoch
+from scrubset.sync.locks import MAX_RECORD_LOCKS, LockedCards, lock_user, try_lock_cards
+from scrubset.sync.models import SyncEpoch
+from scrubset.sync.outcomes import build_invalid_result
+from scrubset.sync.schemas import Change, InvalidChange, PushRequest, PushResponse, PushResult
+from scrubset.sync.state import Sender
+
+EPOCH_QUERY = select(SyncEpoch.epoch)
+
+
+def apply_push(user: User, push: PushRequest) -> PushResponse:
+    """Commits the valid changes in order and returns one result per change."""
+    if push.cursor:
+        require_current_epoch(push.cursor, db.session.scalars(EPOCH_QUERY).one())
+
+    changes = [change for change in push.changes if not isinstance(change, InvalidChange)]
+    results: dict[UUID, PushResult] = {}
+    for offset in range(0, len(changes), MAX_RECORD_LOCKS):
+        results.update(_commit_batch(user, changes[offset : offset + MAX_RECORD_LOCKS]))
+
+    return PushResponse(
+        results=[
+            build_invalid_result(change)
+            if isinstance(change, InvalidChange)
+            else results[change.mutation_id]
+            for change in push.changes
+        ]
+    )
+
+
+def _commit_batch(user: User, changes: Sequence[Change]) -> Mapping[UUID, PushResult]:
+    cards, roles_by_team = _lock_batch(user.id, changes)
+    team_roles = {
+        team_id: roles[user.id] for team_id, roles in roles_by_team.items() if user.id in roles
+    }
+    sender = Sender(user.id, user.display_name, has_paid_plan(user), team_roles)
+    results = ChangeBatch(changes, sender, cards, roles_by_team).apply_changes(get_current_time())
+    db.session.commit()
+    return results
+
+
+def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> LockedCards:
+    card_ids = get_record_ids(changes, "card")
+    other_record_ids = {change.id for change in changes} - card_ids
+    target_team_ids = {
+        change.data.team_id for change in changes if change.type == "card" and change.data.team_id
+    }
+    while True:
+        lock_user(user_id)
+        if locked_cards := try_lock_cards(card_ids, target_team_ids, other_record_ids):
+            return locked_cards

@@ -1,0 +1,57 @@
+from uuid import uuid4
+
+import click
+from flask import Blueprint, Response, request
+from pydantic import ValidationError
+from sqlalchemy import update
+
+from scrubset import limits
+from scrubset.api import api_operation
+from scrubset.auth.sessions import get_authenticated_user
+from scrubset.database import db
+from scrubset.errors import convert_validation_error
+from scrubset.sync.models import SyncEpoch
+from scrubset.sync.pull import read_feed_page
+from scrubset.sync.push import apply_push
+from scrubset.sync.schemas import (
+    PullQuery,
+    PullResponse,
+    PushRequest,
+    PushResponse,
+    PushValidationResponse,
+)
+
+blueprint = Blueprint("sync", __name__, url_prefix="/sync")
+
+
+@blueprint.post("/push")
+@api_operation(
+    {**dict.fromkeys([200, 402, 403, 409], PushResponse), 422: PushValidationResponse},
+    errors=[410],
+    max_body_bytes=limits.MAX_PUSH_BODY_BYTES,
+)
+def push_changes(json: PushRequest) -> tuple[dict[str, object], int]:
+    """Apply each change independently. The status is that of the first result that is not 200."""
+    response = apply_push(get_authenticated_user(), json)
+    return response.model_dump(mode="json"), response.http_status
+
+
+# PostgreSQL builds the response, so `skip_validation` keeps spectree from parsing it again.
+@blueprint.get("/pull")
+@api_operation({200: PullResponse}, errors=[410], query=PullQuery, skip_validation=True)
+def pull_changes() -> Response:
+    """Return the next page of the user's change feed."""
+    try:
+        query = PullQuery.model_validate(request.args.to_dict())
+    except ValidationError as error:
+        raise convert_validation_error(error) from error
+    page_json = read_feed_page(get_authenticated_user().id, query.since)
+    return Response(page_json, content_type="application/json")
+
+
+@blueprint.cli.command("reset-epoch")
+def reset_epoch() -> None:
+    """Invalidate all cursors. Run it after restoring a backup, before starting the server."""
+    db.session.execute(update(SyncEpoch).values(epoch=uuid4()))
+    db.session.commit()
+    click.echo("Epoch reset. Each device uploads its records again at its next sync.")

@@ -1,0 +1,3 @@
+from typing import Literal
+
+TeamRole = Literal["owner", "editor", "viewer"]

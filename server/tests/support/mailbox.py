@@ -1,0 +1,16 @@
+import re
+from email import message_from_bytes, policy
+
+
+class Mailbox:
+    """An aiosmtpd handler that keeps the messages it receives."""
+
+    def __init__(self):
+        self.messages = []
+
+    async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        return "250 OK"
+
+    def get_latest_code(self):
+        return re.search(r"\d{8}", self.messages[-1].get_content()).group()
