@@ -58,8 +58,21 @@ export interface CaseData extends CaseDetails {
 
 export type Case = RecordEnvelope & CaseData;
 
-export type MilestoneType =
-  "in_room" | "time_out" | "incision" | "closure" | "out_room" | "custom";
+/** The standard types in the order of a case, then `custom`. */
+export const MILESTONE_TYPES = [
+  "in_room",
+  "time_out",
+  "incision",
+  "closure",
+  "out_room",
+  "custom",
+] as const;
+
+export const milestoneLabelSchema = createOptionalTextSchema(
+  LIMITS.shortTextLength,
+);
+
+export type MilestoneType = (typeof MILESTONE_TYPES)[number];
 
 export interface MilestoneData {
   caseId: string;
@@ -70,3 +83,9 @@ export interface MilestoneData {
 }
 
 export type Milestone = RecordEnvelope & MilestoneData;
+
+/** A user's cases and milestones, soft-deleted ones included. */
+export interface CaseRecords {
+  cases: ReadonlyMap<string, Case>;
+  milestonesByCaseId: ReadonlyMap<string, readonly Milestone[]>;
+}

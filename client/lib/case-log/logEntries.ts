@@ -1,0 +1,49 @@
+import { type CaseDuration, getCaseDuration } from "@/lib/cases/caseDuration";
+import type { Case, CaseRecords, Milestone } from "@/lib/cases/caseSchema";
+
+/** A completed case with the values that the log derives from it. */
+export interface LogEntry {
+  surgicalCase: Case;
+  /** Unordered, soft-deleted ones included. */
+  milestones: readonly Milestone[];
+  duration: CaseDuration;
+  hasTimeOut: boolean;
+  /** `startAt` in epoch milliseconds. */
+  startTime: number;
+}
+
+const NO_MILESTONES: readonly Milestone[] = [];
+
+// Records are immutable, so only changed cases are derived again.
+const entriesByCase = new WeakMap<Case, LogEntry>();
+
+function getLogEntry(surgicalCase: Case, milestones = NO_MILESTONES): LogEntry {
+  const cachedEntry = entriesByCase.get(surgicalCase);
+  if (cachedEntry?.milestones === milestones) return cachedEntry;
+  const entry = {
+    surgicalCase,
+    milestones,
+    duration: getCaseDuration(surgicalCase, milestones),
+    hasTimeOut: milestones.some(
+      ({ type, deletedAt }) => type === "time_out" && deletedAt === null,
+    ),
+    startTime: Date.parse(surgicalCase.startAt),
+  };
+  entriesByCase.set(surgicalCase, entry);
+  return entry;
+}
+
+export function isLoggedCase({ status, deletedAt }: Case): boolean {
+  return status === "completed" && deletedAt === null;
+}
+
+/** Returns the completed cases that satisfy `predicate`, latest first. */
+export function buildLogEntries(
+  { cases, milestonesByCaseId }: CaseRecords,
+  predicate: (surgicalCase: Case) => boolean = () => true,
+): LogEntry[] {
+  return Array.from(cases.values())
+    .filter((candidate) => isLoggedCase(candidate) && predicate(candidate))
+    .map((match) => getLogEntry(match, milestonesByCaseId.get(match.id)))
+    .sort((first, second) => second.startTime - first.startTime);
+}

@@ -1,0 +1,76 @@
+import { addDays } from "date-fns/addDays";
+import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { formatISO } from "date-fns/formatISO";
+import { parseISO } from "date-fns/parseISO";
+import { startOfDay } from "date-fns/startOfDay";
+
+import {
+  compareStartAscending,
+  getCaseInterval,
+  hasIntersection,
+  type TimeInterval,
+} from "./caseInterval";
+import type { Case } from "./caseSchema";
+
+/** Returns the local calendar day of `date` as "2027-01-12". */
+export function toDayKey(date: Date | string | number): string {
+  return formatISO(date, { representation: "date" });
+}
+
+/** Returns local midnight of `dayKey`; `new Date(dayKey)` would return UTC midnight. */
+export function parseDayKey(dayKey: string): Date {
+  return parseISO(dayKey);
+}
+
+/** Returns the local day of `date` at the hour and minute of `time`. */
+export function combineDateAndTime(date: Date, time: Date): Date {
+  return new Date(
+    date.getFullYear(),
+    date.getMonth(),
+    date.getDate(),
+    time.getHours(),
+    time.getMinutes(),
+  );
+}
+
+/** Returns the interval that covers the local days `firstDay` to `lastDay`, inclusive. */
+export function getDaysInterval(firstDay: Date, lastDay: Date): TimeInterval {
+  return {
+    start: startOfDay(firstDay).getTime(),
+    end: startOfDay(addDays(lastDay, 1)).getTime(),
+  };
+}
+
+/** Returns the non-deleted cases whose planned time intersects `interval`, earliest first. */
+export function findCasesInInterval(
+  cases: Iterable<Case>,
+  interval: TimeInterval,
+): Case[] {
+  return Array.from(cases)
+    .filter(
+      (surgicalCase) =>
+        surgicalCase.deletedAt === null &&
+        hasIntersection(getCaseInterval(surgicalCase), interval),
+    )
+    .sort(compareStartAscending);
+}
+
+/** An overnight case is on both of its days. */
+export function findCasesOnDay(cases: Iterable<Case>, dayKey: string): Case[] {
+  const day = parseDayKey(dayKey);
+  return findCasesInInterval(cases, getDaysInterval(day, day));
+}
+
+/** Counts the non-cancelled `cases` by day key. */
+export function countCasesByDay(cases: readonly Case[]): Map<string, number> {
+  const counts = new Map<string, number>();
+  for (const surgicalCase of cases) {
+    if (surgicalCase.status === "cancelled") continue;
+    const { start, end } = getCaseInterval(surgicalCase);
+    for (const day of eachDayOfInterval({ start, end: end - 1 })) {
+      const dayKey = toDayKey(day);
+      counts.set(dayKey, (counts.get(dayKey) ?? 0) + 1);
+    }
+  }
+  return counts;
+}
