@@ -1,0 +1,61 @@
+import { findUpNextCase } from "@/lib/cases/upcomingCases";
+import {
+  buildCase,
+  buildCaseRecords,
+  buildCompletedCase,
+  buildMilestone,
+} from "@test/factories/cases";
+
+const NOW = new Date("2027-01-12T10:00:00.000Z");
+const afternoonCase = buildCase({ startAt: "2027-01-12T13:00:00.000Z" });
+
+it("prefers the running case", () => {
+  const runningCase = buildCase({ startAt: "2027-01-12T15:00:00.000Z" });
+  const records = buildCaseRecords(
+    [afternoonCase, runningCase],
+    [buildMilestone({ caseId: runningCase.id })],
+  );
+
+  expect(findUpNextCase(records, NOW)).toBe(runningCase);
+});
+
+it("returns a delayed case before a later one", () => {
+  const delayedCase = buildCase({ startAt: "2027-01-12T08:00:00.000Z" });
+
+  expect(
+    findUpNextCase(buildCaseRecords([afternoonCase, delayedCase]), NOW),
+  ).toBe(delayedCase);
+});
+
+it("skips an unstarted case 2 h after its planned end", () => {
+  const skippedCase = buildCase({ startAt: "2027-01-12T06:30:00.000Z" });
+
+  expect(
+    findUpNextCase(buildCaseRecords([skippedCase, afternoonCase]), NOW),
+  ).toBe(afternoonCase);
+});
+
+it("returns a case left running last week only when nothing is scheduled", () => {
+  const staleCase = buildCase({ startAt: "2027-01-05T08:00:00.000Z" });
+  const milestones = [buildMilestone({ caseId: staleCase.id })];
+
+  expect(
+    findUpNextCase(
+      buildCaseRecords([staleCase, afternoonCase], milestones),
+      NOW,
+    ),
+  ).toBe(afternoonCase);
+  expect(findUpNextCase(buildCaseRecords([staleCase], milestones), NOW)).toBe(
+    staleCase,
+  );
+});
+
+it("ignores completed, cancelled and deleted cases", () => {
+  const records = buildCaseRecords([
+    buildCompletedCase(),
+    buildCase({ status: "cancelled" }),
+    buildCase({ deletedAt: NOW.toISOString() }),
+  ]);
+
+  expect(findUpNextCase(records, NOW)).toBeUndefined();
+});
