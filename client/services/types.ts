@@ -20,7 +20,7 @@ export interface KeyValueStore {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-/** The keychain on iOS and the keystore on Android. */
+/** The keychain on iOS and the keystore on Android. Keys must match `/^[\w.-]+$/`. */
 export type SecureStore = Pick<
   KeyValueStore,
   "getItem" | "setItem" | "removeItem"
@@ -29,6 +29,11 @@ export type SecureStore = Pick<
 export interface Connectivity {
   /** Calls `listener` with the current state, then on every change. */
   subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+export interface AppStateMonitor {
+  /** Calls `listener` on changes only. A system dialog over the app still counts as foreground. */
+  subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
 export interface Haptics {
@@ -130,6 +135,7 @@ export interface Services {
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   connectivity: Connectivity;
+  appState: AppStateMonitor;
   haptics: Haptics;
   screenWakeLock: ScreenWakeLock;
   billing: Billing;
@@ -144,5 +150,7 @@ export interface Services {
   /** Returns a random UUID. */
   createId: () => string;
   getLocaleSettings: () => LocaleSettings;
+  /** Makes the keyboard and the native pickers follow the chosen appearance. */
+  setNativeAppearance: (appearance: "system" | "light" | "dark") => void;
   openSettings: () => Promise<void>;
 }

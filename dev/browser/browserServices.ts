@@ -1,6 +1,9 @@
+import "./preview.css";
+
 import { TextInput } from "react-native";
 
-import { getDeviceLocaleSettings } from "@/services/localeSettings";
+import { deviceAppState } from "@/services/deviceAppState";
+import { getDeviceLocaleSettings } from "@/services/deviceLocaleSettings";
 import type { Services } from "@/services/types";
 
 import { getDevApiUrl } from "../apiUrl";
@@ -28,6 +31,7 @@ export function createBrowserServices(): Services {
     keyValueStore: createIndexedDbStore(),
     secureStore: browserSecureStore,
     connectivity: browserConnectivity,
+    appState: deviceAppState,
     haptics: {
       playSelection: doNothing,
       playSuccess: doNothing,
@@ -51,6 +55,10 @@ export function createBrowserServices(): Services {
     DateTimePicker: BrowserDateTimePicker,
     createId: () => crypto.randomUUID(),
     getLocaleSettings: getDeviceLocaleSettings,
+    setNativeAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === "system" ? "light dark" : appearance;
+    },
     openSettings: async () =>
       recordPreviewOutput("settingsOpenedAt", new Date()),
   };

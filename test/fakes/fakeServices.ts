@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { LocaleSettings, Services } from "@/services/types";
 
+import { createFakeAppState } from "./fakeAppState";
 import { createFakeBilling } from "./fakeBilling";
 import { createFakeClipboard } from "./fakeClipboard";
 import { createFakeConnectivity } from "./fakeConnectivity";
@@ -21,6 +22,7 @@ function createDefaultFakes() {
     keyValueStore: createFakeKeyValueStore(),
     secureStore: createFakeKeyValueStore(),
     connectivity: createFakeConnectivity(),
+    appState: createFakeAppState(),
     haptics: createFakeHaptics(),
     screenWakeLock: createFakeScreenWakeLock(),
     billing: createFakeBilling(),
@@ -39,7 +41,7 @@ function createDefaultFakes() {
       regionCode: "US",
     }),
     openSettings: async (): Promise<void> => undefined,
-  } satisfies Services;
+  } satisfies Partial<Services>;
 }
 
 export type FakeServices = ReturnType<typeof createDefaultFakes> & Services;
@@ -50,6 +52,7 @@ export function createFakeServices(
 ): FakeServices {
   return {
     ...createDefaultFakes(),
+    setNativeAppearance: () => undefined,
     httpAdapter: (request) =>
       Promise.reject(new Error(`No httpAdapter was given for ${request.url}`)),
     ...overrides,
