@@ -44,8 +44,16 @@ module.exports = {
     {
       displayName: "logic",
       testEnvironment: "node",
-      testMatch: ["<rootDir>/{client,plugins,scripts}/**/__tests__/*.test.ts"],
+      testMatch: [
+        "<rootDir>/{bench,client,dev,plugins,scripts}/**/__tests__/*.test.ts",
+      ],
       testPathIgnorePatterns: ["<rootDir>/client/services/"],
+      moduleNameMapper,
+    },
+    {
+      displayName: "integration",
+      testEnvironment: "node",
+      testMatch: ["<rootDir>/test/integration/**/*.test.ts"],
       moduleNameMapper,
     },
     createPhoneProject("ios"),
