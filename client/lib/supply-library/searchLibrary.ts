@@ -1,0 +1,133 @@
+import { LIMITS } from "@/lib/limits";
+
+import { LIBRARY_ITEMS, type LibraryItem } from "./libraryItems";
+import { getQueryTerms, type QueryTerm } from "./queryTerms";
+import type { IndexedItem } from "./searchIndex";
+import { isNumericTerm, isUnitTerm } from "./searchTerms";
+import { assumeSutureSize, convertSpokenNumbers } from "./spokenSizes";
+
+const MAX_PARTIAL_MATCH_COUNT = 12;
+const NAME_COVERAGE_BOOST = 0.3;
+const ALIAS_MATCH_BOOST = 0.4;
+
+export interface LibraryMatch {
+  item: LibraryItem;
+  libraryIndex: number;
+  score: number;
+  /** Each term of the query matches the item. */
+  isComplete: boolean;
+  /** The query contains each word of the item's name, apart from its size. */
+  hasWholeName: boolean;
+  /** Apart from the size, the query equals one of the item's aliases. */
+  equalsAlias: boolean;
+  hasSize: boolean;
+}
+
+export interface LibrarySearchResult {
+  items: LibraryItem[];
+  /** No item matches each word of the query, and `items` match some of them. */
+  isPartial: boolean;
+}
+
+/** Returns whether the query names a size and the item has a different one. */
+function hasSizeConflict(
+  indexedItem: IndexedItem,
+  numericTerms: readonly QueryTerm[],
+): boolean {
+  const unmatchedTerms = numericTerms.filter(
+    (term) => !term.postings.has(indexedItem),
+  );
+  if (unmatchedTerms.length === 0) return false;
+  return (
+    unmatchedTerms.some((term) => term.text.endsWith("-0")) ||
+    (unmatchedTerms.length === numericTerms.length &&
+      indexedItem.sizeTerms.some(isNumericTerm))
+  );
+}
+
+function scoreItem(
+  indexedItem: IndexedItem,
+  terms: readonly QueryTerm[],
+  isInQuery: (indexTerm: string) => boolean,
+): LibraryMatch {
+  const { item, libraryIndex, nameTerms, sizeTerms, aliasTerms } = indexedItem;
+  let termScore = 0;
+  let isComplete = true;
+  for (const { postings } of terms) {
+    const weight = postings.get(indexedItem);
+    if (weight === undefined) isComplete = false;
+    // A rare term says more about the item than a common one.
+    else
+      termScore += weight * Math.log(1 + LIBRARY_ITEMS.length / postings.size);
+  }
+
+  const matchedSizeTerms = sizeTerms.filter(isInQuery);
+  const nameCoverage = nameTerms.filter(isInQuery).length / nameTerms.length;
+  const equalsAlias = aliasTerms.some(
+    (alias) =>
+      alias.length === terms.length - matchedSizeTerms.length &&
+      alias.every(isInQuery),
+  );
+  const boost =
+    nameCoverage * NAME_COVERAGE_BOOST + (equalsAlias ? ALIAS_MATCH_BOOST : 0);
+  return {
+    item,
+    libraryIndex,
+    score: termScore * (1 + (nameCoverage === 1 && isComplete ? 1 : boost)),
+    isComplete,
+    hasWholeName: nameCoverage === 1,
+    equalsAlias,
+    hasSize: matchedSizeTerms.some((term) => !isUnitTerm(term)),
+  };
+}
+
+/** Returns the items that match each term or, when none does, those that match a word. */
+function findCandidates(terms: readonly QueryTerm[]): IndexedItem[] {
+  const completeMatches = [...(terms[0]?.postings.keys() ?? [])].filter(
+    (indexedItem) => terms.every((term) => term.postings.has(indexedItem)),
+  );
+  if (completeMatches.length > 0) return completeMatches;
+
+  const numericTerms = terms.filter((term) => isNumericTerm(term.text));
+  const partialMatches = terms
+    .filter((term) => !isNumericTerm(term.text) && !isUnitTerm(term.text))
+    .flatMap((term) => [...term.postings.keys()]);
+  return [...new Set(partialMatches)].filter(
+    (indexedItem) => !hasSizeConflict(indexedItem, numericTerms),
+  );
+}
+
+// The library lists common items first, so its order breaks ties.
+function compareMatches(first: LibraryMatch, second: LibraryMatch): number {
+  return second.score - first.score || first.libraryIndex - second.libraryIndex;
+}
+
+/** Returns the matches of `query`, best first. Its numbers must already be digits. */
+export function findLibraryMatches(
+  query: string,
+  { canMatchPrefix }: { canMatchPrefix: boolean },
+): LibraryMatch[] {
+  const terms = getQueryTerms(query, canMatchPrefix);
+  const spellings = new Set(terms.flatMap((term) => term.spellings));
+  const isInQuery = (indexTerm: string): boolean => spellings.has(indexTerm);
+  return findCandidates(terms)
+    .map((indexedItem) => scoreItem(indexedItem, terms, isInQuery))
+    .sort(compareMatches);
+}
+
+/** Searches the library for the typed or dictated text of the picker's search field. */
+export function searchLibrary(text: string): LibrarySearchResult {
+  const query = convertSpokenNumbers(text.slice(0, LIMITS.itemNameLength));
+  const matches = [...new Set([query, assumeSutureSize(query)])]
+    .flatMap((variant) => findLibraryMatches(variant, { canMatchPrefix: true }))
+    .sort(compareMatches);
+  const completeMatches = matches.filter((match) => match.isComplete);
+  const isPartial = completeMatches.length === 0;
+  const bestMatches = isPartial
+    ? matches.slice(0, MAX_PARTIAL_MATCH_COUNT)
+    : completeMatches;
+  return {
+    items: [...new Set(bestMatches.map((match) => match.item))],
+    isPartial,
+  };
+}
