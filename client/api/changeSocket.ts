@@ -1,0 +1,40 @@
+import { io } from "socket.io-client";
+
+const MAX_RECONNECTION_DELAY_MS = 10_000;
+
+export interface ChangeSocket {
+  /** Does nothing while the socket is connected or reconnecting. */
+  connect(): void;
+  disconnect(): void;
+  isConnected(): boolean;
+  /** Calls `listener` whenever the change feed may have new entries. */
+  addListener(listener: () => void): void;
+}
+
+export function createChangeSocket(
+  apiUrl: string,
+  getAccessToken: () => string | null,
+): ChangeSocket {
+  const socket = io(apiUrl, {
+    transports: ["websocket"],
+    autoConnect: false,
+    // A cached manager would be shared between accounts.
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    auth: (provideAuth) => provideAuth({ token: getAccessToken() }),
+  });
+  return {
+    connect() {
+      if (!socket.active) socket.connect();
+    },
+    disconnect() {
+      socket.disconnect();
+    },
+    isConnected: () => socket.connected,
+    addListener(listener) {
+      socket.on("changed", listener);
+      // The server does not replay the events that were emitted while the socket was down.
+      socket.on("connect", listener);
+    },
+  };
+}

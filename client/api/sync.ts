@@ -1,0 +1,56 @@
+import type { AxiosInstance } from "axios";
+
+import { ApiError } from "./errors";
+import type {
+  ErrorResponse,
+  PullResponse,
+  PushRequest,
+  PushResult,
+  Schemas,
+} from "./types";
+
+/** Longer than the default, because a page holds hundreds of cards. */
+const SYNC_TIMEOUT_MS = 30_000;
+
+/** A push response takes the status of its first unsuccessful result. */
+const PUSH_RESULT_STATUSES = [200, 402, 403, 409, 422];
+
+export async function pushChanges(
+  http: AxiosInstance,
+  request: PushRequest,
+  signal: AbortSignal,
+): Promise<PushResult[]> {
+  const { data, status } = await http.post<
+    Partial<Schemas["PushResponse"] & ErrorResponse>
+  >("/sync/push", request, {
+    signal,
+    timeout: SYNC_TIMEOUT_MS,
+    validateStatus: (status) => PUSH_RESULT_STATUSES.includes(status),
+  });
+  if (data.results?.length === request.changes.length) return data.results;
+  throw new ApiError({
+    code: "invalid_response",
+    message: "The push response does not have one result per change",
+    ...data.error,
+    status,
+  });
+}
+
+export async function fetchFeedPage(
+  http: AxiosInstance,
+  cursor: string | null,
+  signal: AbortSignal,
+): Promise<PullResponse> {
+  const { data, status } = await http.get<PullResponse | string>("/sync/pull", {
+    params: { since: cursor },
+    signal,
+    timeout: SYNC_TIMEOUT_MS,
+  });
+  // Axios returns a body that is not JSON, such as a captive portal's page, as text.
+  if (typeof data !== "string") return data;
+  throw new ApiError({
+    status,
+    code: "invalid_response",
+    message: "The pull response is not JSON",
+  });
+}
