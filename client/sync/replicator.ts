@@ -1,0 +1,188 @@
+import { ApiError, hasErrorStatus } from "@/api/errors";
+import { fetchFeedPage, pushChanges } from "@/api/sync";
+import type { PushChange, PushResult } from "@/api/types";
+import type { Checkpoint } from "@/storage/checkpointStorage";
+import type { RecordRepository } from "@/storage/recordRepository";
+import type { WriteBatch } from "@/storage/writeBatch";
+
+import { requeueAfterRestore } from "./changeQueue";
+import { CheckpointTracker } from "./checkpointTracker";
+import { storeFeedPage } from "./feedPage";
+import {
+  matchResults,
+  MAX_CHANGES_PER_PUSH,
+  preparePush,
+  storePushResults,
+} from "./pushBatch";
+import type { SyncEngineOptions, SyncListeners } from "./types";
+
+/** Statuses with which the server or a proxy refuses a whole push because of its body. */
+const INVALID_BODY_STATUSES = [400, 413, 422];
+
+/** Exchanges changes between a loaded repository and the server. Calls must not overlap. */
+export class Replicator {
+  private readonly options: SyncEngineOptions;
+  private readonly repository: RecordRepository;
+  private readonly getListeners: () => SyncListeners;
+  private readonly checkpoints: CheckpointTracker;
+  private maxChangeCount = MAX_CHANGES_PER_PUSH;
+
+  constructor(
+    options: SyncEngineOptions,
+    repository: RecordRepository,
+    getListeners: () => SyncListeners,
+  ) {
+    this.options = options;
+    this.repository = repository;
+    this.getListeners = getListeners;
+    this.checkpoints = new CheckpointTracker(options.store, options.userId);
+  }
+
+  async replicate(signal: AbortSignal): Promise<void> {
+    if (!this.repository.hasFailedKeys())
+      this.checkpoints.rewindToStoredCheckpoint();
+    const checkpoint = await this.checkpoints.getCheckpoint();
+    try {
+      await this.exchangeChanges(checkpoint, signal);
+    } catch (error) {
+      if (!hasErrorStatus(error, 410)) throw error;
+      const clearedCheckpoint = { ...checkpoint, cursor: null };
+      await this.requeueAllRecords(clearedCheckpoint);
+      await this.exchangeChanges(clearedCheckpoint, signal);
+    }
+  }
+
+  private async exchangeChanges(
+    checkpoint: Checkpoint,
+    signal: AbortSignal,
+  ): Promise<void> {
+    if (checkpoint.cursor !== null) {
+      await this.pushQueue(checkpoint, signal);
+      await this.pullFeed(checkpoint, signal);
+      return;
+    }
+    // Without a cursor, the server could not tell this device that it was restored after a push.
+    const firstCheckpoint = await this.pullFeed(checkpoint, signal);
+    const pushedCount = await this.pushQueue(firstCheckpoint, signal);
+    if (pushedCount > 0) await this.pullFeed(firstCheckpoint, signal);
+  }
+
+  /** Resolves to the number of answered changes. */
+  private async pushQueue(
+    { cursor }: Checkpoint,
+    signal: AbortSignal,
+  ): Promise<number> {
+    const { repository } = this;
+    let pushedCount = 0;
+    for (;;) {
+      const changes = await repository.writeBatch((batch) =>
+        preparePush(
+          batch,
+          repository.listUnsyncedEntries(),
+          this.maxChangeCount,
+          this.options.createId,
+        ),
+      );
+      if (changes.length === 0) break;
+      const results = await this.sendChanges(changes, cursor, signal);
+      if (!results) continue;
+
+      const answers = matchResults(changes, results);
+      await repository.writeBatch((batch) => storePushResults(batch, answers));
+      for (const answer of answers)
+        this.getListeners().onChangeAnswered?.(answer);
+      pushedCount += answers.length;
+    }
+    return pushedCount;
+  }
+
+  /**
+   * Halves the batch size after a timeout or a refused body, so that neither a slow link nor one
+   * bad change blocks the queue. Resolves to null if a smaller batch should be sent at once.
+   */
+  private async sendChanges(
+    changes: PushChange[],
+    cursor: string | null,
+    signal: AbortSignal,
+  ): Promise<PushResult[] | null> {
+    try {
+      const results = await pushChanges(
+        this.options.http,
+        { cursor, changes },
+        signal,
+      );
+      this.maxChangeCount = Math.min(
+        this.maxChangeCount * 2,
+        MAX_CHANGES_PER_PUSH,
+      );
+      return results;
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      const isBodyRefused = hasErrorStatus(error, ...INVALID_BODY_STATUSES);
+      if (isBodyRefused || error.code === "timeout")
+        this.maxChangeCount = Math.ceil(changes.length / 2);
+      if (!isBodyRefused) throw error;
+      if (changes.length > 1) return null;
+      return changes.map(({ mutationId }) => ({
+        mutationId,
+        status: 422,
+        error,
+      }));
+    }
+  }
+
+  private async pullFeed(
+    start: Checkpoint,
+    signal: AbortSignal,
+  ): Promise<Checkpoint> {
+    let checkpoint = start;
+    let receivedCount = 0;
+    for (;;) {
+      const page = await fetchFeedPage(
+        this.options.http,
+        checkpoint.cursor,
+        signal,
+      );
+      await this.getListeners().onAccountPulled?.({
+        user: page.user,
+        memberships: page.memberships,
+      });
+
+      const now = this.options.getNow();
+      const lastSyncedAt = page.hasMore
+        ? checkpoint.lastSyncedAt
+        : now.toISOString();
+      checkpoint = { cursor: page.cursor, lastSyncedAt };
+      await this.writeWithCheckpoint(
+        (batch) => storeFeedPage(batch, page, now),
+        checkpoint,
+      );
+
+      receivedCount += page.records.length;
+      this.getListeners().onStatusChanged?.({ receivedCount, lastSyncedAt });
+      if (!page.hasMore) return checkpoint;
+    }
+  }
+
+  private requeueAllRecords(checkpoint: Checkpoint): Promise<void> {
+    return this.writeWithCheckpoint((batch) => {
+      for (const entry of this.repository
+        .listEntries()
+        .filter(batch.canWrite)) {
+        batch.putEntry(requeueAfterRestore(entry, this.options.userId));
+      }
+    }, checkpoint);
+  }
+
+  /** Writes `checkpoint` after the records, so that a kill in between only repeats work. */
+  private async writeWithCheckpoint(
+    fillBatch: (batch: WriteBatch) => void,
+    checkpoint: Checkpoint,
+  ): Promise<void> {
+    await this.repository.writeBatch(fillBatch);
+    await this.checkpoints.setCheckpoint(
+      checkpoint,
+      this.repository.hasFailedKeys(),
+    );
+  }
+}
