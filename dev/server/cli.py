@@ -1,0 +1,37 @@
+from contextlib import ExitStack
+
+import click
+import flask_migrate
+
+from dev.server.app import create_dev_app
+from dev.server.databases import create_missing_database, create_throwaway_database
+from dev.server.mail_sink import start_mail_sink
+from dev.server.serving import host_option, port_option, register_stop_signals, serve_app
+from dev.server.sign_in_codes import SignInCodeLog
+
+
+@click.command()
+@host_option
+@port_option
+@click.option("--smtp-port", default=0, help="Port of the SMTP sink; by default, a free one.")
+@click.option("--seed", "should_seed", is_flag=True, help="Create the test logins and their data.")
+@click.option(
+    "--throwaway-database",
+    "is_throwaway",
+    is_flag=True,
+    help="Use a new database on the server that DATABASE_URL names, and drop it on exit.",
+)
+def run_server(host: str, port: int, smtp_port: int, should_seed: bool, is_throwaway: bool) -> None:
+    """Run the API with development settings, and an SMTP sink that prints sign-in codes."""
+    stop_event = register_stop_signals()
+    with ExitStack() as resources:
+        database_url = (
+            resources.enter_context(create_throwaway_database())
+            if is_throwaway
+            else create_missing_database()
+        )
+        code_log = SignInCodeLog()
+        app = create_dev_app(database_url, start_mail_sink(code_log, smtp_port), code_log)
+        with app.app_context():
+            flask_migrate.upgrade()
+        serve_app(app, host, port, stop_event)
