@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+
+import {
+  type ColorName,
+  MAX_FONT_SCALE,
+  textStyles,
+  type TextVariant,
+  useColors,
+} from "@/theme";
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives all digits one width, for times and counts. */
+  isTabular?: boolean;
+}
+
+export function AppText({
+  variant = "body",
+  color = "text",
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        variantStyles[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(textStyles);
+
+const styles = StyleSheet.create({
+  centered: { textAlign: "center" },
+  tabular: { fontVariant: ["tabular-nums"] },
+});

@@ -1,0 +1,79 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+import type { LayoutChangeEvent } from "react-native";
+
+import { useServices } from "@/hooks/useServices";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** With a value the chip is a radio button; without one, a button. */
+  isSelected?: boolean;
+  icon?: LucideIcon;
+  accessibilityLabel?: string;
+  onLayout?: (event: LayoutChangeEvent) => void;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  icon,
+  accessibilityLabel = label,
+  onLayout,
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const color = isSelected ? "onAccentFill" : "textMuted";
+  return (
+    <Touchable
+      role={isSelected === undefined ? "button" : "radio"}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
+      onLayout={onLayout}
+      onPress={() => {
+        haptics.playSelection();
+        onPress();
+      }}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} color={color} size={sizes.iconSmall} />}
+      <AppText variant="label" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  chip: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    maxWidth: 288,
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: sizes.touchTarget / 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selected: {
+    borderColor: colors.accentFill,
+    backgroundColor: colors.accentFill,
+  },
+  label: { flexShrink: 1 },
+}));

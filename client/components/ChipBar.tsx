@@ -1,0 +1,57 @@
+import { type ReactElement, useEffect, useRef } from "react";
+import type { LayoutRectangle, ScrollView } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
+
+import { Chip, type ChipOption } from "./Chip";
+import { ChipScroller } from "./ChipScroller";
+
+interface ChipBarProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly ChipOption<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** A single choice in one scrolling row: filters and jump bars. The selection stays in view. */
+export function ChipBar<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChipBarProps<Value>): ReactElement {
+  const scrollerRef = useRef<ScrollView>(null);
+  const scrollerWidthRef = useRef(0);
+  const chipLayoutsRef = useRef(new Map<Value, LayoutRectangle>());
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    const layout = chipLayoutsRef.current.get(value);
+    if (!layout) return;
+    const x = layout.x + (layout.width - scrollerWidthRef.current) / 2;
+    scrollerRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [value, isMotionReduced]);
+
+  return (
+    <ChipScroller
+      ref={scrollerRef}
+      role="radiogroup"
+      aria-label={label}
+      onLayout={({ nativeEvent }) => {
+        scrollerWidthRef.current = nativeEvent.layout.width;
+      }}
+    >
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          onLayout={({ nativeEvent }) =>
+            chipLayoutsRef.current.set(option.value, nativeEvent.layout)
+          }
+        />
+      ))}
+    </ChipScroller>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+
+import { AppText } from "./AppText";
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  hint?: string;
+  /** Buttons at the end of the label's line. */
+  labelTrailing?: ReactNode;
+}
+
+/** The frame of a form control: its label above, and its error or hint below. */
+export function Field({
+  label,
+  error,
+  hint,
+  labelTrailing,
+  children,
+}: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error && `${label}: ${error}`);
+  return (
+    <View style={styles.field}>
+      <View style={styles.labelRow}>
+        <AppText variant="label" color="textMuted" style={styles.label}>
+          {label}
+        </AppText>
+        {labelTrailing}
+      </View>
+      {children}
+      {error !== undefined && (
+        <AppText role="alert" variant="label" color="danger">
+          {error}
+        </AppText>
+      )}
+      {error === undefined && hint !== undefined && (
+        <AppText variant="detail" color="textMuted">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  labelRow: { flexDirection: "row", alignItems: "center" },
+  label: { flex: 1 },
+});

@@ -1,0 +1,59 @@
+import type { LucideIcon } from "lucide-react-native";
+import type { ReactElement } from "react";
+
+import { type ColorName, createThemedStyles, radii, sizes } from "@/theme";
+
+import { Icon } from "./Icon";
+import { Touchable } from "./Touchable";
+
+const ICON_COLORS = {
+  outlined: "text",
+  accent: "onAccentFill",
+  plain: "textMuted",
+} satisfies Record<string, ColorName>;
+
+interface IconButtonProps {
+  icon: LucideIcon;
+  /** Read by screen readers. */
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof ICON_COLORS;
+  isDisabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = "outlined",
+  isDisabled = false,
+}: IconButtonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={[styles.button, styles[variant]]}
+    >
+      <Icon icon={icon} color={ICON_COLORS[variant]} />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radii.pill,
+  },
+  outlined: {
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+  },
+  accent: { backgroundColor: colors.accentFill },
+  plain: {},
+}));

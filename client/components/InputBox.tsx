@@ -1,0 +1,123 @@
+import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
+import type { LucideIcon } from "lucide-react-native";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  use,
+  useState,
+} from "react";
+import { TextInput, type TextInputProps, View } from "react-native";
+
+import {
+  createThemedStyles,
+  MAX_FONT_SCALE,
+  radii,
+  sizes,
+  spacing,
+  textStyles,
+  useActiveColorScheme,
+  useColors,
+} from "@/theme";
+
+import { Icon } from "./Icon";
+import { IsInSheetContext } from "./sheetContext";
+
+export interface InputBoxProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  icon?: LucideIcon;
+  /** Buttons inside the box, after the text. */
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+  /** Shows the focus border without keyboard focus. */
+  isHighlighted?: boolean;
+}
+
+// The sheet's input takes the same props, and also moves its sheet above the keyboard.
+const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
+
+/** The bordered text input that `TextField` and `SearchField` share. */
+export function InputBox({
+  icon,
+  trailing,
+  isInvalid = false,
+  isHighlighted = false,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}: InputBoxProps): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const colorScheme = useActiveColorScheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
+  return (
+    <View
+      style={[
+        styles.box,
+        (isFocused || isHighlighted) && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
+      {icon && (
+        <View style={styles.icon}>
+          <Icon icon={icon} color="textMuted" />
+        </View>
+      )}
+      <Input
+        cursorColor={colors.accentText}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.textMuted}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[styles.input, inputProps.multiline && styles.multiline, style]}
+        {...inputProps}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  box: {
+    flexDirection: "row",
+    alignItems: "flex-start",
+    borderWidth: 1,
+    borderRadius: radii.field,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surface,
+  },
+  focused: {
+    borderColor: colors.accentText,
+    boxShadow: `0 0 0 1px ${colors.accentText}`,
+  },
+  invalid: {
+    borderColor: colors.danger,
+    boxShadow: `0 0 0 1px ${colors.danger}`,
+  },
+  icon: { alignSelf: "center", marginLeft: 14, marginRight: -spacing.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 14,
+    color: colors.text,
+    // A line height would misalign single-line text on iOS.
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.body.fontSize,
+  },
+  multiline: {
+    paddingTop: 13,
+    paddingBottom: 13,
+    lineHeight: textStyles.body.lineHeight,
+    textAlignVertical: "top",
+  },
+}));

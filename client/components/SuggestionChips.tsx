@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
+
+import { Chip } from "./Chip";
+import { ChipScroller } from "./ChipScroller";
+
+const MAX_SUGGESTION_COUNT = 12;
+
+interface SuggestionChipsProps {
+  /** Distinct earlier values, the most useful first. */
+  suggestions: readonly string[];
+  /** The field's text, which narrows the suggestions. */
+  text: string;
+  onSelect: (suggestion: string) => void;
+}
+
+/** One-tap values under a text field. */
+export function SuggestionChips({
+  suggestions,
+  text,
+  onSelect,
+}: SuggestionChipsProps): ReactElement | null {
+  const queryWords = getSearchWords(text);
+  const matches = suggestions
+    .filter(
+      (suggestion) =>
+        suggestion !== text &&
+        matchesWordPrefixes(getSearchWords(suggestion), queryWords),
+    )
+    .slice(0, MAX_SUGGESTION_COUNT);
+  if (matches.length === 0) return null;
+  return (
+    <ChipScroller>
+      {matches.map((suggestion) => (
+        <Chip
+          key={suggestion}
+          label={suggestion}
+          onPress={() => onSelect(suggestion)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}

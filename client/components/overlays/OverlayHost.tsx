@@ -1,0 +1,47 @@
+import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useOverlayStore } from "@/stores/overlayStore";
+
+import { DialogView } from "./DialogView";
+import { MenuSheet } from "./MenuSheet";
+import { ToastView } from "./ToastView";
+
+/**
+ * Stacks sheets, the toast and the dialog over `children`, and hides what they
+ * cover from screen readers. They are plain views, because iOS presents only
+ * one native modal at a time.
+ */
+export function OverlayHost({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement {
+  const { toast, dialog, menu, openSheetCount } = useOverlayStore();
+  return (
+    <>
+      <View
+        aria-hidden={dialog !== null}
+        collapsable={false}
+        style={styles.layer}
+      >
+        <BottomSheetModalProvider>
+          <View
+            role="main"
+            aria-hidden={openSheetCount > 0}
+            collapsable={false}
+            style={styles.layer}
+          >
+            {children}
+          </View>
+          {menu && <MenuSheet key={menu.title} menu={menu} />}
+        </BottomSheetModalProvider>
+        {toast && <ToastView toast={toast} />}
+      </View>
+      {dialog && <DialogView dialog={dialog} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ layer: { flex: 1 } });

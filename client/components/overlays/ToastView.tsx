@@ -1,0 +1,92 @@
+import { type ReactElement, useEffect } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import {
+  dismissToast,
+  runAndReportError,
+  type Toast,
+} from "@/stores/overlayStore";
+import { createThemedStyles, radii, sizes, spacing } from "@/theme";
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 7000;
+// Clears the tab bar and a screen's bottom bar.
+const BOTTOM_OFFSET = 92;
+
+export function ToastView({ toast }: { toast: Toast }): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { message, action, isError } = toast;
+  useAnnouncement(message);
+
+  useEffect(() => {
+    const isLong = toast.action !== undefined || toast.isError;
+    const timer = setTimeout(
+      dismissToast,
+      isLong ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+      <View
+        role="status"
+        style={[
+          styles.toast,
+          isError && styles.error,
+          !action && styles.passive,
+        ]}
+      >
+        <AppText
+          variant="label"
+          color={isError ? "danger" : "text"}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            variant="link"
+            label={action.label}
+            onPress={() => {
+              dismissToast();
+              runAndReportError(action.onPress);
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    position: "absolute",
+    left: spacing.lg,
+    right: spacing.lg,
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
+  toast: {
+    width: "100%",
+    maxWidth: 480,
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.controlBorder,
+    backgroundColor: colors.surfaceRaised,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
+  },
+  error: { borderColor: colors.danger },
+  passive: { pointerEvents: "none" },
+  message: { flex: 1, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,152 @@
+import type { LucideIcon } from "lucide-react-native";
+import { create } from "zustand";
+
+import { getErrorMessage } from "./errorMessages";
+
+/** May return a promise; a failure is shown in an error toast. */
+type Action = () => unknown;
+
+type ButtonVariant = "primary" | "secondary" | "danger";
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: Action };
+  isError?: boolean;
+}
+
+export interface Dialog {
+  title: string;
+  message: string;
+  buttons: { label: string; variant?: ButtonVariant; onPress: () => void }[];
+  cancelLabel: string;
+  onCancel: () => void;
+}
+
+export interface MenuAction {
+  label: string;
+  onPress: Action;
+  icon?: LucideIcon;
+  description?: string;
+  badge?: string;
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export interface Menu {
+  title: string;
+  actions: readonly MenuAction[];
+}
+
+interface OverlayState {
+  toast: Toast | null;
+  dialog: Dialog | null;
+  menu: Menu | null;
+  openSheetCount: number;
+}
+
+export const useOverlayStore = create<OverlayState>()(() => ({
+  toast: null,
+  dialog: null,
+  menu: null,
+  openSheetCount: 0,
+}));
+
+export function showToast(toast: Toast): void {
+  useOverlayStore.setState({ toast });
+}
+
+export function showUndoToast(message: string, undo: Action): void {
+  showToast({ message, action: { label: "Undo", onPress: undo } });
+}
+
+export function showErrorToast(error: unknown): void {
+  showToast({ message: getErrorMessage(error), isError: true });
+}
+
+export function dismissToast(): void {
+  useOverlayStore.setState({ toast: null });
+}
+
+/** Starts `action` and shows an error toast if it throws or rejects. */
+export function runAndReportError(action: Action): void {
+  new Promise((resolve) => resolve(action())).catch(showErrorToast);
+}
+
+interface DialogOptions<Value> {
+  title: string;
+  message: string;
+  choices: readonly { label: string; value: Value; variant?: ButtonVariant }[];
+  cancelLabel?: string;
+}
+
+/** Resolves to the chosen value, or to null when the dialog is cancelled or replaced. */
+export function showDialog<const Value>({
+  choices,
+  cancelLabel = "Cancel",
+  ...text
+}: DialogOptions<Value>): Promise<Value | null> {
+  useOverlayStore.getState().dialog?.onCancel();
+  return new Promise((resolve) => {
+    function closeDialog(value: Value | null): void {
+      useOverlayStore.setState({ dialog: null });
+      resolve(value);
+    }
+    const buttons = choices.map(({ value, ...button }) => ({
+      ...button,
+      onPress: () => closeDialog(value),
+    }));
+    useOverlayStore.setState({
+      dialog: {
+        ...text,
+        buttons,
+        cancelLabel,
+        onCancel: () => closeDialog(null),
+      },
+    });
+  });
+}
+
+interface ConfirmationOptions extends Omit<DialogOptions<true>, "choices"> {
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+export async function requestConfirmation({
+  confirmLabel,
+  isDestructive = false,
+  ...options
+}: ConfirmationOptions): Promise<boolean> {
+  const variant = isDestructive ? "danger" : "primary";
+  const choice = await showDialog({
+    ...options,
+    choices: [{ label: confirmLabel, value: true, variant }],
+  });
+  return choice !== null;
+}
+
+export function showMenu(menu: Menu): void {
+  useOverlayStore.setState({ menu, toast: null });
+}
+
+/** Returns whether a menu was open. */
+export function closeMenu(): boolean {
+  const wasOpen = useOverlayStore.getState().menu !== null;
+  useOverlayStore.setState({ menu: null });
+  return wasOpen;
+}
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  function addToCount(step: number): void {
+    useOverlayStore.setState((state) => ({
+      openSheetCount: state.openSheetCount + step,
+    }));
+  }
+  addToCount(1);
+  return () => addToCount(-1);
+}
+
+export function closeAllOverlays(): void {
+  useOverlayStore.getState().dialog?.onCancel();
+  useOverlayStore.setState({ toast: null, menu: null });
+}
