@@ -1,0 +1,90 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import CircleUserRound from "lucide-react-native/icons/circle-user-round";
+import Layers from "lucide-react-native/icons/layers";
+import LibraryBig from "lucide-react-native/icons/library-big";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Icon } from "@/components/Icon";
+import { Touchable } from "@/components/Touchable";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+
+import type { TabRouteParams } from "./types";
+
+const TAB_ICONS = {
+  Cards: Layers,
+  Schedule: CalendarDays,
+  Library: LibraryBig,
+  Account: CircleUserRound,
+};
+
+// Four labels share one line. iOS shows a label at full size on a long press.
+const MAX_LABEL_SCALE = 1.3;
+
+export function TabBar({
+  state,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, index) => {
+        const isSelected = index === state.index;
+        const color = isSelected ? "accentText" : "textMuted";
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isSelected}
+            accessibilityLargeContentTitle={route.name}
+            accessibilityShowsLargeContentViewer
+            onPress={() => {
+              // `useScrollToTop` listens for this event.
+              navigation.emit({
+                type: "tabPress",
+                target: route.key,
+                canPreventDefault: true,
+              });
+              if (!isSelected) navigation.navigate(route.name);
+            }}
+            style={styles.tab}
+          >
+            <Icon
+              icon={TAB_ICONS[route.name as keyof TabRouteParams]}
+              color={color}
+              size={sizes.iconLarge}
+            />
+            <AppText
+              variant="caption"
+              color={color}
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
+              {route.name}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    flexDirection: "row",
+    justifyContent: "center",
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    flex: 1,
+    maxWidth: sizes.maxContentWidth / 4,
+    minHeight: sizes.primaryButton,
+    alignItems: "center",
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+}));
