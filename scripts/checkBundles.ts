@@ -67,12 +67,13 @@ function checkBundle(
 
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "scrubset-export-"));
 try {
-  runExpoExport([
-    ...PLATFORMS.map((platform) => `--platform=${platform}`),
+  runExpoExport(".", [
+    ...PLATFORMS.flatMap((platform) => ["--platform", platform]),
     // The Hermes compiler has no build for Linux on Arm.
     "--no-bytecode",
     "--source-maps",
-    `--output-dir=${outputDirectory}`,
+    "--output-dir",
+    outputDirectory,
   ]);
   for (const platform of PLATFORMS) checkBundle(outputDirectory, platform);
 } finally {

@@ -22,7 +22,7 @@ export async function saveScreenshots(
 ): Promise<void> {
   await saveVariant(page, `${name}.phone`);
   if (hasLargeTextVariant) {
-    const restoreHandle = await page.evaluateHandle(scaleText, 2);
+    const restoreHandle = await page.evaluateHandle(enlargeText);
     await saveVariant(page, `${name}.large-text`);
     await restoreHandle.evaluate((restoreText) => restoreText());
   }
@@ -51,23 +51,26 @@ async function saveVariant(page: Page, fileStem: string): Promise<void> {
  * and returns a function that undoes it. Animations override styles without changing the
  * attributes that React owns.
  */
-function scaleText(scale: number): () => void {
-  const scaleLength = (length: string) =>
-    length.endsWith("px") ? `${parseFloat(length) * scale}px` : length;
+function enlargeText(): () => void {
+  function buildKeyframe(element: Element) {
+    // Mirrors the `maxFontSizeMultiplier` of the tab bar, which the DOM does not show.
+    const scale = element.closest("[role=tab]") ? 1.3 : 2;
+    const scaleLength = (length: string) =>
+      length.endsWith("px") ? `${parseFloat(length) * scale}px` : length;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return {
+      fontSize: scaleLength(fontSize),
+      lineHeight: scaleLength(lineHeight),
+    };
+  }
   // react-native-web sets `dir` on every Text and TextInput.
-  const animations = [
+  const elements = [
     ...document.querySelectorAll("[dir=auto], [dir=auto] span"),
-  ]
-    .map((element) => {
-      const { fontSize, lineHeight } = getComputedStyle(element);
-      const keyframe = {
-        fontSize: scaleLength(fontSize),
-        lineHeight: scaleLength(lineHeight),
-      };
-      return { element, keyframe };
-    })
-    .map(({ element, keyframe }) =>
-      element.animate(keyframe, { fill: "forwards" }),
-    );
+  ];
+  // All sizes are read first, because nested text inherits the enlarged size.
+  const keyframes = elements.map(buildKeyframe);
+  const animations = elements.map((element, index) =>
+    element.animate(keyframes[index], { fill: "forwards" }),
+  );
   return () => animations.forEach((animation) => animation.cancel());
 }

@@ -43,10 +43,6 @@ export function updateWebExport(): void {
   if (isCurrent) return;
 
   console.log("Exporting the web build");
-  runExpoExport([
-    "dev",
-    "--platform=web",
-    `--output-dir=${WEB_EXPORT_DIRECTORY}`,
-  ]);
+  runExpoExport("dev", ["--platform", "web"]);
   writeFileSync(SOURCE_HASH_PATH, sourceHash);
 }
