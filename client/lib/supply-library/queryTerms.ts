@@ -52,7 +52,10 @@ function sortLetters(word: string): string {
 function findCorrections(word: string): string[] {
   if (word.length < 4) return [];
   const corrections = [...getSearchIndex().postingsByTerm.fuzzyGet(word, 2)]
-    .filter(([term]) => !/\d/.test(term))
+    .filter(
+      ([term, [, distance]]) =>
+        !/\d/.test(term) && (distance === 1 || term[0] === word[0]),
+    )
     .map(([term, [, distance]]) => ({
       term,
       distance: sortLetters(term) === sortLetters(word) ? 1 : distance,

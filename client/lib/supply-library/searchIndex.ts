@@ -81,7 +81,7 @@ function indexItem(item: LibraryItem, libraryIndex: number): void {
   const contextTerms = [
     item.category,
     item.subcategory,
-    item.needlePoint ?? "",
+    item.needlePoint ? `${item.needlePoint} needle` : "",
   ].flatMap(indexText);
 
   addPostings(indexedItem, fullNameTerms, NAME_WEIGHT);

@@ -1,12 +1,18 @@
 import { LIMITS } from "@/lib/limits";
 
-import { LIBRARY_ITEMS, type LibraryItem } from "./libraryItems";
+import {
+  LIBRARY_ITEMS,
+  type LibraryCategory,
+  type LibraryItem,
+} from "./libraryItems";
 import { getQueryTerms, type QueryTerm } from "./queryTerms";
 import type { IndexedItem } from "./searchIndex";
 import { isNumericTerm, isUnitTerm } from "./searchTerms";
 import { assumeSutureSize, convertSpokenNumbers } from "./spokenSizes";
 
 const MAX_PARTIAL_MATCH_COUNT = 12;
+const MIN_PARTIAL_SCORE_RATIO = 0.6;
+const PREFERRED_CATEGORY_BOOST = 0.2;
 const NAME_COVERAGE_BOOST = 0.3;
 const ALIAS_MATCH_BOOST = 0.4;
 
@@ -20,6 +26,7 @@ export interface LibraryMatch {
   hasWholeName: boolean;
   /** Apart from the size, the query equals one of the item's aliases. */
   equalsAlias: boolean;
+  /** The query contains the item's whole size, with or without its unit. */
   hasSize: boolean;
 }
 
@@ -48,8 +55,9 @@ function hasSizeConflict(
 function scoreItem(
   indexedItem: IndexedItem,
   terms: readonly QueryTerm[],
-  isInQuery: (indexTerm: string) => boolean,
 ): LibraryMatch {
+  const isInQuery = (indexTerm: string): boolean =>
+    terms.some((term) => term.spellings.includes(indexTerm));
   const { item, libraryIndex, nameTerms, sizeTerms, aliasTerms } = indexedItem;
   let termScore = 0;
   let isComplete = true;
@@ -77,24 +85,10 @@ function scoreItem(
     isComplete,
     hasWholeName: nameCoverage === 1,
     equalsAlias,
-    hasSize: matchedSizeTerms.some((term) => !isUnitTerm(term)),
+    hasSize:
+      sizeTerms.length > 0 &&
+      sizeTerms.every((term) => isUnitTerm(term) || isInQuery(term)),
   };
-}
-
-/** Returns the items that match each term or, when none does, those that match a word. */
-function findCandidates(terms: readonly QueryTerm[]): IndexedItem[] {
-  const completeMatches = [...(terms[0]?.postings.keys() ?? [])].filter(
-    (indexedItem) => terms.every((term) => term.postings.has(indexedItem)),
-  );
-  if (completeMatches.length > 0) return completeMatches;
-
-  const numericTerms = terms.filter((term) => isNumericTerm(term.text));
-  const partialMatches = terms
-    .filter((term) => !isNumericTerm(term.text) && !isUnitTerm(term.text))
-    .flatMap((term) => [...term.postings.keys()]);
-  return [...new Set(partialMatches)].filter(
-    (indexedItem) => !hasSizeConflict(indexedItem, numericTerms),
-  );
 }
 
 // The library lists common items first, so its order breaks ties.
@@ -102,25 +96,57 @@ function compareMatches(first: LibraryMatch, second: LibraryMatch): number {
   return second.score - first.score || first.libraryIndex - second.libraryIndex;
 }
 
-/** Returns the matches of `query`, best first. Its numbers must already be digits. */
+function findPartialMatches(terms: readonly QueryTerm[]): LibraryMatch[] {
+  const numericTerms = terms.filter((term) => isNumericTerm(term.text));
+  const indexedItems = terms
+    .filter((term) => !isNumericTerm(term.text) && !isUnitTerm(term.text))
+    .flatMap((term) => [...term.postings.keys()]);
+  const matches: LibraryMatch[] = [];
+  // An item in another size still sets the best score, so that unrelated items do not replace it.
+  let bestScore = 0;
+  for (const indexedItem of new Set(indexedItems)) {
+    const match = scoreItem(indexedItem, terms);
+    bestScore = Math.max(bestScore, match.score);
+    if (!hasSizeConflict(indexedItem, numericTerms)) matches.push(match);
+  }
+  return matches.filter(
+    (match) => match.score >= bestScore * MIN_PARTIAL_SCORE_RATIO,
+  );
+}
+
+/**
+ * Returns the complete matches of `query` or, when there are none, its partial matches,
+ * best first. The numbers of `query` must be digits.
+ */
 export function findLibraryMatches(
   query: string,
   { canMatchPrefix }: { canMatchPrefix: boolean },
 ): LibraryMatch[] {
   const terms = getQueryTerms(query, canMatchPrefix);
-  const spellings = new Set(terms.flatMap((term) => term.spellings));
-  const isInQuery = (indexTerm: string): boolean => spellings.has(indexTerm);
-  return findCandidates(terms)
-    .map((indexedItem) => scoreItem(indexedItem, terms, isInQuery))
-    .sort(compareMatches);
+  const completeMatches = [...(terms[0]?.postings.keys() ?? [])]
+    .filter((indexedItem) =>
+      terms.every((term) => term.postings.has(indexedItem)),
+    )
+    .map((indexedItem) => scoreItem(indexedItem, terms));
+  const matches =
+    completeMatches.length > 0 ? completeMatches : findPartialMatches(terms);
+  return matches.sort(compareMatches);
 }
 
-/** Searches the library for the typed or dictated text of the picker's search field. */
-export function searchLibrary(text: string): LibrarySearchResult {
+/** Searches all categories for the typed or dictated text of the picker's search field. */
+export function searchLibrary(
+  text: string,
+  preferredCategory?: LibraryCategory,
+): LibrarySearchResult {
   const query = convertSpokenNumbers(text.slice(0, LIMITS.itemNameLength));
-  const matches = [...new Set([query, assumeSutureSize(query)])]
-    .flatMap((variant) => findLibraryMatches(variant, { canMatchPrefix: true }))
-    .sort(compareMatches);
+  const matches = [...new Set([query, assumeSutureSize(query)])].flatMap(
+    (variant) => findLibraryMatches(variant, { canMatchPrefix: true }),
+  );
+  for (const match of matches) {
+    if (match.item.category === preferredCategory)
+      match.score *= 1 + PREFERRED_CATEGORY_BOOST;
+  }
+  matches.sort(compareMatches);
   const completeMatches = matches.filter((match) => match.isComplete);
   const isPartial = completeMatches.length === 0;
   const bestMatches = isPartial

@@ -19,7 +19,7 @@ const UNIT_PATTERNS = Object.entries(UNIT_SPELLINGS).map(
 const UNITS = new Set(Object.keys(UNIT_SPELLINGS));
 
 const STOP_WORDS = new Set(
-  "a an and the of on in for with w x no number size each ea".split(" "),
+  "a an and or the of on in for with w x no number size each ea".split(" "),
 );
 
 const SYNONYMS = new Map([
@@ -45,7 +45,7 @@ const NEEDLE_CODE_PATTERN = new RegExp(
 
 const SUTURE_SIZE_PATTERN = /(?<![\d.])(\d{1,2})[-/][0o](?![a-z\d]|\.\d)/g;
 const DIMENSION_SEPARATOR_PATTERN = /(\d)(?: ?in(?:ch)?)? *(?:x|by) *(?=\d)/g;
-const TERM_PATTERN = /\d+-0|\d+(?:[./x]\d+)*|\p{L}[\p{L}\d]*/gu;
+const TERM_PATTERN = /\d+-0|\d+(?:[./x]\d+)*(?:[a-w]\b)?|\p{L}[\p{L}\d]*/gu;
 
 /** Removes the separators inside each needle code of the lower-case `text`. */
 export function joinNeedleCodes(text: string): string {
@@ -58,6 +58,7 @@ function normalizeSizes(text: string): string {
   const textWithSizes = text
     .replace(/(\d) ?["”″]/g, "$1 inch ")
     .replace(/°/g, " degree ")
+    .replace(/(?<![\d.])(\d) ?(?:l|lit(?:er|re)s?)\b(?![ -]hook)/g, "$1000 ml")
     .replace(/(^| )\.(?=\d)/g, "$10.")
     .replace(/(\d)[ -]1\/2\b/g, "$1.5")
     .replace(SUTURE_SIZE_PATTERN, (_match, count: string) =>
@@ -86,9 +87,12 @@ export function getSearchTerms(text: string): string[] {
   const sizedText = /\d/.test(plainText)
     ? normalizeSizes(plainText)
     : plainText;
-  return (joinNeedleCodes(sizedText).match(TERM_PATTERN) ?? [])
-    .filter((word) => !STOP_WORDS.has(word))
-    .map((word) => SYNONYMS.get(word) ?? removePluralSuffix(word));
+  const words = joinNeedleCodes(sizedText).match(TERM_PATTERN) ?? [];
+  const contentWords = words.filter((word) => !STOP_WORDS.has(word));
+  // On its own, "for" is the start of "forceps".
+  return (contentWords.length > 0 ? contentWords : words).map(
+    (word) => SYNONYMS.get(word) ?? removePluralSuffix(word),
+  );
 }
 
 export function isNumericTerm(term: string): boolean {

@@ -55,13 +55,18 @@ function convertNumberWords(text: string): string {
 
 /** Returns `text` in lower case with its numbers as digits: "Two three oh" becomes "2 3-0". */
 export function convertSpokenNumbers(text: string): string {
-  return convertNumberWords(text.toLowerCase().replace(/\s+/g, " ").trim())
-    .replace(/(\d) point (?=\d)/g, "$1.")
-    .replace(/(\d) point oh?\b/g, "$1.0")
-    .replace(/(\d)(?: and a half\b| ?½)/g, "$1.5")
-    .replace(/\bhalf(?: an)?[ -]inch/g, "1/2 inch")
-    .replace(/\bquarter[ -]inch/g, "1/4 inch")
-    .replace(SPOKEN_SUTURE_SIZE_PATTERN, "$1-0");
+  return (
+    convertNumberWords(text.toLowerCase().replace(/\s+/g, " ").trim())
+      .replace(/(\d) point (?=\d)/g, "$1.")
+      .replace(/(\d) point oh?\b/g, "$1.0")
+      .replace(/(\d)(?: and a half\b| ?½)/g, "$1.5")
+      .replace(/\bhalf(?: an)?[ -]inch/g, "1/2 inch")
+      .replace(/\bquarter[ -]inch/g, "1/4 inch")
+      .replace(/\b(?:you are|your|you['’]re) (?=\d)/g, "ur-")
+      .replace(SPOKEN_SUTURE_SIZE_PATTERN, "$1-0")
+      // A recognizer writes "two fifteen" as a time.
+      .replace(/\b(\d{1,2}):(\d\d)\b/g, "$1 $2")
+  );
 }
 
 /**
@@ -71,10 +76,10 @@ export function convertSpokenNumbers(text: string): string {
 export function assumeSutureSize(text: string): string {
   return (
     text
-      // A recognizer writes "two three oh" as "230", "2:30" or "23-0".
-      .replace(/\b([1-9]):?([2-9])-?0\b/, "$1 $2-0")
+      // A recognizer writes "two three oh" as "230" or "23-0".
+      .replace(/\b([1-9])([2-9])-?0\b/, "$1 $2-0")
       .replace(
-        /(?<![\w.#-])([2-9]|1[01])[ .]?0(?![\w.-]|.*\d[ .-]?0\b)/,
+        /(?<![\w.#-])([2-9]|1[01])[ .]?0(?![\w.-]| \d0\b|.*\d-0\b)/,
         "$1-0",
       )
       .replace(/(?<=^| )0{2,6}\b/, (zeros) => `${zeros.length}-0`)

@@ -1,0 +1,211 @@
+import { parseVoiceCommand } from "../voiceCommands";
+
+function getPrompt(phrase, previousPrompt = null) {
+  const command = parseVoiceCommand(phrase, previousPrompt);
+  expect(command).toMatchObject({ type: "prompt" });
+  return command.prompt;
+}
+
+function getChoiceLabels(phrase) {
+  return getPrompt(phrase).choices.map(
+    ({ name, quantity }) => `${name} ×${quantity}`,
+  );
+}
+
+describe("an unambiguous phrase", () => {
+  it.each([
+    ["two three oh vicryl on an SH", "3-0 Vicryl, SH", 2, 0],
+    ["three oh vicryl SH", "3-0 Vicryl, SH", 1, 0],
+    ["Two 3-0 Vicryl on an S.H.", "3-0 Vicryl, SH", 2, 0],
+    ["thirty vicryl on an S H needle", "3-0 Vicryl, SH", 1, 0],
+    ["3:00 Vicryl SH", "3-0 Vicryl, SH", 1, 0],
+    ["two thirty vicryl SH", "3-0 Vicryl, SH", 2, 0],
+    ["2:30 Vicryl SH", "3-0 Vicryl, SH", 2, 0],
+    ["230 Vicryl SH", "3-0 Vicryl, SH", 2, 0],
+    ["to three o vicryl SH", "3-0 Vicryl, SH", 2, 0],
+    ["twenty three oh vicryl SH", "3-0 Vicryl, SH", 20, 0],
+    ["three three oh vicryl SH pop offs", "3-0 Vicryl, SH pop-off", 3, 0],
+    ["three oh vicryl SH one", "3-0 Vicryl, SH-1", 1, 0],
+    ["vicryl three oh SH times four", "3-0 Vicryl, SH", 4, 0],
+    ["two oh vicryl CT one", "2-0 Vicryl, CT-1", 1, 0],
+    ["twenty vicryl CT1", "2-0 Vicryl, CT-1", 1, 0],
+    ["two two oh vicryl on a CT two", "2-0 Vicryl, CT-2", 2, 0],
+    ["2-0 Vicryl CT-1 x 3", "2-0 Vicryl, CT-1", 3, 0],
+    ["zero vicryl on a UR six", "0 Vicryl, UR-6", 1, 0],
+    ["oh vicryl UR6", "0 Vicryl, UR-6", 1, 0],
+    ["0 Vicryl on a you are six", "0 Vicryl, UR-6", 1, 0],
+    ["two packs of zero vicryl UR six", "0 Vicryl, UR-6", 2, 0],
+    ["number one PDS on a CTX", "#1 PDS, CTX", 1, 0],
+    ["two number one looped PDS TP one", "#1 PDS, TP-1 looped", 2, 0],
+    ["number two fiber wire", "#2 FiberWire", 1, 0],
+    ["for oh monocryl PS to", "4-0 Monocryl, PS-2", 1, 0],
+    ["40 monocril PS2", "4-0 Monocryl, PS-2", 1, 0],
+    ["four six oh prolene BV one", "6-0 Prolene, BV-1", 4, 0],
+    ["five oh proline on a C one", "5-0 Prolene, C-1", 1, 0],
+    ["ten oh nylon BV75-3", "10-0 Nylon, BV75-3", 1, 0],
+    ["three two oh silk ties", "2-0 Silk ties", 3, 0],
+    ["hold one suction irrigator", "Suction irrigator", 1, 1],
+    ["hold two oh silk ties", "2-0 Silk ties", 1, 1],
+    ["hold two two oh silk ties", "2-0 Silk ties", 2, 2],
+    ["two oh vicryl CT one on hold", "2-0 Vicryl, CT-1", 1, 1],
+    ["three skin staplers, hold one", "Skin stapler", 3, 1],
+    ["two skin staplers and one on hold", "Skin stapler", 3, 1],
+    ["Surgicel open one hold two", "Surgicel", 3, 2],
+    ["bone wax on hold", "Bone wax", 1, 1],
+    ["fifteen blade", "#15 blade", 1, 0],
+    ["a ten blade", "#10 blade", 1, 0],
+    ["twenty blade", "#20 blade", 1, 0],
+    ["two fifteen blades", "#15 blade", 2, 0],
+    ["2:15 blades", "#15 blade", 2, 0],
+    ["hold number eleven blade", "#11 blade", 1, 1],
+    ["ten laps", "Lap sponge, 18x18", 10, 0],
+    ["twenty lap sponges", "Lap sponge, 18x18", 20, 0],
+    ["three five millimeter trocars", "Trocar, 5 mm", 3, 0],
+    ["12 mm trocar", "Trocar, 12 mm", 1, 0],
+    ["thirty mL syringe", "Syringe, 30 mL", 1, 0],
+    ["two ten cc syringes", "Syringe, 10 mL", 2, 0],
+    ["twenty five gauge hypo", "Hypodermic needle, 25 G", 1, 0],
+    ["sixteen French Foley catheter", "Foley catheter, 16 Fr", 1, 0],
+    ["two sixteen French Foley catheters", "Foley catheter, 16 Fr", 2, 0],
+    ["nineteen French Blake drain", "Round channel drain, 19 Fr", 1, 0],
+    ["four by four gauze", "Gauze, 4x4", 1, 0],
+    ["gauze 4 x 4", "Gauze, 4x4", 1, 0],
+    ["two four by four Raytecs", "Ray-Tec sponge, 4x4", 2, 0],
+    ["half inch steri strips", "Steri-Strips, 1/2 in", 1, 0],
+    ["two six inch ace wraps", "Ace wrap, 6 in", 2, 0],
+    ["seven and a half surgical gloves", "Surgical gloves, 7.5", 1, 0],
+    [
+      "five millimeter thirty degree laparoscope",
+      "Laparoscope, 5 mm 30°",
+      1,
+      0,
+    ],
+    ["three way stopcock", "Three-way stopcock", 1, 0],
+    ["three liter normal saline", "Normal saline irrigation, 3000 mL", 1, 0],
+    ["Okay, add two derma bond please", "Dermabond", 2, 0],
+    ["Bovie", "Bovie pencil", 1, 0],
+    ["five peanuts", "Peanut sponge", 5, 0],
+    ["Yankauer", "Yankauer suction tip", 1, 0],
+    ["large ligating clips", "Ligating clips, large", 1, 0],
+  ])(
+    "%s adds %s, quantity %i, hold %i",
+    (phrase, name, quantity, holdQuantity) => {
+      expect(parseVoiceCommand(phrase, null)).toMatchObject({
+        type: "add",
+        addition: { name, quantity, holdQuantity },
+      });
+    },
+  );
+});
+
+describe("an ambiguous phrase", () => {
+  it.each([
+    "vicryl on an SH",
+    "monocryl on a TF",
+    "Foley catheter",
+    "two trocars",
+    "Ioban",
+    "ten blades",
+    "five millimeter laparoscope",
+  ])("%s asks for the size", (phrase) => {
+    expect(getPrompt(phrase).choices).not.toHaveLength(0);
+  });
+
+  it.each([
+    ["one vicryl CTX", "#1 Vicryl, CTX ×1", "0 Vicryl, CTX ×1"],
+    ["two zero vicryl UR six", "2-0 Vicryl, UR-6 ×1", "0 Vicryl, UR-6 ×2"],
+    ["two ace wraps", "Ace wrap, 2 in ×1", "Ace wrap, 4 in ×2"],
+  ])("%s offers both %s and %s", (phrase, asSize, asQuantity) => {
+    expect(getChoiceLabels(phrase)).toEqual(
+      expect.arrayContaining([asSize, asQuantity]),
+    );
+  });
+
+  it("shows five choices and counts the others", () => {
+    const prompt = getPrompt("syringe");
+
+    expect(prompt.choices).toHaveLength(5);
+    expect(prompt.hiddenChoiceCount).toBeGreaterThan(0);
+  });
+
+  it.each(["nine oh vicryl", "ninety monocryl"])(
+    "%s offers no other size",
+    (phrase) => {
+      expect(getPrompt(phrase)).toMatchObject({ isPartial: true, choices: [] });
+    },
+  );
+
+  it.each([
+    "thank you",
+    "yes",
+    "what time is lunch",
+    "shower",
+    "two",
+    "hold on",
+    "?",
+  ])("adds nothing for the conversation %j", (phrase) => {
+    expect(parseVoiceCommand(phrase, null).type).toBe("prompt");
+  });
+});
+
+describe("an answer to a prompt", () => {
+  it.each(["two", "2", "to", "number two", "option two", "the second one"])(
+    "%s selects the second choice",
+    (answer) => {
+      const prompt = getPrompt("hold three three oh vicryl");
+
+      expect(parseVoiceCommand(answer, prompt)).toEqual({
+        type: "add",
+        addition: prompt.choices[1],
+      });
+    },
+  );
+
+  it.each([
+    ["hold two three oh vicryl", "RB one", "3-0 Vicryl, RB-1", 2, 2],
+    ["vicryl on a CT times three", "two oh", "2-0 Vicryl, CT", 3, 0],
+    ["two ace wraps", "four inch", "Ace wrap, 4 in", 2, 0],
+    ["three scalpel blades", "fifteen", "#15 blade", 3, 0],
+    ["two three oh vicryl", "four three oh vicryl SH", "3-0 Vicryl, SH", 4, 0],
+    ["two three oh vicryl", "bone wax", "Bone wax", 1, 0],
+  ])("%s, then %s, adds %s", (phrase, answer, name, quantity, holdQuantity) => {
+    expect(parseVoiceCommand(answer, getPrompt(phrase))).toMatchObject({
+      addition: { name, quantity, holdQuantity },
+    });
+  });
+
+  it("asks again when the number is also the size of another choice", () => {
+    expect(getPrompt("four", getPrompt("ace wrap")).ambiguousNumber).toBe(4);
+  });
+
+  it("accepts that number after the word option", () => {
+    const prompt = getPrompt("ace wrap");
+
+    expect(parseVoiceCommand("option four", prompt).addition).toBe(
+      prompt.choices[3],
+    );
+  });
+
+  it("adds an unknown item as a custom supply", () => {
+    expect(
+      parseVoiceCommand("add custom", getPrompt("hold two paperclips"))
+        .addition,
+    ).toEqual({
+      kind: "supply",
+      libraryItemId: null,
+      name: "Paperclips",
+      quantity: 2,
+      holdQuantity: 2,
+    });
+  });
+});
+
+it.each([
+  ["Undo.", "undo"],
+  ["scratch that", "undo"],
+  ["Done", "done"],
+  ["I’m done", "done"],
+  ["never mind", "skip"],
+])("parses %j as the keyword %s", (phrase, type) => {
+  expect(parseVoiceCommand(phrase, null)).toEqual({ type });
+});

@@ -1,0 +1,151 @@
+import { LIMITS } from "@/lib/limits";
+
+import type { ItemAddition } from "./itemAdditions";
+import { getSearchTerms, joinNeedleCodes } from "./searchTerms";
+import { findSpokenItems } from "./spokenItems";
+import { interpretQuantities } from "./spokenQuantities";
+import { convertSpokenNumbers } from "./spokenSizes";
+
+const MAX_CHOICE_COUNT = 5;
+
+const FILLER_PATTERN =
+  /^(?:(?:ok|okay|um|uh|and|also|then|next|please|add|open(?= \d| an? )|(?:i|we) need) )+| please$/g;
+const CHOICE_PATTERN = /^(option |choice |number |#)?([1-9])$/;
+const ORDINAL_PATTERN = /^(?:the )?(\w+)(?: 1)?$/;
+const ORDINALS = ["first", "second", "third", "fourth", "fifth"];
+
+const KEYWORD_PATTERNS = [
+  ["undo", /^(?:undo|un do|undue|scratch|remove|delete)(?: that| it| last)?$/],
+  [
+    "done",
+    /^(?:(?:i'm|we're|all) )?(?:done|finished|stop|stop listening|that's all|that's it)$/,
+  ],
+  [
+    "skip",
+    /^(?:skip|cancel|none|never ?mind)(?: that| it| of those| of them)?$/,
+  ],
+] as const;
+
+/** A phrase that added nothing and waits for a choice. */
+export interface ChoicePrompt {
+  /** The phrase as the recognizer wrote it. */
+  phrase: string;
+  choices: ItemAddition[];
+  hiddenChoiceCount: number;
+  /** No library item matches each word of the phrase. */
+  isPartial: boolean;
+  /** The last answer, if it was both the number of one choice and the size of another. */
+  ambiguousNumber: number | null;
+}
+
+export type VoiceCommand =
+  | { type: "undo" | "done" | "skip" }
+  | { type: "add"; addition: ItemAddition }
+  | { type: "prompt"; prompt: ChoicePrompt };
+
+function normalizePhrase(phrase: string): string {
+  const words = phrase
+    .toLowerCase()
+    .replace(/’/g, "'")
+    .replace(/(\d),(?=\d{3})/g, "$1")
+    .replace(/[,;!?]|\.(?!\d)/g, " ");
+  return convertSpokenNumbers(words).replace(FILLER_PATTERN, "");
+}
+
+/** Returns `phrase` as a custom supply, or null if it names nothing. */
+export function createCustomAddition(phrase: string): ItemAddition | null {
+  const interpretation = interpretQuantities(normalizePhrase(phrase)).at(-1);
+  if (!interpretation?.query) return null;
+  const { query, ...counts } = interpretation;
+  const name =
+    query.charAt(0).toUpperCase() + query.slice(1, LIMITS.itemNameLength);
+  return { kind: "supply", libraryItemId: null, name, ...counts };
+}
+
+function parseItemPhrase(phrase: string): VoiceCommand {
+  const { matchType, candidates } = findSpokenItems(normalizePhrase(phrase));
+  if (matchType === "exact" && candidates[0])
+    return { type: "add", addition: candidates[0] };
+
+  const choices = candidates.slice(0, MAX_CHOICE_COUNT);
+  const isPartial = matchType === "partial";
+  const hiddenChoiceCount = isPartial ? 0 : candidates.length - choices.length;
+  return {
+    type: "prompt",
+    prompt: {
+      phrase,
+      choices,
+      hiddenChoiceCount,
+      isPartial,
+      ambiguousNumber: null,
+    },
+  };
+}
+
+function parseChoice(text: string, prompt: ChoicePrompt): VoiceCommand | null {
+  const ordinalChoice =
+    prompt.choices[ORDINALS.indexOf(text.replace(ORDINAL_PATTERN, "$1"))];
+  if (ordinalChoice) return { type: "add", addition: ordinalChoice };
+
+  const [, prefix, digit = ""] = CHOICE_PATTERN.exec(text) ?? [];
+  const addition = prompt.choices[Number(digit) - 1];
+  if (!addition) return null;
+
+  // After "Ace wrap", "four" can be the fourth choice or the 4-inch size.
+  const hasSpokenSize = ({ name }: ItemAddition): boolean =>
+    getSearchTerms(name).includes(digit);
+  const isAmbiguous =
+    prefix !== "option " &&
+    prefix !== "choice " &&
+    !hasSpokenSize(addition) &&
+    findSpokenItems(normalizePhrase(prompt.phrase)).candidates.some(
+      hasSpokenSize,
+    );
+  return isAmbiguous
+    ? { type: "prompt", prompt: { ...prompt, ambiguousNumber: Number(digit) } }
+    : { type: "add", addition };
+}
+
+/** Reads `text` as a missing detail of the prompt's phrase: "SH" after "3-0 Vicryl". */
+function parseRefinement(
+  text: string,
+  prompt: ChoicePrompt,
+): VoiceCommand | null {
+  const promptText = normalizePhrase(prompt.phrase);
+  const interpretation = interpretQuantities(promptText).at(-1);
+  if (prompt.isPartial || !interpretation) return null;
+
+  // A phrase that repeats a word of the prompt restates the item, with its own quantity.
+  const promptTerms = getSearchTerms(interpretation.query);
+  if (getSearchTerms(text).some((term) => promptTerms.includes(term)))
+    return null;
+
+  const { query } = interpretation;
+  const command = parseItemPhrase(
+    joinNeedleCodes(promptText).replace(query, () => `${query} with ${text}`),
+  );
+  return command.type === "prompt" && command.prompt.isPartial ? null : command;
+}
+
+function parseAnswer(text: string, prompt: ChoicePrompt): VoiceCommand | null {
+  if (/^(?:as )?(?:a )?custom(?: item)?$/.test(text)) {
+    const addition = createCustomAddition(prompt.phrase);
+    return addition && { type: "add", addition };
+  }
+  return parseChoice(text, prompt) ?? parseRefinement(text, prompt);
+}
+
+/** Returns what a hands-free `phrase` asks for. `prompt` is the choice on screen, if any. */
+export function parseVoiceCommand(
+  phrase: string,
+  prompt: ChoicePrompt | null,
+): VoiceCommand {
+  const boundedPhrase = phrase.slice(0, LIMITS.itemNameLength);
+  const text = normalizePhrase(boundedPhrase);
+  const [keyword] =
+    KEYWORD_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
+  if (keyword) return { type: keyword };
+  return (
+    (prompt && parseAnswer(text, prompt)) ?? parseItemPhrase(boundedPhrase)
+  );
+}
