@@ -1,0 +1,57 @@
+import { type CardContent, cardContentSchema } from "@/lib/cards/cardSchema";
+import { toLabelKey } from "@/lib/labelKey";
+import { LIMITS } from "@/lib/limits";
+import { getSearchWords } from "@/lib/searchText";
+
+import { describeSchemaError, type RowLocation } from "./importProblems";
+
+const SURGEON_TITLES = new Set(["dr", "prof", "mr", "ms", "mrs", "miss", "md"]);
+
+// The other fields, the items and the steps are validated row by row.
+const cardHeadingSchema = cardContentSchema.pick({
+  procedure: true,
+  surgeonName: true,
+});
+
+/** A card whose rows are still being read. */
+export interface CardDraft {
+  content: CardContent;
+  /** Its first row. */
+  location: RowLocation;
+  hasCardRow: boolean;
+}
+
+/** Returns a key that is equal for rows of one card, whatever their case, spacing and dots. */
+export function getDraftKey(...parts: (string | undefined)[]): string {
+  return toLabelKey(parts.join(" | ").replace(/[.'’]/g, " "));
+}
+
+/** Returns a key that is equal for "Dr. Ana Rivera" and "RIVERA, ANA" with the same procedure. */
+export function getDuplicateKey({
+  surgeonName,
+  procedure,
+}: CardContent): string {
+  const nameWords = getSearchWords(surgeonName ?? "").filter(
+    (word) => !SURGEON_TITLES.has(word),
+  );
+  return `${nameWords.sort().join(" ")}/${getSearchWords(procedure).join(" ")}`;
+}
+
+/** Returns why the card cannot be imported, or null. A card is never cut to fit a limit. */
+export function findDraftError({
+  content,
+  hasCardRow,
+}: CardDraft): string | null {
+  const { procedure, items, steps } = content;
+  const { error } = cardHeadingSchema.safeParse(content);
+  if (error) return describeSchemaError(error);
+  if (items.length > LIMITS.itemsPerCard) {
+    return `“${procedure}” has ${items.length} items, and a card holds at most ${LIMITS.itemsPerCard}.`;
+  }
+  if (steps.length > LIMITS.stepsPerCard) {
+    return `“${procedure}” has ${steps.length} steps, and a card holds at most ${LIMITS.stepsPerCard}.`;
+  }
+  // Otherwise a footer in the Surgeon or Procedure column would become a card.
+  const isEmpty = items.length === 0 && steps.length === 0;
+  return isEmpty && !hasCardRow ? "It has no items." : null;
+}

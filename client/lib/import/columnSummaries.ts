@@ -1,0 +1,34 @@
+import { type ColumnLayout, getDataRows } from "./columnLayouts";
+import type { ImportField } from "./importFields";
+
+const SAMPLE_ROW_COUNT = 200;
+const SAMPLE_VALUE_COUNT = 3;
+
+export interface ColumnSummary {
+  columnIndex: number;
+  title: string;
+  sampleValues: string[];
+  field: ImportField | null;
+}
+
+/** Describes the columns of `layout` that have a header or a value, from its first sheet. */
+export function getColumnSummaries(layout: ColumnLayout): ColumnSummary[] {
+  const [sheet] = layout.sheets;
+  if (!sheet) return [];
+  const headers = layout.hasHeader ? sheet.rows[sheet.headerIndex]?.cells : [];
+  const sampleRows = getDataRows(sheet, layout).slice(0, SAMPLE_ROW_COUNT);
+  return layout.fields.flatMap((field, columnIndex) => {
+    const header = headers?.[columnIndex];
+    const values = new Set(
+      sampleRows.map((row) => row.cells[columnIndex] ?? ""),
+    );
+    values.delete("");
+    if (!header && values.size === 0) return [];
+    return {
+      columnIndex,
+      title: header || `Column ${columnIndex + 1}`,
+      sampleValues: [...values].slice(0, SAMPLE_VALUE_COUNT),
+      field,
+    };
+  });
+}

@@ -1,0 +1,72 @@
+import Papa from "papaparse";
+
+import { findFieldByHeader, type ImportField } from "./importFields";
+import { findRowKind } from "./rowKinds";
+
+/** How many leading rows are searched for the header. */
+export const HEADER_SEARCH_ROW_COUNT = 40;
+
+const SAMPLE_LENGTH = 16 * 1024;
+// A tie goes to the tab, which leaves the commas in a single column of names alone.
+const DELIMITERS = ["\t", ",", ";", "|"];
+
+type Rows = readonly (readonly string[])[];
+
+/** Returns each header's field. Of several headers for one field, the most specific gets it. */
+export function mapHeaders(headers: readonly string[]): (ImportField | null)[] {
+  // "Item #" is a catalog number, not the item.
+  const matches = headers.map((header) =>
+    findFieldByHeader(header.replace(/#$/, " number")),
+  );
+  return matches.map((match, index) => {
+    if (!match || matches.indexOf(match) !== index) return null;
+    const hasBetterMatch = matches.some(
+      (other) => other?.value === match.value && other.rank < match.rank,
+    );
+    return hasBetterMatch ? null : match.value;
+  });
+}
+
+/** Returns the number of fields that `cells` name, or 0 if they are not a header. */
+function scoreHeader(cells: readonly string[]): number {
+  // "Supplies" or "Suture" is as likely a section title or an item's kind.
+  const fields = new Set(
+    mapHeaders(cells.filter((cell) => !findRowKind(cell))),
+  );
+  fields.delete(null);
+  const isHeader =
+    fields.has("name") ||
+    fields.has("quantity") ||
+    (fields.has("open") && fields.size > 1);
+  return isHeader ? fields.size : 0;
+}
+
+/** Returns the index of the row that names the most fields, or null if no row is a header. */
+export function findHeaderIndex(rows: Rows): number | null {
+  const scores = rows.map(scoreHeader);
+  const bestScore = Math.max(0, ...scores);
+  return bestScore === 0 ? null : scores.indexOf(bestScore);
+}
+
+/**
+ * Returns the delimiter under which `text` has the best header. Papa Parse's own guess compares
+ * row lengths, which a title or commas in item names mislead, so it only decides without a header.
+ */
+export function detectDelimiter(text: string): string {
+  const sample = text.slice(0, SAMPLE_LENGTH);
+  const scores = DELIMITERS.map((delimiter) => {
+    const { data } = Papa.parse<string[]>(sample, {
+      delimiter,
+      skipEmptyLines: "greedy",
+    });
+    const rows = data.slice(0, HEADER_SEARCH_ROW_COUNT);
+    return Math.max(0, ...rows.map(scoreHeader));
+  });
+  const bestScore = Math.max(...scores);
+  const bestDelimiter = DELIMITERS[scores.indexOf(bestScore)];
+  if (bestDelimiter && bestScore > 0) return bestDelimiter;
+
+  const { meta, errors } = Papa.parse(sample, { skipEmptyLines: true });
+  const isUndetected = errors.some((error) => error.type === "Delimiter");
+  return isUndetected || sample.includes("\t") ? "\t" : meta.delimiter;
+}

@@ -1,0 +1,130 @@
+import {
+  CARD_FIELD_LABELS,
+  HAND_LABELS,
+  ITEM_KIND_LABELS,
+  NO_SURGEON_LABEL,
+} from "@/lib/cards/cardLabels";
+import { type Card, type CardItem, ITEM_KINDS } from "@/lib/cards/cardSchema";
+import { joinDetails } from "@/lib/joinDetails";
+import {
+  getSectionQuantity,
+  PICK_SECTION_LABELS,
+} from "@/lib/pick-lists/pickList";
+
+import { type Html, html, type HtmlValue } from "./html";
+import {
+  type PrintContext,
+  renderAlert,
+  renderDocument,
+  renderFacts,
+  renderGroupRow,
+  renderItemDetails,
+  renderMultilineText,
+  renderQuantity,
+  renderTable,
+} from "./printLayout";
+
+export function buildCardHtml(card: Card, context: PrintContext): string {
+  const { formatDate } = context.dateFormat;
+  const surgeon = [card.surgeonName ?? NO_SURGEON_LABEL, card.surgeonTitle]
+    .filter(Boolean)
+    .join(", ");
+  return renderDocument(
+    {
+      documentType: "Preference card",
+      title: card.procedure,
+      subtitle: joinDetails(surgeon, card.specialty, card.facilityName),
+      status: joinDetails(
+        `Updated ${formatDate(card.updatedAt)}`,
+        card.verifiedAt && `Checked ${formatDate(card.verifiedAt)}`,
+      ),
+      body: [
+        renderAlert(card.alertText),
+        renderPreferences(card),
+        renderItems(card),
+        renderSteps(card),
+        renderNotes(card),
+      ],
+    },
+    context,
+  );
+}
+
+function renderPreferences(card: Card): HtmlValue {
+  return [
+    renderFacts(
+      [
+        [CARD_FIELD_LABELS.gloveSize, card.gloveSize],
+        [CARD_FIELD_LABELS.hand, card.hand && HAND_LABELS[card.hand]],
+        [CARD_FIELD_LABELS.music, card.music],
+      ],
+      "large",
+    ),
+    renderFacts(
+      [
+        [CARD_FIELD_LABELS.positionNotes, card.positionNotes],
+        [CARD_FIELD_LABELS.skinPreparation, card.skinPreparation],
+      ],
+      "regular",
+    ),
+  ];
+}
+
+function renderItems({ items, procedure, surgeonName }: Card): HtmlValue {
+  if (items.length === 0) return null;
+  const columns = [
+    // The header row repeats on each page, so a loose second page still names its card.
+    {
+      title: joinDetails(procedure, surgeonName),
+      width: "42%",
+      className: "running-title",
+    },
+    { title: PICK_SECTION_LABELS.open, width: "7%", className: "count" },
+    { title: PICK_SECTION_LABELS.hold, width: "11%", className: "count" },
+    { title: "Dose and notes" },
+  ];
+  const rows = ITEM_KINDS.map((kind) => {
+    const itemRows = items
+      .filter((item) => item.kind === kind)
+      .map(renderItemRow);
+    const title = ITEM_KIND_LABELS[kind].plural;
+    return (
+      itemRows.length > 0 && [renderGroupRow(title, columns.length), itemRows]
+    );
+  });
+  return renderTable("grouped", columns, rows);
+}
+
+function renderItemRow(item: CardItem): Html {
+  return html`<tr>
+    <td>${item.name}</td>
+    <td class="count">
+      ${renderQuantity(getSectionQuantity(item, "open"), "open")}
+    </td>
+    <td class="count">
+      ${renderQuantity(getSectionQuantity(item, "hold"), "hold")}
+    </td>
+    <td>${renderItemDetails(item)}</td>
+  </tr>`;
+}
+
+function renderSteps({ steps }: Card): HtmlValue {
+  const entries = steps.map(
+    (step) => html`<li>${renderMultilineText(step.text)}</li>`,
+  );
+  return (
+    steps.length > 0 &&
+    html`<h2>Steps</h2>
+      <ol>
+        ${entries}
+      </ol>`
+  );
+}
+
+function renderNotes({ notes }: Card): HtmlValue {
+  return (
+    notes &&
+    html`<h2>${CARD_FIELD_LABELS.notes}</h2>
+      <p class="paragraph">${renderMultilineText(notes)}</p>`
+  );
+}
