@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { useUnpaidShareNotice } from "@/hooks/useUnpaidShareNotice";
+import { AccountScreen } from "@/screens/account/AccountScreen";
 import { CardListScreen } from "@/screens/cards/CardListScreen";
 
 import { TabBar } from "./TabBar";
@@ -9,12 +11,14 @@ import type { TabRouteParams } from "./types";
 const Tabs = createBottomTabNavigator<TabRouteParams>();
 
 export function TabNavigator(): ReactElement {
+  useUnpaidShareNotice();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Cards" component={CardListScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
 }

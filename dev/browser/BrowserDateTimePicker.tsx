@@ -1,9 +1,10 @@
 import { format, isValid, parse } from "date-fns";
 import { type ReactElement, useState } from "react";
-import { Button, Modal } from "react-native";
 
+import { PickerFrame } from "@/services/date-time-picker/PickerFrame";
 import { mergePickedDate } from "@/services/mergePickedDate";
 import type { DateTimePickerProps } from "@/services/types";
+import { radii, spacing, textStyles, useColors } from "@/theme";
 
 const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };
 
@@ -14,26 +15,32 @@ export function BrowserDateTimePicker({
   onConfirm,
   onCancel,
 }: DateTimePickerProps): ReactElement {
+  const colors = useColors();
   const [text, setText] = useState(format(value, INPUT_FORMATS[mode]));
   const picked = parse(text, INPUT_FORMATS[mode], value);
   return (
-    <Modal
-      testID="date-time-picker"
-      aria-label={title}
-      onRequestClose={onCancel}
+    <PickerFrame
+      title={title}
+      canConfirm={isValid(picked)}
+      onConfirm={() => onConfirm(mergePickedDate(value, picked, mode))}
+      onCancel={onCancel}
     >
       <input
         type={mode}
         aria-label={title}
         value={text}
         onChange={(event) => setText(event.target.value)}
+        style={{
+          alignSelf: "stretch",
+          padding: spacing.lg,
+          border: `1px solid ${colors.controlBorder}`,
+          borderRadius: radii.field,
+          background: colors.background,
+          color: colors.text,
+          fontFamily: textStyles.title.fontFamily,
+          fontSize: textStyles.title.fontSize,
+        }}
       />
-      <Button title="Cancel" onPress={onCancel} />
-      <Button
-        title="Done"
-        disabled={!isValid(picked)}
-        onPress={() => onConfirm(mergePickedDate(value, picked, mode))}
-      />
-    </Modal>
+    </PickerFrame>
   );
 }

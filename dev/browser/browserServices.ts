@@ -7,6 +7,7 @@ import { getDeviceLocaleSettings } from "@/services/deviceLocaleSettings";
 import type { Services } from "@/services/types";
 
 import { getDevApiUrl } from "../apiUrl";
+import { browserBilling } from "./browserBilling";
 import { browserConnectivity } from "./browserConnectivity";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserDictation } from "./browserDictation";
@@ -38,11 +39,7 @@ export function createBrowserServices(): Services {
       playWarning: doNothing,
     },
     screenWakeLock: { acquire: () => doNothing },
-    billing: {
-      getPlan: async () => ({ plan: "free", planExpiresAt: null }),
-      purchase: async () => "unavailable",
-      restore: async () => ({ plan: "free", planExpiresAt: null }),
-    },
+    billing: browserBilling,
     dictation: createBrowserDictation(),
     reminders: browserReminders,
     printer: browserPrinter,

@@ -1,0 +1,30 @@
+import Download from "lucide-react-native/icons/download";
+import Upload from "lucide-react-native/icons/upload";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+
+export function PlanBenefits(): ReactElement {
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={Users} />}
+        title="One card for the whole team"
+        subtitle="Fix it once and every phone has the change."
+      />
+      <ListRow
+        leading={<IconTile icon={Download} />}
+        title="Start from a template"
+        subtitle="Download any card in the public library."
+      />
+      <ListRow
+        leading={<IconTile icon={Upload} />}
+        title="Publish your own"
+        subtitle="Share a setup, without the surgeon’s name."
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import Crown from "lucide-react-native/icons/crown";
+import RefreshCw from "lucide-react-native/icons/refresh-cw";
+import type { ReactElement } from "react";
+
+import { Badge } from "@/components/Badge";
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { SectionTitle } from "@/components/SectionTitle";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { usePlanSummary } from "@/hooks/usePlanSummary";
+import { showToast } from "@/stores/overlayStore";
+import { restorePurchases } from "@/stores/planActions";
+
+import { BILLING_MESSAGES } from "./billingMessages";
+
+const ACTION_LABELS = { free: "Upgrade", expired: "Renew" };
+
+export function PlanSection(): ReactElement {
+  const navigation = useNavigation();
+  const { state, title, detail } = usePlanSummary();
+  const restore = useAsyncAction(async () => {
+    const result = await restorePurchases();
+    showToast({ message: BILLING_MESSAGES[result].title });
+  });
+  return (
+    <>
+      <SectionTitle variant="overline" title="Plan" />
+      <ListGroup>
+        <ListRow
+          leading={<IconTile icon={Crown} />}
+          title={title}
+          subtitle={detail}
+          trailing={
+            state !== "active" && (
+              <Badge label={ACTION_LABELS[state]} color="accentText" />
+            )
+          }
+          hasChevron={state === "active"}
+          onPress={() => navigation.navigate("Upgrade")}
+        />
+        <ListRow
+          leading={<IconTile icon={RefreshCw} />}
+          title="Restore purchases"
+          subtitle={restore.isRunning ? "Checking…" : null}
+          onPress={restore.run}
+        />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import Copy from "lucide-react-native/icons/copy";
+import Share2 from "lucide-react-native/icons/share-2";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Panel } from "@/components/Panel";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useServices } from "@/hooks/useServices";
+import { buildInviteMessage, formatInviteCode } from "@/lib/teams/inviteCode";
+import type { Team } from "@/lib/teams/teamSchema";
+import { showToast } from "@/stores/overlayStore";
+import { spacing } from "@/theme";
+
+export function InviteCodePanel({ team }: { team: Team }): ReactElement {
+  const { clipboard, sharing } = useServices();
+  const share = useAsyncAction(() =>
+    sharing.shareText(buildInviteMessage(team)),
+  );
+  const copy = useAsyncAction(async () => {
+    await clipboard.writeText(team.inviteCode);
+    showToast({ message: "Invite code copied" });
+  });
+  return (
+    <Panel>
+      <AppText variant="overline" color="textMuted" isCentered>
+        Invite code
+      </AppText>
+      <AppText variant="code" isCentered selectable>
+        {formatInviteCode(team.inviteCode)}
+      </AppText>
+      <AppText variant="detail" color="textMuted" isCentered>
+        Anyone with Premium and this code joins as a viewer.
+      </AppText>
+      <View style={styles.buttons}>
+        <Button
+          variant="secondary"
+          icon={Copy}
+          label="Copy"
+          accessibilityLabel="Copy invite code"
+          style={styles.button}
+          onPress={copy.run}
+        />
+        <Button
+          icon={Share2}
+          label="Share"
+          accessibilityLabel="Share invite code"
+          style={styles.button}
+          onPress={share.run}
+        />
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    gap: spacing.sm,
+    marginTop: spacing.sm,
+  },
+  button: { flexGrow: 1 },
+});

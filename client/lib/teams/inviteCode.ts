@@ -1,0 +1,24 @@
+import { z } from "zod";
+
+import type { Team } from "./teamSchema";
+
+const INVITE_CODE_LENGTH = 8;
+
+/** Accepts any case, spacing and punctuation. */
+export const inviteCodeSchema = z
+  .string()
+  .overwrite((text) => text.replace(/[^a-z0-9]/gi, "").toUpperCase())
+  .length(
+    INVITE_CODE_LENGTH,
+    `Enter the ${INVITE_CODE_LENGTH} letters and digits of the code.`,
+  );
+
+/** Returns "ACDE 3479". */
+export function formatInviteCode(inviteCode: string): string {
+  const middle = INVITE_CODE_LENGTH / 2;
+  return `${inviteCode.slice(0, middle)} ${inviteCode.slice(middle)}`;
+}
+
+export function buildInviteMessage({ name, inviteCode }: Team): string {
+  return `Join ${name} on Scrubset. Open Account, Teams, Join a team, and enter ${formatInviteCode(inviteCode)}.`;
+}

@@ -1,0 +1,12 @@
+export type TeamRole = "owner" | "editor" | "viewer";
+
+export const TEAM_ROLE_LABELS: Record<TeamRole, string> = {
+  owner: "Owner",
+  editor: "Editor",
+  viewer: "Viewer",
+};
+
+/** Whether `role` may edit the team's cards and share its own. Undefined is a non-member. */
+export function canContribute(role: TeamRole | undefined): boolean {
+  return role === "owner" || role === "editor";
+}

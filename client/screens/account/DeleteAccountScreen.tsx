@@ -1,0 +1,112 @@
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Layers from "lucide-react-native/icons/layers";
+import Library from "lucide-react-native/icons/library";
+import UserX from "lucide-react-native/icons/user-x";
+import Users from "lucide-react-native/icons/users";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { BottomBar } from "@/components/BottomBar";
+import { Button } from "@/components/Button";
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SectionTitle } from "@/components/SectionTitle";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { formatCount } from "@/lib/formatCount";
+import type { RootScreenProps } from "@/navigation/types";
+import { requestConfirmation } from "@/stores/overlayStore";
+import { useRecordStore } from "@/stores/recordStore";
+import { deleteAccount, useSessionStore } from "@/stores/sessionStore";
+
+export function DeleteAccountScreen({
+  navigation,
+}: RootScreenProps<"DeleteAccount">): ReactElement {
+  const { user, memberships } = useSessionStore();
+  const { cards, cases } = useRecordStore();
+  const cardsLabel = formatCount(
+    countOwnedRecords(cards.values(), user?.id),
+    "card",
+  );
+  const casesLabel = formatCount(
+    countOwnedRecords(cases.values(), user?.id),
+    "case",
+  );
+  const ownedTeamNames = memberships
+    .filter(({ role }) => role === "owner")
+    .map(({ teamName }) => teamName);
+
+  const deletion = useAsyncAction(async () => {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete your account?",
+      message: `${user?.email} is deleted for good, with its ${cardsLabel}, ${casesLabel} and any templates you published.`,
+      confirmLabel: "Delete everything",
+      cancelLabel: "Keep my account",
+      isDestructive: true,
+    });
+    if (isConfirmed) await deleteAccount();
+  });
+
+  return (
+    <Screen>
+      <ScreenHeader title="Delete account" />
+      <ScreenScrollView>
+        <Banner
+          tone="warning"
+          title="This can’t be undone"
+          message="Save a copy of your cards and case log if you may need them."
+        />
+        <SectionTitle variant="overline" title="What is deleted" />
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={Layers} color="danger" />}
+            title={cardsLabel}
+            subtitle="Including those you shared with a team."
+          />
+          <ListRow
+            leading={<IconTile icon={CalendarDays} color="danger" />}
+            title={casesLabel}
+            subtitle="Your schedule and your whole case log."
+          />
+          {ownedTeamNames.length > 0 && (
+            <ListRow
+              leading={<IconTile icon={Users} color="danger" />}
+              title={ownedTeamNames.join(", ")}
+              subtitle="Teams you own end. Members keep their own cards."
+            />
+          )}
+          <ListRow
+            leading={<IconTile icon={Library} color="danger" />}
+            title="Your templates"
+            subtitle="Copies that others downloaded stay theirs."
+          />
+          <ListRow
+            leading={<IconTile icon={UserX} color="danger" />}
+            title="Your profile and plan"
+            subtitle="You’re signed out everywhere, and this phone is cleared."
+          />
+        </ListGroup>
+      </ScreenScrollView>
+      <BottomBar>
+        <Button
+          variant="danger"
+          label="Delete my account"
+          isLoading={deletion.isRunning}
+          onPress={deletion.run}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}
+
+function countOwnedRecords(
+  records: Iterable<{ ownerId: string; deletedAt: string | null }>,
+  userId: string | undefined,
+): number {
+  return [...records].filter(
+    ({ ownerId, deletedAt }) => ownerId === userId && deletedAt === null,
+  ).length;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { joinTeam } from "@/api/teams";
+import { TeamForm } from "@/components/teams/TeamForm";
+import { inviteCodeSchema } from "@/lib/teams/inviteCode";
+import type { RootScreenProps } from "@/navigation/types";
+import { getApiClient } from "@/stores/sessionStore";
+import { textStyles } from "@/theme";
+
+export function JoinTeamScreen({
+  navigation,
+}: RootScreenProps<"JoinTeam">): ReactElement {
+  return (
+    <TeamForm
+      title="Join a team"
+      description="Ask someone in the team for its invite code. You join as a viewer, and your own cards stay private."
+      submitLabel="Join team"
+      field={{
+        label: "Invite code",
+        autoCapitalize: "characters",
+        autoCorrect: false,
+        hasDictation: false,
+        style: textStyles.code,
+      }}
+      fieldSchema={inviteCodeSchema}
+      sendRequest={(inviteCode) => joinTeam(getApiClient(), { inviteCode })}
+      onSuccess={(team) =>
+        navigation.replace("TeamDetail", { teamId: team.id })
+      }
+    />
+  );
+}
