@@ -2,6 +2,10 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 
+import { useDictation } from "@/hooks/useDictation";
+
+import { DictationFeedback } from "./dictation/DictationFeedback";
+import { MicrophoneButton } from "./dictation/MicrophoneButton";
 import { IconButton } from "./IconButton";
 import { InputBox } from "./InputBox";
 
@@ -13,33 +17,44 @@ interface SearchFieldProps {
   onChangeText: (text: string) => void;
 }
 
+/** A search box. A dictated phrase replaces its text. */
 export function SearchField({
   label,
   placeholder,
   value,
   onChangeText,
 }: SearchFieldProps): ReactElement {
+  const dictation = useDictation({ onPhrase: onChangeText });
   return (
-    <InputBox
-      role="searchbox"
-      aria-label={label}
-      icon={Search}
-      placeholder={placeholder}
-      value={value}
-      onChangeText={onChangeText}
-      autoCapitalize="none"
-      autoCorrect={false}
-      enterKeyHint="search"
-      trailing={
-        value !== "" && (
-          <IconButton
-            icon={X}
-            label="Clear search"
-            variant="plain"
-            onPress={() => onChangeText("")}
-          />
-        )
-      }
-    />
+    <DictationFeedback dictation={dictation}>
+      <InputBox
+        role="searchbox"
+        aria-label={label}
+        icon={Search}
+        placeholder={placeholder}
+        value={value}
+        onChangeText={(text) => {
+          dictation.dismissError();
+          onChangeText(text);
+        }}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        isHighlighted={dictation.status !== "idle"}
+        trailing={
+          <>
+            {value !== "" && (
+              <IconButton
+                icon={X}
+                label="Clear search"
+                variant="plain"
+                onPress={() => onChangeText("")}
+              />
+            )}
+            <MicrophoneButton dictation={dictation} fieldLabel="search" />
+          </>
+        }
+      />
+    </DictationFeedback>
   );
 }

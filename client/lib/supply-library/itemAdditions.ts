@@ -1,4 +1,5 @@
 import type { CardItem } from "@/lib/cards/cardSchema";
+import { joinDetails } from "@/lib/joinDetails";
 import { LIMITS } from "@/lib/limits";
 
 import type { LibraryItem } from "./libraryItems";
@@ -98,4 +99,11 @@ export function countAddedItems(
   return items.filter(
     (item) => item.quantity > (initialQuantities.get(item.id) ?? 0),
   ).length;
+}
+
+/** Returns "×2", "×1 · hold" or "×3 · 1 on hold". */
+export function describeCounts({ quantity, holdQuantity }: ItemCounts): string {
+  const holdText =
+    holdQuantity === quantity ? "hold" : `${holdQuantity} on hold`;
+  return joinDetails(`×${quantity}`, holdQuantity > 0 && holdText);
 }

@@ -144,6 +144,8 @@ export function parseVoiceCommand(
   const text = normalizePhrase(boundedPhrase);
   const [keyword] =
     KEYWORD_PATTERNS.find(([, pattern]) => pattern.test(text)) ?? [];
+  // The phrase behind a prompt added nothing, so undoing it must not remove an earlier item.
+  if (keyword === "undo" && prompt) return { type: "skip" };
   if (keyword) return { type: keyword };
   return (
     (prompt && parseAnswer(text, prompt)) ?? parseItemPhrase(boundedPhrase)

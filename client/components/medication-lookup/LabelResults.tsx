@@ -1,0 +1,85 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Pill from "lucide-react-native/icons/pill";
+import SearchX from "lucide-react-native/icons/search-x";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyView } from "@/components/EmptyView";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { SkeletonList } from "@/components/SkeletonList";
+import { useMedicationLabels } from "@/hooks/useMedicationLabels";
+import type { CardItem } from "@/lib/cards/cardSchema";
+import { runAndReportError } from "@/stores/overlayStore";
+import { useSyncStore } from "@/stores/syncStore";
+
+/** `labelSetId` is null when the user keeps the search text as free text. */
+export type MedicationSelection = Pick<CardItem, "name" | "labelSetId">;
+
+interface LabelResultsProps {
+  query: string;
+  onSelect: (selection: MedicationSelection) => void;
+}
+
+export function LabelResults({
+  query,
+  onSelect,
+}: LabelResultsProps): ReactElement {
+  const { data: labels, isError, refetch } = useMedicationLabels(query);
+  const isOnline = useSyncStore((state) => state.isOnline);
+  const freeTextButton = (
+    <Button
+      label={`Use “${query}”`}
+      onPress={() => onSelect({ name: query, labelSetId: null })}
+    />
+  );
+
+  if (query === "") {
+    return (
+      <EmptyView
+        icon={Pill}
+        title="Find a medication"
+        message="The lookup fills in the name. You enter the dose."
+      />
+    );
+  }
+  if (isError) {
+    return (
+      <EmptyView
+        icon={CloudOff}
+        title={isOnline ? "Couldn’t look that up" : "You’re offline"}
+        message="You can still use the name as you typed it."
+      >
+        {freeTextButton}
+        <Button
+          variant="secondary"
+          label="Try again"
+          onPress={() => runAndReportError(refetch)}
+        />
+      </EmptyView>
+    );
+  }
+  if (!labels) return <SkeletonList label="Searching labels" />;
+  if (labels.length === 0) {
+    return (
+      <EmptyView
+        icon={SearchX}
+        title="No matching label"
+        message="Try the generic name, or use the name as you typed it."
+      >
+        {freeTextButton}
+      </EmptyView>
+    );
+  }
+  return (
+    <ListGroup>
+      {labels.map(({ name, setId }) => (
+        <ListRow
+          key={name}
+          title={name}
+          onPress={() => onSelect({ name, labelSetId: setId })}
+        />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,110 @@
+import Minus from "lucide-react-native/icons/minus";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { Pressable, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { IconButton } from "@/components/IconButton";
+import { ListRow } from "@/components/ListRow";
+import type { ItemAdditions } from "@/hooks/useItemAdditions";
+import { useServices } from "@/hooks/useServices";
+import {
+  createAddition,
+  findCardItem,
+} from "@/lib/supply-library/itemAdditions";
+import type { LibraryItem } from "@/lib/supply-library/libraryItems";
+import { showToast } from "@/stores/overlayStore";
+
+import { PacketColorBar } from "./PacketColorBar";
+
+interface LibraryItemRowProps {
+  item: LibraryItem;
+  subtitle: string;
+  additions: ItemAdditions;
+}
+
+/** A tap anywhere on the row adds one. Screen readers get its buttons instead. */
+export function LibraryItemRow({
+  item,
+  subtitle,
+  additions,
+}: LibraryItemRowProps): ReactElement {
+  const { haptics } = useServices();
+  const addition = createAddition(item);
+  const quantity = findCardItem(additions.items, addition)?.quantity ?? 0;
+
+  function addOne(): void {
+    const limitMessage = additions.add(addition);
+    if (limitMessage) {
+      haptics.playWarning();
+      showToast({ message: limitMessage, isError: true });
+    } else {
+      haptics.playSelection();
+    }
+  }
+
+  function removeOne(): void {
+    haptics.playSelection();
+    additions.revert(addition);
+  }
+
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      onPress={addOne}
+      style={({ pressed }) => pressed && styles.pressed}
+    >
+      <ListRow
+        title={item.name}
+        subtitle={subtitle}
+        leading={<PacketColorBar libraryItemId={item.id} />}
+        trailing={
+          <View style={styles.controls}>
+            {quantity > 0 && (
+              <>
+                <IconButton
+                  icon={Minus}
+                  label={`Remove one ${item.name}`}
+                  onPress={removeOne}
+                />
+                <View
+                  accessible
+                  role="status"
+                  aria-live="polite"
+                  aria-label={`${item.name}, quantity ${quantity}`}
+                >
+                  <AppText
+                    variant="heading"
+                    isCentered
+                    isTabular
+                    style={styles.quantity}
+                  >
+                    {quantity}
+                  </AppText>
+                </View>
+              </>
+            )}
+            <IconButton
+              icon={Plus}
+              label={`Add ${item.name}`}
+              variant={quantity > 0 ? "accent" : "outlined"}
+              onPress={addOne}
+            />
+          </View>
+        }
+      />
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  controls: {
+    flexDirection: "row",
+    alignItems: "center",
+    marginVertical: -2,
+    marginRight: -4,
+  },
+  quantity: { minWidth: 28 },
+});

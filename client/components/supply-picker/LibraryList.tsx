@@ -1,0 +1,94 @@
+import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import Clock from "lucide-react-native/icons/clock";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useEffect, useRef } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyView } from "@/components/EmptyView";
+import { ListGroupCell } from "@/components/ListGroup";
+import { SectionTitle } from "@/components/SectionTitle";
+import type { ItemAdditions } from "@/hooks/useItemAdditions";
+import {
+  getItemSubtitle,
+  type PickerFilter,
+  type PickerRow,
+} from "@/lib/supply-library/pickerRows";
+import { spacing } from "@/theme";
+
+import { LibraryItemRow } from "./LibraryItemRow";
+
+interface LibraryListProps {
+  rows: readonly PickerRow[];
+  query: string;
+  filter: PickerFilter;
+  additions: ItemAdditions;
+}
+
+export function LibraryList({
+  rows,
+  query,
+  filter,
+  additions,
+}: LibraryListProps): ReactElement {
+  const listRef = useRef<FlashListRef<PickerRow>>(null);
+  const SheetScrollable = useBottomSheetScrollableCreator();
+
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [query, filter]);
+
+  function renderRow({ item: row }: { item: PickerRow }): ReactElement {
+    if (row.type === "header") {
+      return (
+        <View style={styles.header}>
+          <SectionTitle variant="overline" title={row.title} />
+        </View>
+      );
+    }
+    return (
+      <ListGroupCell isFirst={row.isFirst} isLast={row.isLast}>
+        <LibraryItemRow
+          item={row.item}
+          subtitle={getItemSubtitle(row.item, query)}
+          additions={additions}
+        />
+      </ListGroupCell>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      renderScrollComponent={SheetScrollable}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListEmptyComponent={
+        query === "" ? (
+          <EmptyView
+            icon={Clock}
+            title="No recent items"
+            message="Items you add show up here for the next card."
+          />
+        ) : (
+          <EmptyView
+            icon={SearchX}
+            title="Not in the library"
+            message="Check the size and spelling, or add it as a custom item."
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  header: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+});

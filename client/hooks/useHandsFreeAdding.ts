@@ -1,0 +1,94 @@
+import { useEffect, useEffectEvent, useState } from "react";
+
+import type { ItemAddition } from "@/lib/supply-library/itemAdditions";
+import {
+  type ChoicePrompt,
+  parseVoiceCommand,
+  type VoiceCommand,
+} from "@/lib/supply-library/voiceCommands";
+
+import { type DictationControls, useDictation } from "./useDictation";
+import type { ItemAdditions } from "./useItemAdditions";
+import { useServices } from "./useServices";
+
+const SILENCE_TIMEOUT_MS = 90_000;
+
+/** The outcome of the last phrase. */
+export type HandsFreeOutcome =
+  | { type: "added" | "removed"; addition: ItemAddition }
+  | { type: "prompt"; prompt: ChoicePrompt }
+  | { type: "refused"; message: string };
+
+interface HandsFreeAdding {
+  dictation: DictationControls;
+  outcome: HandsFreeOutcome | null;
+  /** Newest first. */
+  history: readonly ItemAddition[];
+  runCommand: (command: VoiceCommand) => void;
+}
+
+/** Listens from mount, and turns each phrase into a change of the card's items. */
+export function useHandsFreeAdding(
+  additions: ItemAdditions,
+  onDone: () => void,
+): HandsFreeAdding {
+  const { haptics, screenWakeLock } = useServices();
+  const [outcome, setOutcome] = useState<HandsFreeOutcome | null>(null);
+  const [history, setHistory] = useState<readonly ItemAddition[]>([]);
+
+  function showWarning(warning: HandsFreeOutcome): void {
+    haptics.playWarning();
+    setOutcome(warning);
+  }
+
+  function addItem(addition: ItemAddition): void {
+    const limitMessage = additions.add(addition);
+    if (limitMessage)
+      return showWarning({ type: "refused", message: limitMessage });
+    haptics.playSuccess();
+    setHistory((current) => [addition, ...current]);
+    setOutcome({ type: "added", addition });
+  }
+
+  function undoLastAddition(): void {
+    const [addition, ...earlierAdditions] = history;
+    if (!addition)
+      return showWarning({ type: "refused", message: "Nothing to undo." });
+    additions.revert(addition);
+    haptics.playSelection();
+    setHistory(earlierAdditions);
+    setOutcome({ type: "removed", addition });
+  }
+
+  function runCommand(command: VoiceCommand): void {
+    switch (command.type) {
+      case "add":
+        return addItem(command.addition);
+      case "prompt":
+        return showWarning(command);
+      case "undo":
+        return undoLastAddition();
+      case "skip":
+        return setOutcome(null);
+      case "done":
+        return onDone();
+    }
+  }
+
+  const prompt = outcome?.type === "prompt" ? outcome.prompt : null;
+  const dictation = useDictation({
+    isContinuous: true,
+    silenceTimeoutMs: SILENCE_TIMEOUT_MS,
+    onPhrase: (phrase) => runCommand(parseVoiceCommand(phrase, prompt)),
+  });
+  const startListening = useEffectEvent(dictation.start);
+  const isListening = dictation.status !== "idle";
+
+  useEffect(() => startListening(), []);
+  useEffect(
+    () => (isListening ? screenWakeLock.acquire() : undefined),
+    [isListening, screenWakeLock],
+  );
+
+  return { dictation, outcome, history, runCommand };
+}

@@ -1,0 +1,43 @@
+import type { CardItem } from "@/lib/cards/cardSchema";
+import {
+  applyAddition,
+  findLimitMessage,
+  type ItemAddition,
+  revertAddition,
+} from "@/lib/supply-library/itemAdditions";
+
+import { useRecordRecentItem } from "./useRecentItems";
+import { useServices } from "./useServices";
+
+export type ChangeItems = (update: (items: CardItem[]) => CardItem[]) => void;
+
+export interface ItemAdditions {
+  items: readonly CardItem[];
+  /** Returns null, or the message of the limit that refused `addition`. */
+  add: (addition: ItemAddition) => string | null;
+  revert: (addition: ItemAddition) => void;
+}
+
+/** Connects the picker's taps and phrases to a card's `items`. */
+export function useItemAdditions(
+  items: readonly CardItem[],
+  onChangeItems: ChangeItems,
+): ItemAdditions {
+  const { createId } = useServices();
+  const recordRecentItem = useRecordRecentItem();
+
+  function add(addition: ItemAddition): string | null {
+    const limitMessage = findLimitMessage(items, addition);
+    if (limitMessage) return limitMessage;
+    const newItemId = createId();
+    onChangeItems((current) => applyAddition(current, addition, newItemId));
+    if (addition.libraryItemId) recordRecentItem(addition.libraryItemId);
+    return null;
+  }
+
+  function revert(addition: ItemAddition): void {
+    onChangeItems((current) => revertAddition(current, addition));
+  }
+
+  return { items, add, revert };
+}

@@ -1,0 +1,12 @@
+import { usePrefetchQuery } from "@tanstack/react-query";
+import { useEffect } from "react";
+
+import { startIndexing } from "@/lib/supply-library/searchIndex";
+
+import { recentItemsQuery } from "./useRecentItems";
+
+/** Loads the recent items and builds the search index before the supply picker needs them. */
+export function useSupplyPickerPreload(): void {
+  usePrefetchQuery(recentItemsQuery);
+  useEffect(() => startIndexing(), []);
+}
