@@ -1,4 +1,6 @@
-import type { CardContent, Hand, ItemKind } from "./cardSchema";
+import { formatAge } from "@/lib/formatAge";
+
+import type { Card, CardContent, Hand, ItemKind } from "./cardSchema";
 
 export const ITEM_KIND_LABELS: Record<
   ItemKind,
@@ -39,3 +41,36 @@ export const CARD_FIELD_LABELS: Record<CardField, string> = {
 };
 
 export const NO_SURGEON_LABEL = "No surgeon yet";
+
+/** Returns the field as the user reads it, or null when it is empty. */
+export function formatCardField(
+  card: Partial<CardContent>,
+  field: CardField,
+): string | null {
+  if (field === "hand") return card.hand ? HAND_LABELS[card.hand] : null;
+  const text = card[field] ?? "";
+  return text === "" ? null : text;
+}
+
+export interface LabelledValue {
+  label: string;
+  value: string;
+}
+
+/** Returns the label and text of each of `fields` that is not empty. */
+export function listFilledFields(
+  card: Partial<CardContent>,
+  fields: readonly CardField[],
+): LabelledValue[] {
+  return fields.flatMap((field) => {
+    const value = formatCardField(card, field);
+    return value === null ? [] : [{ label: CARD_FIELD_LABELS[field], value }];
+  });
+}
+
+/** Returns "updated 3 days ago", and on a team card also "by Sam Lee". */
+export function formatLastUpdate(card: Card, now: Date): string {
+  const author =
+    card.teamId && card.updatedByName ? ` by ${card.updatedByName}` : "";
+  return `updated ${formatAge(card.updatedAt, now)}${author}`;
+}

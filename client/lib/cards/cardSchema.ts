@@ -23,6 +23,9 @@ export const ITEM_KINDS = [
 
 export const HANDS = ["left", "right", "ambi"] as const;
 
+export const ITEM_LIMIT_MESSAGE = `A card holds at most ${LIMITS.itemsPerCard} items.`;
+export const STEP_LIMIT_MESSAGE = `A card holds at most ${LIMITS.stepsPerCard} steps.`;
+
 const shortTextSchema = createOptionalTextSchema(LIMITS.shortTextLength);
 const longTextSchema = createOptionalTextSchema(LIMITS.longTextLength);
 const quantityMessage = `Use a quantity from 1 to ${LIMITS.itemQuantity}.`;
@@ -47,7 +50,7 @@ export const cardItemSchema = z
     message: "Hold cannot be more than the quantity.",
   });
 
-const workflowStepSchema = z.object({
+export const workflowStepSchema = z.object({
   id: z.uuid(),
   order: z.int().min(0),
   text: createRequiredTextSchema(LIMITS.longTextLength, "Describe this step."),
@@ -71,18 +74,10 @@ export const cardContentSchema = z.object({
   positionNotes: longTextSchema,
   skinPreparation: longTextSchema,
   notes: createTextSchema(LIMITS.notesLength),
-  items: z
-    .array(cardItemSchema)
-    .max(
-      LIMITS.itemsPerCard,
-      `A card holds at most ${LIMITS.itemsPerCard} items.`,
-    ),
+  items: z.array(cardItemSchema).max(LIMITS.itemsPerCard, ITEM_LIMIT_MESSAGE),
   steps: z
     .array(workflowStepSchema)
-    .max(
-      LIMITS.stepsPerCard,
-      `A card holds at most ${LIMITS.stepsPerCard} steps.`,
-    ),
+    .max(LIMITS.stepsPerCard, STEP_LIMIT_MESSAGE),
 });
 
 export type ItemKind = (typeof ITEM_KINDS)[number];
