@@ -23,6 +23,7 @@ import { Touchable } from "./Touchable";
 const LABEL_COLORS = {
   primary: "onAccentFill",
   secondary: "text",
+  pill: "text",
   danger: "danger",
   link: "accentText",
   plain: "textMuted",
@@ -31,7 +32,7 @@ const LABEL_COLORS = {
 interface ButtonProps {
   label: string;
   onPress: () => void;
-  /** "link" and "plain" have no fill. */
+  /** "pill" is for headers; "link" and "plain" have no fill. */
   variant?: keyof typeof LABEL_COLORS;
   icon?: LucideIcon;
   accessibilityLabel?: string;
@@ -98,6 +99,11 @@ const useStyles = createThemedStyles((colors) => ({
   primary: { backgroundColor: colors.accentFill },
   secondary: { backgroundColor: colors.surfaceRaised },
   danger: { backgroundColor: getTint(colors.danger) },
+  pill: {
+    minHeight: sizes.touchTarget,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceRaised,
+  },
   link: unfilledStyle,
   plain: unfilledStyle,
 }));

@@ -10,7 +10,7 @@ import type { TransferRouteParams } from "./transferScreens";
 
 export type TabRouteParams = {
   Cards: undefined;
-  Schedule: undefined;
+  Schedule: { dayKey?: string } | undefined;
   Library: undefined;
   Account: undefined;
 };

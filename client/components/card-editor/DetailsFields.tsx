@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+
+import { FormTextField } from "@/components/FormTextField";
+import { CARD_FIELD_LABELS } from "@/lib/cards/cardLabels";
+import { listRecentCards } from "@/lib/cards/surgeonProfiles";
+import { listDistinctLabels } from "@/lib/distinctLabels";
+import { COMMON_SPECIALTIES } from "@/lib/specialties";
+import { useRecordStore } from "@/stores/recordStore";
+
+import { SuggestedTextField } from "./SuggestedTextField";
+import { SurgeonProfileOffer } from "./SurgeonProfileOffer";
+import type { CardFormProps } from "./types";
+
+export function DetailsFields({ form }: CardFormProps): ReactElement {
+  // Read once, so that a sync does not move a suggestion under the user's finger.
+  const [recentCards] = useState(() =>
+    listRecentCards(useRecordStore.getState().cards),
+  );
+  const surgeonNames = recentCards.map((card) => card.surgeonName);
+  const specialties = recentCards.map((card) => card.specialty);
+  const facilityNames = recentCards.map((card) => card.facilityName);
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="procedure"
+        label={CARD_FIELD_LABELS.procedure}
+        placeholder="Name of the procedure"
+        autoCorrect={false}
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
+      <SuggestedTextField
+        form={form}
+        name="surgeonName"
+        placeholder="Whose card is this?"
+        suggestions={listDistinctLabels(surgeonNames)}
+      />
+      <SurgeonProfileOffer form={form} recentCards={recentCards} />
+      <FormTextField
+        control={form.control}
+        name="surgeonTitle"
+        label={CARD_FIELD_LABELS.surgeonTitle}
+        placeholder="Attending, fellow…"
+      />
+      <SuggestedTextField
+        form={form}
+        name="specialty"
+        placeholder="Choose or type one"
+        suggestions={listDistinctLabels([
+          ...specialties,
+          ...COMMON_SPECIALTIES,
+        ])}
+      />
+      <SuggestedTextField
+        form={form}
+        name="facilityName"
+        placeholder="Hospital or center"
+        suggestions={listDistinctLabels(facilityNames)}
+      />
+      <FormTextField
+        control={form.control}
+        name="alertText"
+        label={CARD_FIELD_LABELS.alertText}
+        placeholder="Latex-free, no Foley…"
+        hint="Pinned to the top of the card."
+        multiline
+      />
+    </>
+  );
+}

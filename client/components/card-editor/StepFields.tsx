@@ -1,0 +1,124 @@
+import ArrowDown from "lucide-react-native/icons/arrow-down";
+import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Plus from "lucide-react-native/icons/plus";
+import Trash from "lucide-react-native/icons/trash";
+import { type ReactElement, useState } from "react";
+import { useFieldArray } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/Button";
+import { FormTextField } from "@/components/FormTextField";
+import { IconButton } from "@/components/IconButton";
+import { useServices } from "@/hooks/useServices";
+import { STEP_LIMIT_MESSAGE, type WorkflowStep } from "@/lib/cards/cardSchema";
+import { LIMITS } from "@/lib/limits";
+import { showToast, showUndoToast } from "@/stores/overlayStore";
+import { spacing } from "@/theme";
+
+import type { CardFormProps } from "./types";
+
+export function StepFields({ form }: CardFormProps): ReactElement {
+  const { createId } = useServices();
+  const { fields, insert, remove, move } = useFieldArray({
+    control: form.control,
+    name: "steps",
+    keyName: "key",
+  });
+  const [addedStepId, setAddedStepId] = useState<string>();
+
+  function insertStep(index: number, step: WorkflowStep): void {
+    if (form.getValues("steps").length < LIMITS.stepsPerCard)
+      insert(index, step, { shouldFocus: false });
+    else showToast({ message: STEP_LIMIT_MESSAGE, isError: true });
+  }
+
+  function addStep(index: number): void {
+    const id = createId();
+    setAddedStepId(id);
+    insertStep(index, { id, order: index, text: "" });
+  }
+
+  function removeStep(index: number): void {
+    const step = { ...form.getValues(`steps.${index}`) };
+    remove(index);
+    if (step.text !== "")
+      showUndoToast("Step removed", () => insertStep(index, step));
+  }
+
+  return (
+    <>
+      {fields.map((step, index) => (
+        <FormTextField
+          key={step.key}
+          control={form.control}
+          name={`steps.${index}.text`}
+          label={`Step ${index + 1}`}
+          placeholder="What happens next?"
+          autoFocus={step.id === addedStepId}
+          multiline
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => addStep(index + 1)}
+          labelTrailing={
+            <StepButtons
+              index={index}
+              isLast={index === fields.length - 1}
+              onMove={move}
+              onRemove={removeStep}
+            />
+          }
+        />
+      ))}
+      <Button
+        variant="secondary"
+        icon={Plus}
+        label="Add step"
+        onPress={() => addStep(fields.length)}
+      />
+    </>
+  );
+}
+
+interface StepButtonsProps {
+  index: number;
+  isLast: boolean;
+  onMove: (fromIndex: number, toIndex: number) => void;
+  onRemove: (index: number) => void;
+}
+
+function StepButtons({
+  index,
+  isLast,
+  onMove,
+  onRemove,
+}: StepButtonsProps): ReactElement {
+  const name = `step ${index + 1}`;
+  return (
+    <View style={styles.buttons}>
+      <IconButton
+        variant="plain"
+        icon={ArrowUp}
+        label={`Move ${name} up`}
+        isDisabled={index === 0}
+        onPress={() => onMove(index, index - 1)}
+      />
+      <IconButton
+        variant="plain"
+        icon={ArrowDown}
+        label={`Move ${name} down`}
+        isDisabled={isLast}
+        onPress={() => onMove(index, index + 1)}
+      />
+      <IconButton
+        variant="plain"
+        icon={Trash}
+        label={`Remove ${name}`}
+        onPress={() => onRemove(index)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", marginTop: -spacing.md, marginBottom: -6 },
+});

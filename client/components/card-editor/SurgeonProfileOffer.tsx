@@ -1,0 +1,51 @@
+import UserRoundCheck from "lucide-react-native/icons/user-round-check";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { Banner } from "@/components/Banner";
+import { toSurgeonKey } from "@/lib/cards/cardKeys";
+import type { Card } from "@/lib/cards/cardSchema";
+import {
+  findSurgeonProfile,
+  formatProfile,
+  PROFILE_FIELDS,
+} from "@/lib/cards/surgeonProfiles";
+
+import type { CardFormProps } from "./types";
+
+interface SurgeonProfileOfferProps extends CardFormProps {
+  recentCards: readonly Card[];
+}
+
+/** Offers the title, gloves, hand and music of a known surgeon who has just been entered. */
+export function SurgeonProfileOffer({
+  form,
+  recentCards,
+}: SurgeonProfileOfferProps): ReactElement | null {
+  const surgeonName = useWatch({ control: form.control, name: "surgeonName" });
+  const surgeonKey = toSurgeonKey(surgeonName);
+  const [answeredSurgeonKey, setAnsweredSurgeonKey] = useState(surgeonKey);
+  if (surgeonKey === answeredSurgeonKey) return null;
+  const profile = findSurgeonProfile(recentCards, surgeonName);
+  if (Object.keys(profile).length === 0) return null;
+
+  function applyProfile(): void {
+    for (const field of PROFILE_FIELDS) {
+      const value = profile[field];
+      if (value !== undefined)
+        form.setValue(field, value, { shouldDirty: true });
+    }
+    setAnsweredSurgeonKey(surgeonKey);
+  }
+
+  return (
+    <Banner
+      tone="info"
+      icon={UserRoundCheck}
+      title={`From ${surgeonName?.trim()}’s other cards`}
+      message={formatProfile(profile)}
+      action={{ label: "Use these details", onPress: applyProfile }}
+      onDismiss={() => setAnsweredSurgeonKey(surgeonKey)}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useDebounce } from "use-debounce";
+
+import { Button } from "@/components/Button";
+import { ChipBar } from "@/components/ChipBar";
+import { EmptyView } from "@/components/EmptyView";
+import { SearchField } from "@/components/SearchField";
+import {
+  countSpecialties,
+  filterBySpecialty,
+  searchCards,
+} from "@/lib/cards/cardList";
+import type { Card } from "@/lib/cards/cardSchema";
+import { spacing } from "@/theme";
+
+import { GroupedCardList } from "./GroupedCardList";
+
+const SEARCH_DELAY_MS = 50;
+
+interface CardBrowserProps {
+  cards: readonly Card[];
+  /** Shown above the cards, except during a search. */
+  header: ReactElement;
+}
+
+/** The search field, the specialty filter and the cards that match them. */
+export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
+  const [searchText, setSearchText] = useState("");
+  const [query] = useDebounce(searchText, SEARCH_DELAY_MS, { leading: true });
+  const [selectedKey, setSelectedKey] = useState<string | null>(null);
+
+  const specialties = countSpecialties(cards);
+  // The selection lapses when its last card is deleted or moved.
+  const specialtyKey = specialties.some(({ key }) => key === selectedKey)
+    ? selectedKey
+    : null;
+  const matches = searchCards(cards, query);
+  const matchCounts = new Map(
+    countSpecialties(matches).map(({ key, count }) => [key, count]),
+  );
+  const options = [
+    { value: null, label: `All ${matches.length}` },
+    ...specialties.map(({ key, name }) => ({
+      value: key,
+      label: `${name} ${matchCounts.get(key) ?? 0}`,
+    })),
+  ];
+
+  function clearFilters(): void {
+    setSearchText("");
+    setSelectedKey(null);
+  }
+
+  return (
+    <>
+      <View style={styles.filters}>
+        <SearchField
+          label="Search cards"
+          placeholder="Procedure or surgeon"
+          value={searchText}
+          onChangeText={setSearchText}
+        />
+        {specialties.length > 0 && (
+          <ChipBar
+            label="Specialty filter"
+            options={options}
+            value={specialtyKey}
+            onChange={setSelectedKey}
+          />
+        )}
+      </View>
+      <GroupedCardList
+        cards={filterBySpecialty(matches, specialtyKey)}
+        filterKey={`${specialtyKey}:${query}`}
+        header={query === "" ? header : null}
+        emptyView={
+          <EmptyView
+            icon={SearchX}
+            title="No matching cards"
+            message="Try the start of a procedure or a surgeon’s name, like “lap chole”."
+          >
+            <Button
+              variant="secondary"
+              label="Show all cards"
+              onPress={clearFilters}
+            />
+          </EmptyView>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  filters: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.sm,
+  },
+});

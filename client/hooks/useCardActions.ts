@@ -1,0 +1,60 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+
+import type { Card } from "@/lib/cards/cardSchema";
+import { RETENTION_DAYS } from "@/lib/cards/deletedCards";
+import {
+  deleteCard,
+  duplicateCard,
+  restoreCard,
+  setVerifiedAt,
+} from "@/stores/cardActions";
+import {
+  requestConfirmation,
+  showToast,
+  showUndoToast,
+} from "@/stores/overlayStore";
+
+import { useAsyncAction } from "./useAsyncAction";
+import { useServices } from "./useServices";
+
+export interface CardActions {
+  openDuplicate: () => void;
+  markChecked: () => void;
+  confirmDelete: () => void;
+}
+
+/** The actions of the card's detail screen. */
+export function useCardActions(card: Card): CardActions {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+
+  const { run: openDuplicate } = useAsyncAction(async () => {
+    const cardId = await duplicateCard(card);
+    navigation.dispatch(StackActions.replace("CardDetail", { cardId }));
+    showToast({ message: "Duplicated. This is your own copy." });
+  });
+
+  const { run: markChecked } = useAsyncAction(async () => {
+    await setVerifiedAt(card.id, new Date().toISOString());
+    haptics.playSuccess();
+    showUndoToast("Marked as checked", () =>
+      setVerifiedAt(card.id, card.verifiedAt),
+    );
+  });
+
+  const { run: confirmDelete } = useAsyncAction(async () => {
+    const audience = card.teamId ? " for the whole team" : "";
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this card?",
+      message: `“${card.procedure}” will be removed${audience}. You can restore it from Recently deleted for ${RETENTION_DAYS} days.`,
+      confirmLabel: "Delete card",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteCard(card.id);
+    navigation.goBack();
+    showUndoToast("Card deleted", () => restoreCard(card.id));
+  });
+
+  return { openDuplicate, markChecked, confirmDelete };
+}
