@@ -1,12 +1,16 @@
+from contextlib import ExitStack
+from datetime import timedelta
 from uuid import uuid4
 
 import flask_migrate
 import pytest
+import time_machine
 from aiosmtpd.controller import Controller
 
 from scrubset import create_app
 from scrubset.accounts.models import User
 from scrubset.auth.sessions import start_session
+from scrubset.clock import get_current_time
 from scrubset.config import Settings
 from scrubset.database import Base, db
 from scrubset.sync.models import SyncEpoch
@@ -28,6 +32,7 @@ def smtp_server():
 @pytest.fixture
 def mailbox(smtp_server):
     smtp_server.handler.messages.clear()
+    smtp_server.handler.remaining_failure_count = 0
     return smtp_server.handler
 
 
@@ -115,3 +120,30 @@ def insert_team(app):
         return str(team_id)
 
     return insert_team_rows
+
+
+@pytest.fixture
+def advance_clock():
+    """Returns a function that moves the clock forward by its `timedelta` arguments."""
+    with ExitStack() as stack:
+        yield lambda **offset: stack.enter_context(
+            time_machine.travel(get_current_time() + timedelta(**offset))
+        )
+
+
+@pytest.fixture
+def create_configured_app(app, settings):
+    """Returns a function that creates another app on the same database, with other settings."""
+    created_apps = []
+
+    def create_app_with_overrides(**overrides):
+        created_apps.append(create_app(settings.model_copy(update=overrides)))
+        return created_apps[-1]
+
+    yield create_app_with_overrides
+    for created_app in created_apps:
+        with created_app.app_context():
+            db.engine.dispose()
+    # Celery's current app is global, and each new app replaces it.
+    app.extensions["celery"].set_current()
+    app.extensions["celery"].set_default()

@@ -48,12 +48,16 @@ api_spec = SpecTree(
 )
 
 
-def _parse_json_body(max_body_bytes: int) -> None:
-    """Parses and caches the body first, because spectree treats malformed JSON as `{}`."""
+def _buffer_body(max_body_bytes: int) -> None:
+    """Runs before the first query, so that a slow upload holds no database connection."""
     # Werkzeug truncates a chunked body at the limit, so one more byte is read to detect excess.
     request.max_content_length = max_body_bytes + 1
-    if (request.content_length or len(request.get_data())) > max_body_bytes:
+    if (request.content_length or 0) > max_body_bytes or len(request.get_data()) > max_body_bytes:
         raise RequestEntityTooLarge(f"The request body exceeds {max_body_bytes} bytes")
+
+
+def _parse_json_body() -> None:
+    """Parses and caches the body before spectree, which treats malformed JSON as `{}`."""
     try:
         body = request.get_json()
     except (BadRequest, RecursionError) as error:
@@ -95,10 +99,12 @@ def api_operation(
 
         @wraps(validated_view)
         def call_view(**path_parameters: object) -> Any:
+            if has_body:
+                _buffer_body(max_body_bytes)
             if token_type:
                 verify_jwt_in_request(refresh=token_type == "refresh")
             if has_body:
-                _parse_json_body(max_body_bytes)
+                _parse_json_body()
             return validated_view(**path_parameters)
 
         return call_view

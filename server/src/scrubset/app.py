@@ -7,8 +7,9 @@ from scrubset.blueprints import register_blueprints
 from scrubset.config import Settings
 from scrubset.database import init_database
 from scrubset.errors import register_error_handlers
+from scrubset.logs import init_request_logging
 from scrubset.mail import init_mail
-from scrubset.sync.notifications import AsyncMode, init_notifications
+from scrubset.sync.socket_hub import AsyncMode, SocketHub
 from scrubset.task_queue import init_task_queue
 
 
@@ -17,11 +18,12 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     settings = settings or Settings()
     app = Flask("scrubset", static_folder=None)
 
+    init_request_logging(app)
     init_database(app, settings)
     init_tokens(app, settings)
     init_mail(app, settings)
     init_task_queue(app, settings)
-    init_notifications(app, settings, async_mode)
+    SocketHub(app, settings, async_mode)
     _init_compression(app)
     register_error_handlers(app)
     register_blueprints(app)

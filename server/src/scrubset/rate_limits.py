@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from http import HTTPStatus
 
-from sqlalchemy import case, delete, update
+from sqlalchemy import case, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -66,10 +66,6 @@ def refund_rate_limits(*rate_limits: RateLimit) -> None:
             .where(RateLimitCounter.attempt_count > 0)
             .values(attempt_count=RateLimitCounter.attempt_count - 1)
         )
-
-
-def delete_expired_counters(now: datetime) -> None:
-    db.session.execute(delete(RateLimitCounter).where(RateLimitCounter.expires_at <= now))
 
 
 def _increment_counter(rate_limit: RateLimit, now: datetime) -> tuple[int, datetime]:

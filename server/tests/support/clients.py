@@ -18,6 +18,11 @@ class UserClient(FlaskClient):
         self.refresh_token = session.refresh_token
         self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {session.access_token}"
 
+    def refresh_access_token(self):
+        response = self.post("/auth/refresh", headers=build_bearer_header(self.refresh_token))
+        self.access_token = response.json["accessToken"]
+        self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {self.access_token}"
+
     def push_changes(self, *changes, cursor=None):
         return self.post("/sync/push", json={"cursor": cursor, "changes": changes})
 

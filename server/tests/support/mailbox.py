@@ -7,8 +7,12 @@ class Mailbox:
 
     def __init__(self):
         self.messages = []
+        self.remaining_failure_count = 0
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802 (aiosmtpd's hook name)
+        if self.remaining_failure_count > 0:
+            self.remaining_failure_count -= 1
+            return "451 Try again later"
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
 

@@ -18,3 +18,8 @@ def wait_until(condition, timeout_seconds=60):
             raise TimeoutError(f"condition was not met within {timeout_seconds} seconds")
         time.sleep(0.02)
     return result
+
+
+def is_port_open(port):
+    with socket.socket() as connection:
+        return connection.connect_ex((LOOPBACK_HOST, port)) == 0

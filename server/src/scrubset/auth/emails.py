@@ -1,5 +1,6 @@
 import logging
 from http import HTTPStatus
+from typing import Any
 
 from celery import shared_task
 from celery.exceptions import OperationalError, Retry
@@ -25,10 +26,10 @@ def send_code_email(email: str, code: str) -> None:
 
 def enqueue_code_email(email: str, code: str) -> None:
     """Raises 503 if the broker is unreachable or, with inline tasks, the SMTP server is."""
+    # `argsrepr` replaces the arguments in Celery's logs and events.
+    options: dict[str, Any] = {"argsrepr": "(redacted)", "expires": CODE_LIFETIME_MINUTES * 60}
     try:
-        send_code_email.apply_async(
-            (email, code), argsrepr="(redacted)", expires=CODE_LIFETIME_MINUTES * 60
-        )
+        send_code_email.apply_async((email, code), **options)
     except (OperationalError, Retry) as error:
         logger.exception("Failed to enqueue a sign-in email")
         message = "The sign-in email could not be sent; retry the request"

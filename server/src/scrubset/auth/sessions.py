@@ -28,6 +28,7 @@ from scrubset.errors import ApiError, build_error_response
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
+MAX_SERVER_CLOCK_SKEW_SECONDS = 5
 
 SESSION_USER_QUERY = (
     select(User)
@@ -52,7 +53,7 @@ def init_tokens(app: Flask, settings: Settings) -> None:
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         # The session row expires instead, so that use can extend it.
         JWT_REFRESH_TOKEN_EXPIRES=False,
-        JWT_DECODE_LEEWAY=5,
+        JWT_DECODE_LEEWAY=MAX_SERVER_CLOCK_SKEW_SECONDS,
     )
     manager = JWTManager(app)
     manager.user_lookup_loader(lambda _header, claims: _find_session_user(claims))
@@ -68,12 +69,13 @@ def get_authenticated_user() -> User:
     return user
 
 
-def find_user_by_access_token(token: str) -> User | None:
+def decode_session_id(access_token: str) -> UUID | None:
+    """Returns None for an invalid or expired token, and for a refresh token."""
     try:
-        claims = decode_token(token)
+        claims = decode_token(access_token)
     except (PyJWTError, JWTExtendedException, UnicodeError):
         return None
-    return _find_session_user(claims) if claims["type"] == "access" else None
+    return UUID(claims["sub"]) if claims["type"] == "access" else None
 
 
 def start_session(user: User) -> SignInResponse:

@@ -24,16 +24,16 @@ def resolve_card_change(
 
     field_names = get_changed_field_names(change)
     pushed = _build_pushed_card(change, sender, now)
-    omitted_names = CONTENT_FIELDS - change.data.model_fields_set
-    content = {**pushed.content, **{name: stored.content[name] for name in omitted_names}}
     has_content_fields = not CONTENT_FIELDS.isdisjoint(field_names)
 
     if not can_view_card(sender, stored):
         # The copy holds only what was pushed: stored values must not reach this sender.
-        is_edited = has_content_fields and content != stored.content
+        is_edited = has_content_fields and pushed.content != stored.content
         copy = _build_conflicted_copy(pushed, copy_id) if is_edited else None
         return Resolution("no_access", stored, conflicted_copy=copy)
 
+    omitted_names = CONTENT_FIELDS - change.data.model_fields_set
+    content = {**pushed.content, **{name: stored.content[name] for name in omitted_names}}
     card, outcome = apply_metadata(stored, change.data, field_names, sender, now)
     copy = None
     if has_content_fields:

@@ -27,6 +27,11 @@ from scrubset.teams.models import Team
 # Advisory locks share one table, which by default holds about 64 for each allowed connection.
 MAX_RECORD_LOCKS = 100
 
+# FOR SHARE and FOR NO KEY UPDATE exclude each other, but neither blocks a foreign-key check.
+_user_query = select(User.id).where(User.id == bindparam("user_id"))
+SHARED_USER_LOCK_QUERY = _user_query.with_for_update(read=True)
+EXCLUSIVE_USER_LOCK_QUERY = _user_query.with_for_update(key_share=True)
+
 RECORD_LOCK_QUERY = select(
     func.pg_advisory_xact_lock(
         func.unnest(bindparam("lock_keys", type_=ARRAY(BigInteger))).column_valued()
@@ -39,9 +44,8 @@ def lock_user(user_id: UUID, *, is_exclusive: bool = False) -> None:
 
     Account deletion passes `is_exclusive`, which waits for the user's pushes and blocks new ones.
     """
-    is_shared = not is_exclusive
-    query = select(User.id).where(User.id == user_id)
-    if db.session.scalar(query.with_for_update(read=is_shared, key_share=is_shared)) is None:
+    query = EXCLUSIVE_USER_LOCK_QUERY if is_exclusive else SHARED_USER_LOCK_QUERY
+    if db.session.connection().scalar(query, {"user_id": user_id}) is None:
         raise UnauthorizedError
 
 
@@ -56,7 +60,7 @@ def lock_teams(team_ids: Collection[UUID]) -> list[Team]:
 def lock_records(record_ids: Collection[UUID]) -> None:
     """Takes advisory locks, which also cover ids without a row. Pass at most MAX_RECORD_LOCKS."""
     lock_keys = {int.from_bytes(record_id.bytes[8:], signed=True) for record_id in record_ids}
-    db.session.execute(RECORD_LOCK_QUERY, {"lock_keys": sorted(lock_keys)})
+    db.session.connection().execute(RECORD_LOCK_QUERY, {"lock_keys": sorted(lock_keys)})
 
 
 class LockedCards(NamedTuple):

@@ -1,10 +1,10 @@
 """Stores the outcome of each change, which makes a push idempotent."""
 
 from collections.abc import Collection
-from datetime import datetime, timedelta
+from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
 from scrubset.bulk import build_bulk_insert
 from scrubset.database import db
@@ -12,9 +12,7 @@ from scrubset.sync.models import MutationResult
 from scrubset.sync.outcomes import build_push_result
 from scrubset.sync.state import RecordState, Resolution
 
-RESULT_RETENTION = timedelta(days=180)
-
-INSERT_RESULTS = build_bulk_insert(MutationResult)
+INSERT_RESULTS = build_bulk_insert(MutationResult).on_conflict_do_nothing()
 RESULTS_QUERY = select(
     MutationResult.mutation_id, MutationResult.outcome, MutationResult.version
 ).where(
@@ -51,8 +49,3 @@ class MutationLog:
     def flush_writes(self) -> None:
         if self._new_rows:
             db.session.connection().execute(INSERT_RESULTS, {"rows": self._new_rows})
-
-
-def delete_expired_results(now: datetime) -> None:
-    cutoff = now - RESULT_RETENTION
-    db.session.execute(delete(MutationResult).where(MutationResult.created_at <= cutoff))

@@ -1,0 +1,87 @@
+import pytest
+
+from scrubset.database import db
+from scrubset.sync.notifications import notify_after_commit
+from tests.support.changes import build_edit, build_new_card
+from tests.support.clients import build_bearer_header
+
+CHANGED_EVENT = {"name": "changed", "args": [], "namespace": "/"}
+
+
+@pytest.fixture
+def connect_socket(app):
+    sockets = []
+
+    def connect_with_auth(auth):
+        sockets.append(app.extensions["socketio"].test_client(app, auth=auth))
+        return sockets[-1]
+
+    yield connect_with_auth
+    for socket in sockets:
+        if socket.is_connected():
+            socket.disconnect()
+
+
+@pytest.fixture
+def socket(connect_socket, client):
+    return connect_socket({"token": client.access_token})
+
+
+def test_push_sends_one_event_without_data(client, socket):
+    client.push_changes(build_new_card(), build_new_card())
+
+    assert socket.get_received() == [CHANGED_EVENT]
+
+
+def test_shared_edit_notifies_members_only(connect_socket, owner, viewer, shared_card, socket):
+    member_socket = connect_socket({"token": viewer.access_token})
+
+    owner.push_change(build_edit(shared_card, notes="Edited"))
+
+    assert (member_socket.get_received(), socket.get_received()) == ([CHANGED_EVENT], [])
+
+
+def test_rolled_back_transaction_notifies_nobody(app, client, socket):
+    with app.app_context():
+        db.session.connection()
+        notify_after_commit([client.user_id])
+
+        db.session.rollback()
+        db.session.commit()
+
+    assert socket.get_received() == []
+
+
+@pytest.mark.parametrize(
+    "auth", [None, "token", {"token": 1}, {"token": "a.b.c"}, {"token": "\ud800"}]
+)
+def test_socket_without_a_valid_token_is_refused(connect_socket, auth):
+    assert not connect_socket(auth).is_connected()
+
+
+def test_socket_with_a_refresh_token_is_refused(connect_socket, client):
+    assert not connect_socket({"token": client.refresh_token}).is_connected()
+
+
+def test_socket_of_an_ended_session_is_refused(connect_socket, client):
+    client.post("/auth/logout", headers=build_bearer_header(client.refresh_token))
+
+    assert not connect_socket({"token": client.access_token}).is_connected()
+
+
+def test_reconciliation_closes_the_socket_of_an_ended_session(app, client, socket):
+    client.post("/auth/logout", headers=build_bearer_header(client.refresh_token))
+
+    app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
+
+    assert not socket.is_connected()
+
+
+def test_reconciliation_repeats_a_lost_event_once(app, client, socket):
+    client.create_card()
+    socket.get_received()
+
+    app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
+    app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
+
+    assert socket.get_received() == [CHANGED_EVENT]
