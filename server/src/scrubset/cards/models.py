@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Text
+from sqlalchemy import JSON, ForeignKey, Text, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from scrubset.cards.schemas import CardItem, CardStep, Hand
@@ -12,11 +12,11 @@ class Card(SyncedRecord):
     __tablename__ = "cards"
 
     team_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("teams.id", ondelete="SET NULL"), index=True
+        Uuid, ForeignKey("teams.id", ondelete="SET NULL"), index=True
     )
     verified_at: Mapped[datetime | None]
     updated_by_id: Mapped[UUID | None] = mapped_column(
-        ForeignKey("users.id", ondelete="SET NULL"), index=True
+        Uuid, ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     # A snapshot, so that renaming a user does not change cards that devices already hold.
     updated_by_name: Mapped[str | None]

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text, text
+from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from scrubset.database import Base
@@ -14,7 +14,9 @@ class SyncedRecord(Base):
     __abstract__ = True
 
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
-    owner_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"), index=True)
+    owner_id: Mapped[UUID] = mapped_column(
+        Uuid, ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
     version: Mapped[int]
     updated_at: Mapped[datetime]
     deleted_at: Mapped[datetime | None]
@@ -30,7 +32,7 @@ class UserKeyedRow(Base):
     __abstract__ = True
 
     user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
+        Uuid, ForeignKey("users.id", ondelete="CASCADE"), primary_key=True, sort_order=-1
     )
 
 
