@@ -1,5 +1,6 @@
 import { ApiError } from "@/api/errors";
 import { formatCount } from "@/lib/formatCount";
+import { SpreadsheetError } from "@/lib/spreadsheet/spreadsheetError";
 import { StorageError } from "@/storage/errors";
 import { RecordNotFoundError } from "@/sync/localWrites";
 
@@ -35,6 +36,7 @@ const MESSAGES_BY_STATUS: Record<number, string> = {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) return getApiErrorMessage(error);
   if (error instanceof RecordNotFoundError) return NOT_FOUND_MESSAGE;
+  if (error instanceof SpreadsheetError) return error.message;
   if (!(error instanceof StorageError)) return DEFAULT_MESSAGE;
   return error.operation === "write"
     ? "Couldn't save on this phone. Free up some storage and try again."
