@@ -5,8 +5,12 @@ import {
   type FieldValues,
   useController,
 } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { spacing } from "@/theme";
 
 import { DictationTextField } from "./DictationTextField";
+import { SuggestionChips } from "./SuggestionChips";
 import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -16,6 +20,8 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
   hasDictation?: boolean;
+  /** Earlier values, offered as chips under the field. */
+  suggestions?: readonly string[];
 }
 
 /** A react-hook-form text field. Typing re-renders only this field, and a failed submit focuses it. */
@@ -23,6 +29,7 @@ export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
   hasDictation = true,
+  suggestions,
   ...textFieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {
@@ -31,13 +38,24 @@ export function FormTextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const Input = hasDictation ? DictationTextField : TextField;
   return (
-    <Input
-      ref={ref}
-      value={value ?? ""}
-      error={fieldState.error?.message}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      {...textFieldProps}
-    />
+    <View style={styles.field}>
+      <Input
+        ref={ref}
+        value={value ?? ""}
+        error={fieldState.error?.message}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...textFieldProps}
+      />
+      {suggestions && (
+        <SuggestionChips
+          suggestions={suggestions}
+          text={value ?? ""}
+          onSelect={onChange}
+        />
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: spacing.sm } });

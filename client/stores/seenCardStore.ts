@@ -11,7 +11,7 @@ import {
 import { useSessionStore } from "./sessionStore";
 import { readUserValue, removeUserValue, writeUserValue } from "./userValues";
 
-const VERSIONS_NAME = "seenCardVersions";
+const VERSIONS_NAME = "cache/seenCardVersions";
 const versionsSchema = z.record(z.string(), z.int());
 
 type Versions = z.infer<typeof versionsSchema>;
@@ -22,7 +22,7 @@ export const useSeenCardStore = create<{ versions: Versions | null }>()(() => ({
 }));
 
 function getSnapshotName(cardId: string): string {
-  return `seenCard/${cardId}`;
+  return `cache/seenCard/${cardId}`;
 }
 
 function hasUnseenUpdate(card: Card, versions: Versions | null): boolean {

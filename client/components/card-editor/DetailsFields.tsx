@@ -7,7 +7,6 @@ import { listDistinctLabels } from "@/lib/distinctLabels";
 import { COMMON_SPECIALTIES } from "@/lib/specialties";
 import { useRecordStore } from "@/stores/recordStore";
 
-import { SuggestedTextField } from "./SuggestedTextField";
 import { SurgeonProfileOffer } from "./SurgeonProfileOffer";
 import type { CardFormProps } from "./types";
 
@@ -30,9 +29,12 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
         multiline
         submitBehavior="blurAndSubmit"
       />
-      <SuggestedTextField
-        form={form}
+      <FormTextField
+        control={form.control}
         name="surgeonName"
+        label={CARD_FIELD_LABELS.surgeonName}
+        autoCapitalize="words"
+        autoCorrect={false}
         placeholder="Whose card is this?"
         suggestions={listDistinctLabels(surgeonNames)}
       />
@@ -43,18 +45,24 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
         label={CARD_FIELD_LABELS.surgeonTitle}
         placeholder="Attending, fellow…"
       />
-      <SuggestedTextField
-        form={form}
+      <FormTextField
+        control={form.control}
         name="specialty"
+        label={CARD_FIELD_LABELS.specialty}
+        autoCapitalize="words"
+        autoCorrect={false}
         placeholder="Choose or type one"
         suggestions={listDistinctLabels([
           ...specialties,
           ...COMMON_SPECIALTIES,
         ])}
       />
-      <SuggestedTextField
-        form={form}
+      <FormTextField
+        control={form.control}
         name="facilityName"
+        label={CARD_FIELD_LABELS.facilityName}
+        autoCapitalize="words"
+        autoCorrect={false}
         placeholder="Hospital or center"
         suggestions={listDistinctLabels(facilityNames)}
       />
