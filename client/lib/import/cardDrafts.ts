@@ -1,11 +1,10 @@
+import { toSurgeonKey } from "@/lib/cards/cardKeys";
 import { type CardContent, cardContentSchema } from "@/lib/cards/cardSchema";
 import { toLabelKey } from "@/lib/labelKey";
 import { LIMITS } from "@/lib/limits";
 import { getSearchWords } from "@/lib/searchText";
 
 import { describeSchemaError, type RowLocation } from "./importProblems";
-
-const SURGEON_TITLES = new Set(["dr", "prof", "mr", "ms", "mrs", "miss", "md"]);
 
 // The other fields, the items and the steps are validated row by row.
 const cardHeadingSchema = cardContentSchema.pick({
@@ -31,9 +30,7 @@ export function getDuplicateKey({
   surgeonName,
   procedure,
 }: CardContent): string {
-  const nameWords = getSearchWords(surgeonName ?? "").filter(
-    (word) => !SURGEON_TITLES.has(word),
-  );
+  const nameWords = toSurgeonKey(surgeonName).split(" ");
   return `${nameWords.sort().join(" ")}/${getSearchWords(procedure).join(" ")}`;
 }
 

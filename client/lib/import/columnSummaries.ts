@@ -1,3 +1,6 @@
+import { formatCount } from "@/lib/formatCount";
+import { joinDetails } from "@/lib/joinDetails";
+
 import { type ColumnLayout, getDataRows } from "./columnLayouts";
 import type { ImportField } from "./importFields";
 
@@ -31,4 +34,24 @@ export function getColumnSummaries(layout: ColumnLayout): ColumnSummary[] {
       field,
     };
   });
+}
+
+/** Returns "Lap chole" or "Lap chole and 3 more". */
+export function describeLayoutSheets({ sheets }: ColumnLayout): string {
+  const name = sheets[0]?.name ?? "";
+  return sheets.length > 1 ? `${name} and ${sheets.length - 1} more` : name;
+}
+
+/** Returns "42 rows" or "3 sheets · 42 rows". */
+export function describeSourceSize(layouts: readonly ColumnLayout[]): string {
+  const rowCounts = layouts.flatMap((layout) =>
+    layout.sheets.map((sheet) => getDataRows(sheet, layout).length),
+  );
+  return joinDetails(
+    rowCounts.length > 1 && formatCount(rowCounts.length, "sheet"),
+    formatCount(
+      rowCounts.reduce((sum, count) => sum + count, 0),
+      "row",
+    ),
+  );
 }

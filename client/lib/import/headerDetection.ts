@@ -41,6 +41,11 @@ function scoreHeader(cells: readonly string[]): number {
   return isHeader ? fields.size : 0;
 }
 
+/** Headers match without their punctuation, so an unsplit "Item,," must lose to the split one. */
+function scoreSplitHeader(cells: readonly string[]): number {
+  return scoreHeader(cells) * Math.min(cells.length, 2);
+}
+
 /** Returns the index of the row that names the most fields, or null if no row is a header. */
 export function findHeaderIndex(rows: Rows): number | null {
   const scores = rows.map(scoreHeader);
@@ -60,7 +65,7 @@ export function detectDelimiter(text: string): string {
       skipEmptyLines: "greedy",
     });
     const rows = data.slice(0, HEADER_SEARCH_ROW_COUNT);
-    return Math.max(0, ...rows.map(scoreHeader));
+    return Math.max(0, ...rows.map(scoreSplitHeader));
   });
   const bestScore = Math.max(...scores);
   const bestDelimiter = DELIMITERS[scores.indexOf(bestScore)];

@@ -1,3 +1,4 @@
+import { EMPTY_CARD_CONTENT } from "@/lib/cards/cardContent";
 import type { CardContent } from "@/lib/cards/cardSchema";
 import type { Checkpoint } from "@/lib/checkpoint";
 
@@ -19,23 +20,6 @@ import type {
 import { checkMangledCells } from "./mangledCells";
 import { type MappedRow, mapSheetRows } from "./mapSheetRows";
 import { findRowKind, type RowKind } from "./rowKinds";
-
-const EMPTY_CARD_CONTENT: CardContent = {
-  procedure: "",
-  specialty: null,
-  surgeonName: null,
-  surgeonTitle: null,
-  facilityName: null,
-  hand: null,
-  gloveSize: null,
-  music: null,
-  alertText: null,
-  positionNotes: null,
-  skinPreparation: null,
-  notes: "",
-  items: [],
-  steps: [],
-};
 
 export interface PreviewCard {
   /** The id that the card is saved under, so that retrying a save cannot duplicate it. */
@@ -89,6 +73,12 @@ export async function buildImportPreview(
     }
   }
   return builder.buildPreview(checkpoint);
+}
+
+export function hasMissingValues(preview: ImportPreview): boolean {
+  return (
+    preview.isSurgeonMissing || preview.sheetNamesMissingProcedure.size > 0
+  );
 }
 
 class PreviewBuilder {

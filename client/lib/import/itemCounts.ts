@@ -14,8 +14,9 @@ const BLANK_PATTERN = /^([-–—]*|n\/?a|none|null)$/i;
 
 type CountField = (typeof COUNT_FIELDS)[number];
 
-/** A count, or what a yes or no says about the whole item. */
-type CountCell = number | "open" | "hold" | "blank" | "unreadable";
+/** A count, or whether the column applies to the whole item. */
+type CountCell = number | "yes" | "no" | "blank" | "unreadable";
+type CountCells = Record<CountField, CountCell>;
 
 export interface ItemCounts {
   quantity: number;
@@ -26,77 +27,74 @@ export interface ItemCounts {
 
 /** Combines a row's Quantity, Open, Hold and PRN cells. Without any, the item is one, open. */
 export function readItemCounts(values: RowValues): ItemCounts {
-  const cells = COUNT_FIELDS.map((field) =>
-    readCountCell(field, values[field]),
-  );
-  const [total = null, open, ...holds] = cells.map((cell) =>
-    typeof cell === "number" ? cell : null,
-  );
-  const holdCount = holds.reduce<number>((sum, count) => sum + (count ?? 0), 0);
-  const counts = combineCounts({
-    total,
-    open: open ?? (cells[1] === "open" && total === null ? 1 : null),
-    hold: holdCount,
-    isMarkedHold: cells.includes("hold"),
-  });
-
-  const reason = findProblem(cells, counts.quantity, total);
+  const cells: CountCells = {
+    quantity: readCountCell("quantity", values.quantity),
+    open: readCountCell("open", values.open),
+    hold: readCountCell("hold", values.hold),
+    prn: readCountCell("prn", values.prn),
+  };
+  const counts = combineCounts(cells);
+  const reason = findProblem(cells, counts.quantity);
   if (reason === null) return counts;
+
   const sourceText = COUNT_FIELDS.filter((field) => values[field])
     .map((field) => `${IMPORT_FIELD_LABELS[field]}: ${values[field]}`)
     .join(", ");
+  // An item with nothing to open stays on the card, on hold.
+  const { quantity, holdQuantity } =
+    counts.quantity === 0 ? { quantity: 1, holdQuantity: 1 } : counts;
   return {
-    quantity: Math.min(counts.quantity, LIMITS.itemQuantity),
-    holdQuantity: Math.min(counts.holdQuantity, LIMITS.itemQuantity),
+    quantity: Math.min(quantity, LIMITS.itemQuantity),
+    holdQuantity: Math.min(holdQuantity, LIMITS.itemQuantity),
     problem: { reason, sourceText },
   };
 }
 
+/** In the Quantity column, "yes" stands for a word such as "PRN". */
 function readCountCell(field: CountField, text = ""): CountCell {
   if (BLANK_PATTERN.test(text)) return "blank";
   const digits = COUNT_PATTERN.exec(text)?.[1];
   if (digits) return Number(digits);
-  if (HOLD_PATTERN.test(text)) return "hold";
-  if (OPEN_PATTERN.test(text)) return "open";
+  if (HOLD_PATTERN.test(text)) return field === "open" ? "no" : "yes";
+  if (OPEN_PATTERN.test(text)) return field === "open" ? "yes" : "no";
   if (field === "quantity") return "unreadable";
-  if (YES_PATTERN.test(text)) return field === "open" ? "open" : "hold";
-  if (NO_PATTERN.test(text)) return field === "open" ? "hold" : "open";
-  return "unreadable";
+  if (YES_PATTERN.test(text)) return "yes";
+  return NO_PATTERN.test(text) ? "no" : "unreadable";
 }
 
-interface StatedCounts {
-  total: number | null;
-  open: number | null;
-  hold: number;
-  isMarkedHold: boolean;
+function getCount(cell: CountCell): number {
+  return typeof cell === "number" ? cell : 0;
 }
 
-function combineCounts({
-  total,
-  open,
-  hold,
-  isMarkedHold,
-}: StatedCounts): ItemCounts {
-  if (open !== null) {
-    const remainder = Math.max((total ?? 0) - open, 0);
-    const holdQuantity = hold || remainder || Number(isMarkedHold);
-    return { quantity: open + holdQuantity, holdQuantity };
+function combineCounts({ quantity, open, hold, prn }: CountCells): ItemCounts {
+  const total = getCount(quantity);
+  const holdCount = getCount(hold) + getCount(prn);
+  const isMarkedHold = [quantity, hold, prn].includes("yes") || open === "no";
+  const openCount = open === "yes" && total === 0 ? 1 : open;
+  if (typeof openCount === "number") {
+    const remainder = Math.max(total - openCount, 0);
+    const holdQuantity = holdCount || remainder || Number(isMarkedHold);
+    return { quantity: openCount + holdQuantity, holdQuantity };
   }
-  if (hold > 0)
-    return { quantity: Math.max(total ?? 0, hold), holdQuantity: hold };
-  if (!isMarkedHold) return { quantity: total ?? 1, holdQuantity: 0 };
-  const quantity = Math.max(total ?? 0, 1);
-  return { quantity, holdQuantity: quantity };
+  if (holdCount > 0 || isMarkedHold) {
+    const holdQuantity = holdCount || total || 1;
+    return { quantity: Math.max(total, holdQuantity), holdQuantity };
+  }
+  return {
+    quantity: typeof quantity === "number" ? quantity : 1,
+    holdQuantity: 0,
+  };
 }
 
-function findProblem(
-  cells: readonly CountCell[],
-  quantity: number,
-  total: number | null,
-): string | null {
-  if (cells.includes("unreadable")) return "can’t be read as a count";
+function findProblem(cells: CountCells, quantity: number): string | null {
+  if (Object.values(cells).includes("unreadable"))
+    return "can’t be read as a count";
   if (quantity > LIMITS.itemQuantity)
     return `is over the limit of ${LIMITS.itemQuantity}`;
-  if (total && total !== quantity) return "doesn’t add up";
-  return null;
+  const total = getCount(cells.quantity);
+  if (total === 0) return null;
+  if (total !== quantity) return "doesn’t add up";
+  const isMarkedTwice =
+    cells.open === "yes" && [cells.hold, cells.prn].includes("yes");
+  return isMarkedTwice ? "doesn’t say how many to hold" : null;
 }

@@ -1,5 +1,8 @@
 import { findFieldByHeader, isItemField, type RowValues } from "./importFields";
 
+// Unlike the colon in "1:100,000", a label's follows a word.
+const LABEL_PATTERN = /^\D{1,30}:/;
+
 interface LabelledValues {
   values: RowValues;
   /** Whether every cell was a card field's label or its value. */
@@ -17,7 +20,7 @@ export function readLabelledValues(cells: readonly string[]): LabelledValues {
     const value = valueParts.join(":").trim();
     if (field && value !== "") {
       values[field] = value;
-    } else if (!field && pendingField && !cell.endsWith(":")) {
+    } else if (!field && pendingField && !LABEL_PATTERN.test(cell)) {
       values[pendingField] = cell;
     } else if (!field) {
       isComplete = false;

@@ -1,21 +1,22 @@
+import { createAliasLookup } from "./aliasLookup";
 import type { ImportField, RowValues } from "./importFields";
 import type { ProblemReporter } from "./importProblems";
 
 // Excel reads the suture size 3-0 or 3/0 as 1 March 2000, and shows it in the user's locale.
-const MONTH_PATTERNS = [
-  /^(jan|ene|gen)/,
-  /^f[eé][bv]/,
-  /^(mar|mär|mrz|mrt)/,
-  /^a[pbv]r/,
-  /^m(ay|ai|ag|ei)/,
-  /^(jun|juin|giu)/,
-  /^(jul|juil|lug)/,
-  /^a(ug|go|oû)/,
-  /^se[pt]/,
-  /^o[cktu]t/,
-  /^nov/,
-  /^d(ec|éc|ez|ic)/,
-];
+const findMonth = createAliasLookup([
+  [1, "jan, january, janv, ene"],
+  [2, "feb, february, févr"],
+  [3, "mar, march, mars, märz, mrz"],
+  [4, "apr, april, avr, abr"],
+  [5, "may, mai"],
+  [6, "jun, june, juin, juni"],
+  [7, "jul, july, juil, juli"],
+  [8, "aug, august, août, ago"],
+  [9, "sep, sept, september"],
+  [10, "oct, october, okt"],
+  [11, "nov, november"],
+  [12, "dec, december, dez, dic"],
+]);
 const NAMED_MONTH_IN_2000_PATTERN =
   /^(?:0?1[-./ ]+)?(\p{L}{3,9})[-./ ]+(?:0?1,? )?(?:20)?00$/u;
 const NUMERIC_MONTH_IN_2000_PATTERN =
@@ -81,8 +82,7 @@ function findSutureSize(text: string, field: string): string | null {
 /** Returns the month (from 1) if `text` is the first day of one in 2000, and otherwise 0. */
 function findMonthIn2000(text: string): number {
   const monthName = NAMED_MONTH_IN_2000_PATTERN.exec(text)?.[1];
-  if (monthName)
-    return MONTH_PATTERNS.findIndex((pattern) => pattern.test(monthName)) + 1;
+  if (monthName) return findMonth(monthName)?.value ?? 0;
   const groups = NUMERIC_MONTH_IN_2000_PATTERN.exec(text)?.slice(1);
   return Number(groups?.find(Boolean) ?? 0);
 }

@@ -4,7 +4,8 @@ import {
   ITEM_KIND_LABELS,
   NO_SURGEON_LABEL,
 } from "@/lib/cards/cardLabels";
-import { type Card, type CardItem, ITEM_KINDS } from "@/lib/cards/cardSchema";
+import { groupItemsByKind } from "@/lib/cards/cardItems";
+import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import {
   getSectionQuantity,
@@ -83,15 +84,10 @@ function renderItems({ items, procedure, surgeonName }: Card): HtmlValue {
     { title: PICK_SECTION_LABELS.hold, width: "11%", className: "count" },
     { title: "Dose and notes" },
   ];
-  const rows = ITEM_KINDS.map((kind) => {
-    const itemRows = items
-      .filter((item) => item.kind === kind)
-      .map(renderItemRow);
-    const title = ITEM_KIND_LABELS[kind].plural;
-    return (
-      itemRows.length > 0 && [renderGroupRow(title, columns.length), itemRows]
-    );
-  });
+  const rows = groupItemsByKind(items).map((group) => [
+    renderGroupRow(ITEM_KIND_LABELS[group.kind].plural, columns.length),
+    group.items.map(renderItemRow),
+  ]);
   return renderTable("grouped", columns, rows);
 }
 

@@ -14,13 +14,16 @@ export interface Sheet {
   rows: SheetRow[];
 }
 
-/** Collects the sheets of one file and enforces the row and column limits while it is read. */
+/** Collects the sheets of one file and enforces the size limits while it is read. */
 export class SheetCollector {
   private readonly sheets: Sheet[] = [];
   private rows: SheetRow[] = [];
   private rowCount = 0;
 
   startSheet(name: string | null): void {
+    if (this.sheets.length === SPREADSHEET_LIMITS.sheetCount) {
+      throw new SpreadsheetError("tooManySheets");
+    }
     this.rows = [];
     this.sheets.push({ name, rows: this.rows });
   }

@@ -4,7 +4,8 @@ export const SPREADSHEET_LIMITS = {
   inflatedByteCount: 150 * 1024 * 1024,
   rowCount: 50_000,
   columnCount: 200,
-} as const;
+  sheetCount: 200,
+};
 
 const MESSAGES = {
   tooLarge:
@@ -15,6 +16,8 @@ const MESSAGES = {
     "One import takes up to 50,000 rows, and this has more. Split it and import each part.",
   tooManyColumns:
     "There are more than 200 columns. Delete the ones you don’t need and try again.",
+  tooManySheets:
+    "One import takes up to 200 sheets, and this workbook has more. Split it and import each part.",
   empty: "There are no rows to import.",
   unsupportedFormat:
     "This kind of file can’t be imported. Save it as an Excel workbook (.xlsx) or as CSV, or copy its rows and paste them.",

@@ -1,0 +1,48 @@
+import type { LucideIcon } from "lucide-react-native";
+import Share from "lucide-react-native/icons/share";
+import type { ReactElement } from "react";
+
+import { Icon } from "@/components/Icon";
+import { IconTile } from "@/components/IconTile";
+import { ListRow } from "@/components/ListRow";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { formatCount } from "@/lib/formatCount";
+
+interface ExportRowProps {
+  icon: LucideIcon;
+  title: string;
+  count: number;
+  /** The singular of what `count` counts. */
+  noun: string;
+  onExport: () => Promise<void>;
+}
+
+export function ExportRow({
+  icon,
+  title,
+  count,
+  noun,
+  onExport,
+}: ExportRowProps): ReactElement {
+  const { run, isRunning } = useAsyncAction(onExport);
+  if (count === 0) {
+    return (
+      <ListRow
+        leading={<IconTile icon={icon} color="textMuted" />}
+        title={title}
+        titleColor="textMuted"
+        subtitle={`No ${noun}s yet`}
+      />
+    );
+  }
+  return (
+    <ListRow
+      aria-busy={isRunning}
+      leading={<IconTile icon={icon} />}
+      title={title}
+      subtitle={isRunning ? "Preparing the file…" : formatCount(count, noun)}
+      trailing={<Icon icon={Share} color="textMuted" />}
+      onPress={run}
+    />
+  );
+}

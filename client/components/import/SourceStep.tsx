@@ -1,0 +1,90 @@
+import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import type { ReactElement, ReactNode } from "react";
+
+import { AppText } from "@/components/AppText";
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SectionTitle } from "@/components/SectionTitle";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import type { ImportSource } from "@/hooks/useImportFlow";
+import { useServices } from "@/hooks/useServices";
+import { readImportFile, readImportText } from "@/lib/import/readImportSource";
+import { showToast } from "@/stores/overlayStore";
+
+import { ExampleSheet } from "./ExampleSheet";
+
+interface SourceStepProps {
+  errorBanner: ReactNode;
+  onSelect: (source: ImportSource) => void;
+}
+
+export function SourceStep({
+  errorBanner,
+  onSelect,
+}: SourceStepProps): ReactElement {
+  return (
+    <ScreenScrollView>
+      {errorBanner}
+      <AppText color="textMuted">
+        Bring your cards in from a spreadsheet. Nothing is saved until you have
+        seen a preview.
+      </AppText>
+      <SourceChoices onSelect={onSelect} />
+      <SectionTitle variant="overline" title="One item per row" />
+      <ExampleSheet />
+      <AppText variant="detail" color="textMuted">
+        For several cards, add Surgeon and Procedure columns, or give each
+        procedure its own sheet. Up to 10 MB and 50,000 rows.
+      </AppText>
+    </ScreenScrollView>
+  );
+}
+
+function SourceChoices({
+  onSelect,
+}: Pick<SourceStepProps, "onSelect">): ReactElement {
+  const { filePicker, clipboard } = useServices();
+
+  const fileSelection = useAsyncAction(async () => {
+    const file = await filePicker.pickSpreadsheet();
+    if (!file) return;
+    onSelect({
+      name: file.name,
+      read: (checkpoint) => readImportFile(file, checkpoint),
+    });
+  });
+
+  const paste = useAsyncAction(async () => {
+    const text = await clipboard.readText();
+    if (text === "") {
+      showToast({ message: "Nothing to paste. Copy some rows first." });
+      return;
+    }
+    onSelect({
+      name: "Pasted rows",
+      read: (checkpoint) => readImportText(text, checkpoint),
+    });
+  });
+
+  return (
+    <ListGroup>
+      <ListRow
+        leading={<IconTile icon={FileSpreadsheet} />}
+        title="Choose a file"
+        subtitle="Excel (.xlsx), CSV or TSV"
+        hasChevron
+        onPress={fileSelection.run}
+      />
+      <ListRow
+        leading={<IconTile icon={ClipboardPaste} />}
+        title="Paste rows"
+        subtitle="Copied from a spreadsheet or a list"
+        hasChevron
+        onPress={paste.run}
+      />
+    </ListGroup>
+  );
+}

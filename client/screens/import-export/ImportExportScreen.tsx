@@ -1,0 +1,70 @@
+import ClipboardList from "lucide-react-native/icons/clipboard-list";
+import FileInput from "lucide-react-native/icons/file-input";
+import Layers from "lucide-react-native/icons/layers";
+import type { ReactElement } from "react";
+
+import { AppText } from "@/components/AppText";
+import { ExportRow } from "@/components/export/ExportRow";
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SectionTitle } from "@/components/SectionTitle";
+import { listActiveCards } from "@/lib/cards/cardList";
+import { buildLogEntries, isLoggedCase } from "@/lib/case-log/logEntries";
+import type { RootScreenProps } from "@/navigation/types";
+import { shareCardsCsv, shareCaseLogCsv } from "@/stores/exportActions";
+import { useRecordStore } from "@/stores/recordStore";
+
+export function ImportExportScreen({
+  navigation,
+}: RootScreenProps<"ImportExport">): ReactElement {
+  const cards = useRecordStore((state) => state.cards);
+  const cases = useRecordStore((state) => state.cases);
+  const activeCards = listActiveCards(cards);
+  const loggedCaseCount = [...cases.values()].filter(isLoggedCase).length;
+
+  return (
+    <Screen>
+      <ScreenHeader title="Import and export" />
+      <ScreenScrollView>
+        <SectionTitle variant="overline" title="Import" />
+        <ListGroup>
+          <ListRow
+            leading={<IconTile icon={FileInput} />}
+            title="Import cards"
+            subtitle="From Excel, CSV or pasted rows"
+            hasChevron
+            onPress={() => navigation.navigate("ImportCards")}
+          />
+        </ListGroup>
+        <SectionTitle variant="overline" title="Export as CSV" />
+        <ListGroup>
+          <ExportRow
+            icon={Layers}
+            title="Export cards"
+            count={activeCards.length}
+            noun="card"
+            onExport={() => shareCardsCsv(activeCards)}
+          />
+          <ExportRow
+            icon={ClipboardList}
+            title="Export case log"
+            count={loggedCaseCount}
+            noun="completed case"
+            onExport={() =>
+              shareCaseLogCsv(buildLogEntries(useRecordStore.getState()))
+            }
+          />
+        </ListGroup>
+        <AppText variant="detail" color="textMuted">
+          CSV files open in Excel, Numbers and Google Sheets, and exported cards
+          can be imported again. For paper or a PDF, open a card, a pick list or
+          the case log.
+        </AppText>
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { buildCardData } from "@/lib/cards/cardContent";
+import { listActiveCards } from "@/lib/cards/cardList";
+import type { Checkpoint } from "@/lib/checkpoint";
+import type { ColumnLayout } from "@/lib/import/columnLayouts";
+import {
+  buildImportPreview,
+  type ImportOptions,
+  type ImportPreview,
+  type PreviewCard,
+} from "@/lib/import/importPreview";
+
+import { type RecordWrite, useRecordStore, writeRecords } from "./recordStore";
+import { getServices } from "./runtime";
+
+const SAVE_BATCH_SIZE = 25;
+
+/** Builds the preview against the user's cards. It stores nothing. */
+export function previewImport(
+  layouts: readonly ColumnLayout[],
+  choices: Pick<ImportOptions, "defaults" | "shouldRestoreSizes">,
+  checkpoint: Checkpoint,
+): Promise<ImportPreview> {
+  const { createId } = getServices();
+  const existingCards = listActiveCards(useRecordStore.getState().cards);
+  return buildImportPreview(
+    layouts,
+    { ...choices, existingCards, createId },
+    checkpoint,
+  );
+}
+
+/** Saves `cards` as private cards. After a failure, calling it again saves only the rest. */
+export async function saveImportedCards(
+  cards: readonly PreviewCard[],
+  checkpoint: Checkpoint,
+): Promise<void> {
+  const storedCards = useRecordStore.getState().cards;
+  const writes = cards
+    .filter((card) => !storedCards.has(card.id))
+    .map(({ id, content }): RecordWrite => ({
+      type: "card",
+      id,
+      create: buildCardData(content),
+    }));
+  for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
+    await checkpoint(start / writes.length);
+    await writeRecords(writes.slice(start, start + SAVE_BATCH_SIZE));
+  }
+}
