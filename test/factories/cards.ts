@@ -66,3 +66,7 @@ export function buildCard(overrides: Partial<Card> = {}): Card {
     ...overrides,
   };
 }
+
+export function toCardMap(cards: readonly Card[]): Map<string, Card> {
+  return new Map(cards.map((card) => [card.id, card]));
+}
