@@ -3,15 +3,6 @@ import type { CardContent } from "@/lib/cards/cardSchema";
 import type { PublicEntry } from "./templateDraft";
 import type { TemplateContent } from "./templateSchema";
 
-/** Returns the first entry with a text that is missing or past its limit. */
-export function findInvalidEntry(
-  entries: readonly PublicEntry[],
-): PublicEntry | undefined {
-  return entries.find(({ texts }) =>
-    texts.some(({ schema, value }) => !schema.safeParse(value).success),
-  );
-}
-
 /** Builds the template. All free text comes from `entries`, so none bypasses the preview. */
 export function buildTemplateContent(
   card: CardContent,

@@ -18,7 +18,8 @@ export interface TemplateDraft {
   editedTexts: Readonly<Record<string, string>>;
   /** By `ReviewedMatch.key`. */
   decisions: Readonly<Record<string, NameDecision>>;
-  excludedEntryKeys: readonly string[];
+  /** By `TemplateEntry.key`: whether the entry is left out. */
+  exclusions: Readonly<Record<string, boolean>>;
 }
 
 export interface ReviewedMatch extends NameMatch {
@@ -47,7 +48,7 @@ export type PublicEntry = TemplateEntry<PublicText>;
 export const INITIAL_TEMPLATE_DRAFT: TemplateDraft = {
   editedTexts: {},
   decisions: {},
-  excludedEntryKeys: [NOTES_ENTRY_KEY],
+  exclusions: { [NOTES_ENTRY_KEY]: true },
 };
 
 /** Returns exactly what publishing `card` with `draft` makes public. */
@@ -75,12 +76,14 @@ export function listPublicEntries(
       ...text,
       key: textKey,
       segments,
-      value: segments.map((segment) => segment.text).join(""),
+      value: joinSegments(segments),
     };
   }
 
-  return listTemplateEntries(card)
-    .filter(({ key }) => !draft.excludedEntryKeys.includes(key))
+  // Steps are removed first, so that the remaining ones get their published numbers.
+  const steps = card.steps.filter(({ id }) => !draft.exclusions[id]);
+  return listTemplateEntries({ ...card, steps })
+    .filter(({ key }) => !draft.exclusions[key])
     .map((entry) => ({
       ...entry,
       texts: entry.texts.map((text) => resolveText(entry, text)),
@@ -115,6 +118,10 @@ export function getMatchExcerpt(match: ReviewedMatch): TextSegment[] {
         getEllipsis(wordsAfter),
     },
   ];
+}
+
+export function joinSegments(segments: readonly TextSegment[]): string {
+  return segments.map(({ text }) => text).join("");
 }
 
 function buildMatchSegment(match: ReviewedMatch): TextSegment {

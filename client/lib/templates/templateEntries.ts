@@ -1,5 +1,6 @@
 import type { z } from "zod";
 
+import { formatHold, groupItemsByKind } from "@/lib/cards/cardItems";
 import {
   CARD_FIELD_LABELS,
   type CardField,
@@ -11,10 +12,10 @@ import {
   cardContentSchema,
   type CardItem,
   cardItemSchema,
-  ITEM_KINDS,
   type WorkflowStep,
 } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
+import { COMMON_SPECIALTIES } from "@/lib/specialties";
 
 import { templateSpecialtySchema, templateTitleSchema } from "./templateSchema";
 
@@ -24,27 +25,30 @@ export interface EntryText {
   name: string;
   label: string;
   value: string;
-  schema: z.ZodType<string | null>;
+  schema: z.ZodType<string | null, string | null>;
 }
 
 /** One row of the publish preview: a card field, an item or a step. */
 export interface TemplateEntry<Text extends EntryText = EntryText> {
   /** The field's name, or the id of the item or step. */
   key: string;
+  type: "field" | "item" | "step";
   section: string;
   label: string;
   texts: Text[];
   /** What the entry publishes besides its texts. */
   detail?: string;
   isRequired?: boolean;
+  /** One-tap values for the entry's text. */
+  suggestions?: readonly string[];
 }
 
 export const NOTES_ENTRY_KEY = "notes";
 
 /** Lists everything of `card` that can be published. The surgeon and the facility cannot. */
 export function listTemplateEntries(card: CardContent): TemplateEntry[] {
-  const itemsInKindOrder = ITEM_KINDS.flatMap((kind) =>
-    card.items.filter((item) => item.kind === kind),
+  const itemsInKindOrder = groupItemsByKind(card.items).flatMap(
+    ({ items }) => items,
   );
   return [
     buildListingEntry("title", {
@@ -52,11 +56,14 @@ export function listTemplateEntries(card: CardContent): TemplateEntry[] {
       value: card.procedure,
       schema: templateTitleSchema,
     }),
-    buildListingEntry("specialty", {
-      label: CARD_FIELD_LABELS.specialty,
-      value: card.specialty ?? "",
-      schema: templateSpecialtySchema,
-    }),
+    {
+      ...buildListingEntry("specialty", {
+        label: CARD_FIELD_LABELS.specialty,
+        value: card.specialty ?? "",
+        schema: templateSpecialtySchema,
+      }),
+      suggestions: COMMON_SPECIALTIES,
+    },
     ...listFieldEntries(card, "Details", [
       "procedure",
       "alertText",
@@ -67,10 +74,10 @@ export function listTemplateEntries(card: CardContent): TemplateEntry[] {
       "music",
       "positionNotes",
       "skinPreparation",
+      NOTES_ENTRY_KEY,
     ]),
     ...itemsInKindOrder.map(buildItemEntry),
     ...card.steps.map(buildStepEntry),
-    ...listFieldEntries(card, "General notes", [NOTES_ENTRY_KEY]),
   ];
 }
 
@@ -80,6 +87,7 @@ function buildListingEntry(
 ): TemplateEntry {
   return {
     key,
+    type: "field",
     section: "Listing",
     label: text.label,
     texts: [{ name: "text", ...text }],
@@ -101,6 +109,7 @@ function listFieldEntries(
     ];
     return {
       key: field,
+      type: "field",
       section,
       label,
       texts,
@@ -114,6 +123,7 @@ function listHandEntries({ hand }: CardContent): TemplateEntry[] {
   return [
     {
       key: "hand",
+      type: "field",
       section: "Details",
       label: CARD_FIELD_LABELS.hand,
       texts: [],
@@ -131,22 +141,21 @@ function buildItemEntry(item: CardItem): TemplateEntry {
   ];
   return {
     key: item.id,
+    type: "item",
     section: ITEM_KIND_LABELS[item.kind].plural,
     label: ITEM_KIND_LABELS[item.kind].singular,
     texts: texts.filter(({ value }) => value !== ""),
-    detail: joinDetails(
-      `×${item.quantity}`,
-      item.holdQuantity > 0 && `${item.holdQuantity} hold`,
-    ),
+    detail: joinDetails(`×${item.quantity}`, formatHold(item)),
   };
 }
 
-function buildStepEntry(step: WorkflowStep): TemplateEntry {
+function buildStepEntry(step: WorkflowStep, index: number): TemplateEntry {
   const schema = cardContentSchema.shape.steps.element.shape.text;
   return {
     key: step.id,
+    type: "step",
     section: "Steps",
-    label: "Step",
+    label: `Step ${index + 1}`,
     texts: [{ name: "text", label: "Step", value: step.text, schema }],
   };
 }

@@ -4,7 +4,8 @@ import {
   buildSteps,
 } from "@test/factories/cards";
 
-import { buildTemplateContent, findInvalidEntry } from "../templateContent";
+import { getEntryError } from "../entryForm";
+import { buildTemplateContent } from "../templateContent";
 import {
   getMatchExcerpt,
   INITIAL_TEMPLATE_DRAFT,
@@ -65,7 +66,7 @@ it("publishes the card without its surgeon, facility and general notes", () => {
 it("includes general notes once they are switched on", () => {
   const card = buildCardContent({ notes: "Warm the room" });
 
-  expect(buildContent(card, { excludedEntryKeys: [] }).payload.notes).toBe(
+  expect(buildContent(card, { exclusions: {} }).payload.notes).toBe(
     "Warm the room",
   );
 });
@@ -90,7 +91,7 @@ it("removes the name from every text when all matches are replaced", () => {
 
   const content = buildContent(
     card,
-    decideMatches(card, () => "replace", { excludedEntryKeys: [] }),
+    decideMatches(card, () => "replace", { exclusions: {} }),
   );
 
   expect(JSON.stringify(content)).not.toMatch(/rivera/i);
@@ -139,7 +140,7 @@ it("renumbers the steps after one is left out", () => {
   });
 
   const { payload } = buildContent(card, {
-    excludedEntryKeys: [card.steps[1].id],
+    exclusions: { [card.steps[1].id]: true },
   });
 
   expect(payload.steps).toMatchObject([
@@ -167,7 +168,7 @@ it.each([
   ["title", { procedure: "AV", specialty: "Vascular" }],
   ["specialty", { specialty: null }],
 ])("reports an invalid %s", (expectedKey, overrides) => {
-  expect(findInvalidEntry(listEntries(buildCardContent(overrides))).key).toBe(
+  expect(listEntries(buildCardContent(overrides)).find(getEntryError).key).toBe(
     expectedKey,
   );
 });
@@ -184,5 +185,5 @@ it("reports a text that a replacement takes past its limit", () => {
     decideMatches(card, () => "replace"),
   );
 
-  expect(findInvalidEntry(entries).key).toBe("alertText");
+  expect(entries.find(getEntryError).key).toBe("alertText");
 });

@@ -1,0 +1,90 @@
+import Globe from "lucide-react-native/icons/globe";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { CheckRow } from "@/components/CheckRow";
+import { ListGroup } from "@/components/ListGroup";
+import { SectionTitle } from "@/components/SectionTitle";
+import type { TemplateDraftActions } from "@/hooks/useTemplateDraft";
+import {
+  listNameMatches,
+  type PublicEntry,
+} from "@/lib/templates/templateDraft";
+import { NOTES_ENTRY_KEY } from "@/lib/templates/templateEntries";
+import { spacing } from "@/theme";
+
+interface DraftProps {
+  entries: readonly PublicEntry[];
+  actions: TemplateDraftActions;
+}
+
+/** The top of the publish preview: what becomes public, and the state of the name review. */
+export function PublishIntroduction({
+  entries,
+  actions,
+  hasNotes,
+}: DraftProps & { hasNotes: boolean }): ReactElement {
+  const areNotesIncluded = entries.some(({ key }) => key === NOTES_ENTRY_KEY);
+  return (
+    <View style={styles.container}>
+      <Banner
+        tone="info"
+        icon={Globe}
+        title="Everything below becomes public"
+        message="Tap any line to edit it or leave it out. Your name and the card’s surgeon, title and facility fields are never included."
+      />
+      {hasNotes && (
+        <ListGroup>
+          <CheckRow
+            title="Include general notes"
+            subtitle="They often hold names and phone numbers."
+            isChecked={areNotesIncluded}
+            onToggle={() =>
+              actions.setIsIncluded(NOTES_ENTRY_KEY, !areNotesIncluded)
+            }
+          />
+        </ListGroup>
+      )}
+      <NameReviewHeading entries={entries} actions={actions} />
+    </View>
+  );
+}
+
+function NameReviewHeading({
+  entries,
+  actions,
+}: DraftProps): ReactElement | null {
+  const matches = listNameMatches(entries);
+  if (matches.length === 0) return null;
+  const undecidedMatches = matches.filter(({ decision }) => decision === null);
+  const decidedCount = matches.length - undecidedMatches.length;
+  return (
+    <View style={styles.review}>
+      <SectionTitle
+        variant="heading"
+        title="The surgeon’s name"
+        detail={`${decidedCount} of ${matches.length} reviewed`}
+      />
+      <AppText variant="detail" color="textMuted">
+        Replace it where it means the surgeon. Keep it where it names a thing,
+        like a Kelly clamp.
+      </AppText>
+      {matches.length > 1 && (
+        <Button
+          variant="secondary"
+          label={decidedCount === 0 ? "Replace all" : "Replace the rest"}
+          isDisabled={undecidedMatches.length === 0}
+          onPress={() => actions.decideMatches(undecidedMatches, "replace")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md, paddingTop: spacing.xs },
+  review: { gap: spacing.sm, paddingBottom: spacing.sm },
+});
