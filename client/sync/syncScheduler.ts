@@ -79,6 +79,8 @@ export class SyncScheduler {
   }
 
   private resumeSyncing(): void {
+    // A dead socket looks connected until its ping times out. The cycle connects it again.
+    this.options.socket?.disconnect();
     this.failureCount = 0;
     void this.requestSync();
   }

@@ -44,11 +44,7 @@ export function createFakeHttpAdapter(
   handleRequest: FakeHandler,
 ): AxiosAdapter {
   return async (config) => {
-    const {
-      status = 200,
-      data,
-      headers = {},
-    } = await handleRequest({
+    const request = {
       route: `${config.method?.toUpperCase()} ${config.url}`,
       params: config.params ?? {},
       body: config.data ? JSON.parse(config.data) : undefined,
@@ -56,7 +52,15 @@ export function createFakeHttpAdapter(
         "Bearer ",
         "",
       ),
+    };
+    const abortResponse = new Promise<FakeResponse>((resolve) => {
+      if (config.signal) config.signal.onabort = () => resolve(NETWORK_FAILURE);
     });
+    const {
+      status = 200,
+      data,
+      headers = {},
+    } = await Promise.race([handleRequest(request), abortResponse]);
     if (status === null) throw createNetworkError(config);
 
     const response = {
