@@ -19,6 +19,8 @@ interface ChipProps {
   onPress: () => void;
   /** With a value the chip is a radio button; without one, a button. */
   isSelected?: boolean;
+  /** Gives a button the look of a selected chip. */
+  isHighlighted?: boolean;
   icon?: LucideIcon;
   accessibilityLabel?: string;
   onLayout?: (event: LayoutChangeEvent) => void;
@@ -28,13 +30,14 @@ export function Chip({
   label,
   onPress,
   isSelected,
+  isHighlighted = isSelected,
   icon,
   accessibilityLabel = label,
   onLayout,
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { haptics } = useServices();
-  const color = isSelected ? "onAccentFill" : "textMuted";
+  const color = isHighlighted ? "onAccentFill" : "textMuted";
   return (
     <Touchable
       role={isSelected === undefined ? "button" : "radio"}
@@ -45,7 +48,7 @@ export function Chip({
         haptics.playSelection();
         onPress();
       }}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isHighlighted && styles.selected]}
     >
       {icon && <Icon icon={icon} color={color} size={sizes.iconSmall} />}
       <AppText variant="label" color={color} style={styles.label}>

@@ -21,7 +21,8 @@ export function SuggestionChips({
   text,
   onSelect,
 }: SuggestionChipsProps): ReactElement | null {
-  const queryWords = getSearchWords(text);
+  // A chosen suggestion is not a query: the others stay one tap away.
+  const queryWords = suggestions.includes(text) ? [] : getSearchWords(text);
   const matches = suggestions
     .filter(
       (suggestion) =>

@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { useCaseReminders } from "@/hooks/useCaseReminders";
 import { useUnpaidShareNotice } from "@/hooks/useUnpaidShareNotice";
 import { AccountScreen } from "@/screens/account/AccountScreen";
 import { CardListScreen } from "@/screens/cards/CardListScreen";
+import { ScheduleScreen } from "@/screens/schedule/ScheduleScreen";
 
 import { TabBar } from "./TabBar";
 import type { TabRouteParams } from "./types";
@@ -11,6 +13,7 @@ import type { TabRouteParams } from "./types";
 const Tabs = createBottomTabNavigator<TabRouteParams>();
 
 export function TabNavigator(): ReactElement {
+  useCaseReminders();
   useUnpaidShareNotice();
   return (
     <Tabs.Navigator
@@ -18,6 +21,7 @@ export function TabNavigator(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Cards" component={CardListScreen} />
+      <Tabs.Screen name="Schedule" component={ScheduleScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );

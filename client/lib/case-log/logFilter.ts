@@ -1,10 +1,12 @@
 import { getDaysInterval } from "@/lib/cases/calendarDays";
+import { getCaseInterval } from "@/lib/cases/caseInterval";
+import type { CaseRecords } from "@/lib/cases/caseSchema";
 import type { DateFormat } from "@/lib/dateFormat";
 import { joinDetails } from "@/lib/joinDetails";
 import { toLabelKey } from "@/lib/labelKey";
 
 import { type DateRange, RANGE_PRESET_LABELS } from "./dateRanges";
-import type { LogEntry } from "./logEntries";
+import { buildLogEntries, type LogEntry } from "./logEntries";
 import { groupByField } from "./logGroups";
 
 export const FILTER_FIELDS = ["surgeonName", "specialty", "ownerRole"] as const;
@@ -24,14 +26,17 @@ export const NO_FIELD_FILTERS: FieldFilters = {
   ownerRole: null,
 };
 
-function filterByRange(
-  entries: readonly LogEntry[],
-  range: DateRange,
+/** A case belongs to the local day on which it starts. A null `range` includes every day. */
+export function buildLogEntriesInRange(
+  records: CaseRecords,
+  range: DateRange | null,
 ): LogEntry[] {
-  const { start, end } = getDaysInterval(range.firstDay, range.lastDay);
-  return entries.filter(
-    ({ startTime }) => startTime >= start && startTime < end,
-  );
+  if (!range) return buildLogEntries(records);
+  const days = getDaysInterval(range.firstDay, range.lastDay);
+  return buildLogEntries(records, (candidate) => {
+    const { start } = getCaseInterval(candidate);
+    return start >= days.start && start < days.end;
+  });
 }
 
 function filterByField(
@@ -46,12 +51,11 @@ function filterByField(
   return group?.entries ?? [];
 }
 
-/** A case belongs to the local day on which it starts. */
 export function filterLogEntries(
   entries: readonly LogEntry[],
-  filter: LogFilter,
+  filter: FieldFilters,
 ): readonly LogEntry[] {
-  let matches = filter.range ? filterByRange(entries, filter.range) : entries;
+  let matches = entries;
   for (const field of FILTER_FIELDS) {
     const value = filter[field];
     if (value !== null) matches = filterByField(matches, field, value);

@@ -1,10 +1,17 @@
 import { eachMonthOfInterval } from "date-fns/eachMonthOfInterval";
+import { max } from "date-fns/max";
+import { min } from "date-fns/min";
 import { startOfMonth } from "date-fns/startOfMonth";
+import { subMonths } from "date-fns/subMonths";
 
 import { getRoundedMedian } from "@/lib/median";
 
+import type { DateRange } from "./dateRanges";
 import type { LogEntry } from "./logEntries";
 import { groupByMonth } from "./logGroups";
+
+/** The number of months that the chart shows at once. */
+export const CHART_MONTH_COUNT = 6;
 
 export interface LogTotals {
   caseCount: number;
@@ -30,7 +37,7 @@ export interface MonthCount {
   caseCount: number;
 }
 
-export function selectTimedEntries(entries: readonly LogEntry[]): LogEntry[] {
+function selectTimedEntries(entries: readonly LogEntry[]): LogEntry[] {
   return entries.filter(({ duration }) => !duration.isPlanned);
 }
 
@@ -72,21 +79,31 @@ export function getMedianDurations(
   return { actualMin, plannedMin, caseCount: timedEntries.length };
 }
 
-/** Counts `entries` (latest first) for every month that they span, earliest month first. */
-export function countCasesByMonth(entries: readonly LogEntry[]): MonthCount[] {
+/**
+ * Counts `entries` (latest first) by month, earliest month first. Inside `range`,
+ * empty months extend the result up to `today` and to `CHART_MONTH_COUNT` months.
+ */
+export function countCasesByMonth(
+  entries: readonly LogEntry[],
+  range: DateRange | null,
+  today: Date,
+): MonthCount[] {
   const latest = entries[0];
   const earliest = entries.at(-1);
   if (!latest || !earliest) return [];
+  const end = max([latest.startTime, min([range?.lastDay ?? today, today])]);
+  const paddedStart = min([
+    earliest.startTime,
+    subMonths(end, CHART_MONTH_COUNT - 1),
+  ]);
+  const start = range ? max([paddedStart, range.firstDay]) : paddedStart;
   const counts = new Map(
     groupByMonth(entries).map((group) => [
       group.monthStart,
       group.entries.length,
     ]),
   );
-  return eachMonthOfInterval({
-    start: earliest.startTime,
-    end: latest.startTime,
-  }).map((month) => {
+  return eachMonthOfInterval({ start, end }).map((month) => {
     const monthStart = startOfMonth(month).getTime();
     return { monthStart, caseCount: counts.get(monthStart) ?? 0 };
   });

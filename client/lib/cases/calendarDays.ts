@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { formatISO } from "date-fns/formatISO";
+import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 
@@ -61,16 +62,23 @@ export function findCasesOnDay(cases: Iterable<Case>, dayKey: string): Case[] {
   return findCasesInInterval(cases, getDaysInterval(day, day));
 }
 
-/** Counts the non-cancelled `cases` by day key. */
-export function countCasesByDay(cases: readonly Case[]): Map<string, number> {
-  const counts = new Map<string, number>();
-  for (const surgicalCase of cases) {
-    if (surgicalCase.status === "cancelled") continue;
-    const { start, end } = getCaseInterval(surgicalCase);
-    for (const day of eachDayOfInterval({ start, end: end - 1 })) {
-      const dayKey = toDayKey(day);
-      counts.set(dayKey, (counts.get(dayKey) ?? 0) + 1);
-    }
-  }
-  return counts;
+/** Counts the non-cancelled cases on each day of the month that starts on `firstDayKey`. */
+export function countCasesInMonth(
+  cases: Iterable<Case>,
+  firstDayKey: string,
+): Map<string, number> {
+  const start = parseDayKey(firstDayKey);
+  const end = lastDayOfMonth(start);
+  const caseIntervals = findCasesInInterval(cases, getDaysInterval(start, end))
+    .filter(({ status }) => status !== "cancelled")
+    .map(getCaseInterval);
+  return new Map(
+    eachDayOfInterval({ start, end }).map((day) => {
+      const dayInterval = getDaysInterval(day, day);
+      const matches = caseIntervals.filter((interval) =>
+        hasIntersection(interval, dayInterval),
+      );
+      return [toDayKey(day), matches.length];
+    }),
+  );
 }

@@ -15,6 +15,10 @@ function toEpochMinutes(timestamp: string): number {
   return Math.floor(Date.parse(timestamp) / millisecondsInMinute);
 }
 
+export function getMinutesBetween(start: string, end: string): number {
+  return toEpochMinutes(end) - toEpochMinutes(start);
+}
+
 function measureRoomMinutes(milestones: readonly Milestone[]): number | null {
   let earliestIn = Infinity;
   let latestOut = -Infinity;

@@ -1,8 +1,10 @@
 import type { Card } from "@/lib/cards/cardSchema";
 import { buildLogEntries } from "@/lib/case-log/logEntries";
 import { getMedianDurations } from "@/lib/case-log/logStatistics";
+import { listDistinctLabels } from "@/lib/distinctLabels";
 import { toLabelKey } from "@/lib/labelKey";
 import { LIMITS } from "@/lib/limits";
+import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
 
 import { compareStartDescending, getCaseInterval } from "./caseInterval";
 import type { Case, CaseDetails, CaseMember, CaseRecords } from "./caseSchema";
@@ -13,6 +15,7 @@ export const DEFAULT_DURATION_MIN = 60;
 
 /** The number of latest cases that supply suggestions. */
 const SUGGESTION_CASE_COUNT = 200;
+const MAX_MEMBER_SUGGESTION_COUNT = 12;
 
 export interface RecentValues {
   procedure: string[];
@@ -35,25 +38,18 @@ function listCaseHistory(cases: Iterable<Case>): Case[] {
     .sort(compareStartDescending);
 }
 
-/** Keeps the first of the `values` whose labels have the same `toLabelKey`. */
-export function removeDuplicateLabels<Value>(
-  values: readonly Value[],
-  getLabel: (value: Value) => string = String,
-): Value[] {
-  const valuesByKey = new Map<string, Value>();
-  for (const value of values) {
-    const key = toLabelKey(getLabel(value));
-    if (!valuesByKey.has(key)) valuesByKey.set(key, value);
-  }
-  return Array.from(valuesByKey.values());
+/** Keeps the first of the `members` with each name. */
+function listDistinctMembers(members: readonly CaseMember[]): CaseMember[] {
+  const names = new Set(listDistinctLabels(members.map(({ name }) => name)));
+  return members.filter(({ name }) => names.delete(name));
 }
 
 /** Returns the distinct values of the user's latest cases, latest first. */
 export function getRecentValues(cases: Iterable<Case>): RecentValues {
   const recentCases = listCaseHistory(cases).slice(0, SUGGESTION_CASE_COUNT);
   function listValues(field: Exclude<keyof RecentValues, "members">): string[] {
-    return removeDuplicateLabels(
-      recentCases.flatMap((recentCase) => recentCase[field] ?? []),
+    return listDistinctLabels(
+      recentCases.map((recentCase) => recentCase[field]),
     );
   }
   return {
@@ -62,10 +58,7 @@ export function getRecentValues(cases: Iterable<Case>): RecentValues {
     specialty: listValues("specialty"),
     ownerRole: listValues("ownerRole"),
     orName: listValues("orName").filter((name) => name !== UNASSIGNED_OR_NAME),
-    members: removeDuplicateLabels(
-      recentCases.flatMap(({ members }) => members),
-      ({ name }) => name,
-    ),
+    members: listDistinctMembers(recentCases.flatMap(({ members }) => members)),
   };
 }
 
@@ -105,5 +98,39 @@ export function buildStartNowDetails(
     orName: lastCase?.orName ?? UNASSIGNED_OR_NAME,
     reminderMin: null,
     members: [],
+  };
+}
+
+/**
+ * Returns the `candidates` who are not in `members`, and the index that a selected one takes.
+ * While the last member has a partly typed name and no role, it returns the completions of that name.
+ */
+export function suggestMembers(
+  candidates: readonly CaseMember[],
+  members: readonly CaseMember[],
+): { suggestions: CaseMember[]; targetIndex: number } {
+  const memberKeys = members.map(({ name }) => toLabelKey(name));
+  const available = listDistinctMembers(candidates).filter(
+    ({ name }) => !memberKeys.includes(toLabelKey(name)),
+  );
+  const lastMember = members.at(-1);
+  const isPartialName =
+    lastMember?.role === "" &&
+    !candidates.some(({ name }) => name === lastMember.name);
+  const completions = isPartialName
+    ? available.filter(({ name }) =>
+        matchesWordPrefixes(
+          getSearchWords(name),
+          getSearchWords(lastMember.name),
+        ),
+      )
+    : [];
+  const hasCompletions = completions.length > 0;
+  return {
+    suggestions: (hasCompletions ? completions : available).slice(
+      0,
+      MAX_MEMBER_SUGGESTION_COUNT,
+    ),
+    targetIndex: hasCompletions ? members.length - 1 : members.length,
   };
 }

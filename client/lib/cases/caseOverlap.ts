@@ -1,3 +1,4 @@
+import { findCasesInInterval } from "./calendarDays";
 import {
   compareStartAscending,
   getCaseInterval,
@@ -22,4 +23,23 @@ export function findOverlappingCases(
         isSameOperatingRoom(other.orName, candidate.orName),
     )
     .sort(compareStartAscending);
+}
+
+/** Returns the ids of the `candidates` that overlap one of `cases`, scanning `cases` once. */
+export function findOverlappedCaseIds(
+  candidates: readonly Case[],
+  cases: Iterable<Case>,
+): Set<string> {
+  const intervals = candidates.map(getCaseInterval);
+  const nearbyCases = findCasesInInterval(cases, {
+    start: Math.min(...intervals.map(({ start }) => start)),
+    end: Math.max(...intervals.map(({ end }) => end)),
+  });
+  return new Set(
+    candidates
+      .filter(
+        (candidate) => findOverlappingCases(candidate, nearbyCases).length > 0,
+      )
+      .map(({ id }) => id),
+  );
 }

@@ -10,6 +10,8 @@ import {
 
 const durationMessage = `Use ${LIMITS.minDurationMin} to ${LIMITS.maxDurationMin} minutes.`;
 
+export const MEMBER_LIMIT_MESSAGE = `A case holds at most ${LIMITS.membersPerCase} team members.`;
+
 const caseMemberSchema = z.object({
   name: createRequiredTextSchema(LIMITS.shortTextLength, "Enter a name."),
   role: createTextSchema(LIMITS.shortTextLength),
@@ -34,10 +36,7 @@ export const caseDetailsSchema = z.object({
   reminderMin: z.int().min(0).nullable(),
   members: z
     .array(caseMemberSchema)
-    .max(
-      LIMITS.membersPerCase,
-      `A case holds at most ${LIMITS.membersPerCase} team members.`,
-    ),
+    .max(LIMITS.membersPerCase, MEMBER_LIMIT_MESSAGE),
 });
 
 export type CaseMember = z.infer<typeof caseMemberSchema>;
@@ -83,6 +82,11 @@ export interface MilestoneData {
 }
 
 export type Milestone = RecordEnvelope & MilestoneData;
+
+/** A milestone in the editor; `id` is absent until it is stored. */
+export type MilestoneDraft = Pick<MilestoneData, "type" | "label" | "at"> & {
+  id?: string;
+};
 
 /** A user's cases and milestones, soft-deleted ones included. */
 export interface CaseRecords {

@@ -2,15 +2,6 @@ import type { Card } from "@/lib/cards/cardSchema";
 
 import type { CaseDetails } from "./caseSchema";
 
-/** Returns the card with `cardId`, unless it is deleted or no longer on this device. */
-export function findLinkedCard(
-  cards: ReadonlyMap<string, Card>,
-  cardId: string | null | undefined,
-): Card | undefined {
-  const card = cardId ? cards.get(cardId) : undefined;
-  return card?.deletedAt === null ? card : undefined;
-}
-
 /** Returns the fields that a case copies from `card`, so that its log entry outlives the card. */
 export function getLinkedCardFields(
   card: Card,

@@ -5,8 +5,10 @@ import { isWithinInterval } from "date-fns/isWithinInterval";
 
 import { combineDateAndTime } from "./calendarDays";
 
-export const WINDOW_HOURS_BEFORE_START = 12;
-export const WINDOW_HOURS_AFTER_START = 36;
+const WINDOW_HOURS_BEFORE_START = 12;
+const WINDOW_HOURS_AFTER_START = 36;
+
+export const MILESTONE_WINDOW_MESSAGE = `Times must fall between ${WINDOW_HOURS_BEFORE_START} h before the case starts and ${WINDOW_HOURS_AFTER_START} h after.`;
 
 /** Returns whether `at` lies from 12 h before `startAt` to 36 h after it, inclusive. */
 export function isWithinMilestoneWindow(at: Date, startAt: string): boolean {

@@ -1,6 +1,6 @@
 import {
-  MILESTONE_TYPES,
   type Milestone,
+  MILESTONE_TYPES,
   type MilestoneType,
 } from "./caseSchema";
 

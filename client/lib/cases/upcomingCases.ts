@@ -25,7 +25,7 @@ export function findActiveCases(
 }
 
 /** Returns the earliest unstarted case that is upcoming or delayed at `now`. */
-export function findNextScheduledCase(
+function findNextScheduledCase(
   records: CaseRecords,
   now: Date,
 ): Case | undefined {

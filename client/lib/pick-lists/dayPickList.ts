@@ -1,7 +1,9 @@
-import { type Card, ITEM_KINDS } from "@/lib/cards/cardSchema";
+import { type Card, type CardItem, ITEM_KINDS } from "@/lib/cards/cardSchema";
+import { formatRoomAndTime } from "@/lib/cases/caseLabels";
 import type { Case, PickStatus } from "@/lib/cases/caseSchema";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
-import { findLinkedCard } from "@/lib/cases/linkedCard";
+import type { DateFormat } from "@/lib/dateFormat";
+import { joinDetails } from "@/lib/joinDetails";
 import { toLabelKey } from "@/lib/labelKey";
 
 import { buildPickList, PICK_SECTIONS, type PickLine } from "./pickList";
@@ -47,16 +49,24 @@ function addSource(
   }
 }
 
-/** Sums equal items over the `dayCases` that are neither completed nor cancelled. */
+/** Returns the items of the linked card; a completed or cancelled case needs none. */
+export function listItemsToPick(
+  { status, cardId }: Case,
+  cards: ReadonlyMap<string, Card>,
+): CardItem[] {
+  const card = cardId && isActiveStatus(status) ? cards.get(cardId) : undefined;
+  return card?.deletedAt === null ? card.items : [];
+}
+
+/** Sums equal items over the `dayCases` that still need them. */
 export function buildDayPickList(
   dayCases: readonly Case[],
   cards: ReadonlyMap<string, Card>,
 ): DayPickLine[] {
   const dayLines = new Map<string, DayPickLine>();
   for (const surgicalCase of dayCases) {
-    const card = findLinkedCard(cards, surgicalCase.cardId);
-    if (!card || !isActiveStatus(surgicalCase.status)) continue;
-    for (const line of buildPickList(card.items, surgicalCase.pickStatuses)) {
+    const items = listItemsToPick(surgicalCase, cards);
+    for (const line of buildPickList(items, surgicalCase.pickStatuses)) {
       addSource(dayLines, { surgicalCase, line });
     }
   }
@@ -73,4 +83,16 @@ export function buildDayPickList(
 export function selectAffectedSources(dayLine: DayPickLine): CasePickLine[] {
   if (dayLine.status === "picked") return dayLine.sources;
   return dayLine.sources.filter(({ line }) => line.status !== "picked");
+}
+
+/** Returns "OR 3 · 08:00 ×2 · picked". */
+export function describeSource(
+  { surgicalCase, line }: CasePickLine,
+  dateFormat: DateFormat,
+): string {
+  return joinDetails(
+    `${formatRoomAndTime(surgicalCase, dateFormat)} ×${line.quantity}`,
+    line.item.note,
+    line.status,
+  );
 }

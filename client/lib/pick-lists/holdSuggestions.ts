@@ -52,3 +52,14 @@ export function applyHoldQuantity(
       : item,
   );
 }
+
+/** Returns the items that are opened for a case, plus any that its review lists and that are now on hold. */
+export function listReviewItems(
+  items: readonly CardItem[],
+  { unusedItemIds }: Case,
+): CardItem[] {
+  return items.filter(
+    (item) =>
+      getSectionQuantity(item, "open") > 0 || unusedItemIds.includes(item.id),
+  );
+}

@@ -1,5 +1,6 @@
 import { type CardItem, ITEM_KINDS } from "@/lib/cards/cardSchema";
 import type { CaseData, PickStatus } from "@/lib/cases/caseSchema";
+import { joinDetails } from "@/lib/joinDetails";
 
 export const PICK_SECTIONS = ["open", "hold"] as const;
 
@@ -107,4 +108,12 @@ export function getPickProgress(lines: readonly PickLine[]): PickProgress {
 /** Returns "14 of 22 picked". */
 export function formatPickProgress(progress: PickProgress): string {
   return `${progress.pickedCount} of ${progress.totalCount} picked`;
+}
+
+/** Returns "14 of 22 picked · 1 missing". */
+export function describePickProgress(progress: PickProgress): string {
+  return joinDetails(
+    formatPickProgress(progress),
+    progress.missingCount > 0 && `${progress.missingCount} missing`,
+  );
 }

@@ -1,6 +1,6 @@
 import { getPresetRange } from "@/lib/case-log/dateRanges";
-import { buildLogEntries } from "@/lib/case-log/logEntries";
 import {
+  buildLogEntriesInRange,
   filterLogEntries,
   type LogFilter,
   NO_FIELD_FILTERS,
@@ -15,11 +15,13 @@ import {
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
 function filterCases(cases: Case[], filter: Partial<LogFilter> = {}) {
-  return filterLogEntries(buildLogEntries(buildCaseRecords(cases)), {
-    ...NO_FIELD_FILTERS,
-    range: null,
-    ...filter,
-  }).map(({ surgicalCase }) => surgicalCase);
+  const entries = buildLogEntriesInRange(
+    buildCaseRecords(cases),
+    filter.range ?? null,
+  );
+  return filterLogEntries(entries, { ...NO_FIELD_FILTERS, ...filter }).map(
+    ({ surgicalCase }) => surgicalCase,
+  );
 }
 
 it("lists only completed, non-deleted cases, latest first", () => {

@@ -84,21 +84,32 @@ it("groups spellings of one value, largest group first", () => {
 describe.each(["Pacific/Auckland", "Pacific/Honolulu"])("in %s", (timeZone) => {
   setUpTimeZone(timeZone);
 
-  it("counts cases by local month, empty months included", () => {
+  it("counts cases by local month, from the start of the range to today", () => {
     const cases = [
       "2026-11-30T23:30",
       "2027-01-01T00:30",
       "2027-01-31T23:30",
     ].map((time) => buildCompletedCase({ startAt: toTimestamp(time) }));
 
-    const counts = countCasesByMonth(buildEntries(cases));
+    const range = {
+      firstDay: new Date(2026, 9, 1),
+      lastDay: new Date(2027, 11, 31),
+    };
+
+    const counts = countCasesByMonth(
+      buildEntries(cases),
+      range,
+      new Date(2027, 1, 10),
+    );
 
     expect(
       counts.map((count) => [toDayKey(count.monthStart), count.caseCount]),
     ).toEqual([
+      ["2026-10-01", 0],
       ["2026-11-01", 1],
       ["2026-12-01", 0],
       ["2027-01-01", 2],
+      ["2027-02-01", 0],
     ]);
   });
 });

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import ListChecks from "lucide-react-native/icons/list-checks";
+import MapPin from "lucide-react-native/icons/map-pin";
+import NotebookText from "lucide-react-native/icons/notebook-text";
+import PackageOpen from "lucide-react-native/icons/package-open";
+import type { ReactElement } from "react";
+
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { useCard } from "@/hooks/useCard";
+import type { Case } from "@/lib/cases/caseSchema";
+import { UNASSIGNED_OR_NAME } from "@/lib/cases/operatingRoom";
+import { formatCount } from "@/lib/formatCount";
+import {
+  buildPickList,
+  describePickProgress,
+  getPickProgress,
+} from "@/lib/pick-lists/pickList";
+
+function describeReview({ reviewedAt, unusedItemIds }: Case): string {
+  if (reviewedAt === null) return "Optional. It helps keep the card right.";
+  return `Reviewed · ${formatCount(unusedItemIds.length, "item")} unused`;
+}
+
+/** Links to the screens that apply to the case. Renders nothing when none does. */
+export function CaseLinks({
+  surgicalCase,
+}: {
+  surgicalCase: Case;
+}): ReactElement | null {
+  const { navigate } = useNavigation();
+  const { id: caseId, cardId, pickStatuses, status, orName } = surgicalCase;
+  const lines = buildPickList(useCard(cardId)?.items ?? [], pickStatuses);
+  const isCompleted = status === "completed";
+  const hasRoom = orName !== UNASSIGNED_OR_NAME;
+  if (hasRoom && !isCompleted && lines.length === 0) return null;
+  return (
+    <ListGroup>
+      {!hasRoom && (
+        <ListRow
+          title="Set the OR"
+          subtitle="Start now will use it next time."
+          leading={<IconTile icon={MapPin} />}
+          hasChevron
+          onPress={() => navigate("CaseEditor", { caseId })}
+        />
+      )}
+      {isCompleted && lines.some(({ section }) => section === "open") && (
+        <ListRow
+          title="Review unused items"
+          subtitle={describeReview(surgicalCase)}
+          leading={<IconTile icon={PackageOpen} />}
+          hasChevron
+          onPress={() => navigate("CaseReview", { caseId })}
+        />
+      )}
+      {lines.length > 0 && (
+        <ListRow
+          title="Pick list"
+          subtitle={describePickProgress(getPickProgress(lines))}
+          leading={<IconTile icon={ListChecks} />}
+          hasChevron
+          onPress={() => navigate("PickList", { caseId })}
+        />
+      )}
+      {isCompleted && (
+        <ListRow
+          title="Case log"
+          subtitle="This case is in your log."
+          leading={<IconTile icon={NotebookText} />}
+          hasChevron
+          onPress={() => navigate("CaseLog", undefined, { pop: true })}
+        />
+      )}
+    </ListGroup>
+  );
+}

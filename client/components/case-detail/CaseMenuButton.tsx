@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import Ban from "lucide-react-native/icons/ban";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Pencil from "lucide-react-native/icons/pencil";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+
+import { IconButton } from "@/components/IconButton";
+import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
+import type { Case, CaseStatus } from "@/lib/cases/caseSchema";
+import { canApplyStatusAction } from "@/lib/cases/caseStatus";
+import { deleteCase, restoreCase } from "@/stores/caseActions";
+import {
+  type MenuAction,
+  requestConfirmation,
+  showMenu,
+  showUndoToast,
+} from "@/stores/overlayStore";
+
+const STATUS_ACTIONS = [
+  { action: "reopen", label: "Reopen case", icon: RotateCcw },
+  { action: "cancel", label: "Cancel case", icon: Ban },
+] as const;
+
+interface CaseMenuButtonProps {
+  surgicalCase: Case;
+  status: CaseStatus;
+}
+
+export function CaseMenuButton({
+  surgicalCase,
+  status,
+}: CaseMenuButtonProps): ReactElement {
+  const navigation = useNavigation();
+  const changeStatus = useCaseStatusChange(surgicalCase);
+  const { id: caseId, procedure } = surgicalCase;
+
+  async function confirmAndDelete(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: "Delete this case?",
+      message: `“${procedure}”, its timeline and its pick list will be removed from your schedule and log.`,
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteCase(caseId);
+    navigation.goBack();
+    showUndoToast("Case deleted", () => restoreCase(caseId));
+  }
+
+  const actions: MenuAction[] = [
+    {
+      label: "Edit case",
+      icon: Pencil,
+      onPress: () => navigation.navigate("CaseEditor", { caseId }),
+    },
+    ...STATUS_ACTIONS.filter(({ action }) =>
+      canApplyStatusAction(action, status),
+    ).map(({ action, ...item }) => ({
+      ...item,
+      onPress: () => changeStatus(action),
+    })),
+    {
+      label: "Delete case",
+      icon: Trash,
+      isDestructive: true,
+      onPress: confirmAndDelete,
+    },
+  ];
+  return (
+    <IconButton
+      icon={Ellipsis}
+      label="Case actions"
+      onPress={() => showMenu({ title: "Case actions", actions })}
+    />
+  );
+}

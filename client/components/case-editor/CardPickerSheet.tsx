@@ -1,0 +1,104 @@
+import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
+import { FlashList } from "@shopify/flash-list";
+import SearchX from "lucide-react-native/icons/search-x";
+import { type ReactElement, useDeferredValue, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { EmptyView } from "@/components/EmptyView";
+import { IconTile } from "@/components/IconTile";
+import { ListGroupCell } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { SearchField } from "@/components/SearchField";
+import { Sheet } from "@/components/Sheet";
+import { getSpecialtyStyle } from "@/components/specialtyStyle";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
+import { listActiveCards, searchCards } from "@/lib/cards/cardList";
+import type { Card } from "@/lib/cards/cardSchema";
+import { joinDetails } from "@/lib/joinDetails";
+import { useRecordStore } from "@/stores/recordStore";
+import { spacing } from "@/theme";
+
+interface CardPickerProps {
+  onSelect: (card: Card) => void;
+}
+
+export function CardPickerSheet({
+  onSelect,
+  onClose,
+}: CardPickerProps & { onClose: () => void }): ReactElement {
+  return (
+    <Sheet title="Link a card" isFullHeight onClose={onClose}>
+      <CardPicker onSelect={onSelect} />
+    </Sheet>
+  );
+}
+
+function CardPicker({ onSelect }: CardPickerProps): ReactElement {
+  const scrollComponent = useBottomSheetScrollableCreator();
+  const paddingBottom = useBottomPadding();
+  const cards = listActiveCards(useRecordStore((state) => state.cards));
+  const [query, setQuery] = useState("");
+  const matches = searchCards(cards, useDeferredValue(query));
+
+  if (cards.length === 0) {
+    return (
+      <EmptyView
+        title="No cards yet"
+        message="Create one on the Cards tab. A case also works without a card."
+      />
+    );
+  }
+  return (
+    <>
+      <View style={styles.search}>
+        <SearchField
+          label="Search cards"
+          placeholder="Procedure or surgeon"
+          value={query}
+          onChangeText={setQuery}
+        />
+      </View>
+      <FlashList
+        data={matches}
+        keyExtractor={(card) => card.id}
+        renderItem={({ item: card, index }) => (
+          <ListGroupCell
+            isFirst={index === 0}
+            isLast={index === matches.length - 1}
+          >
+            <ListRow
+              title={card.procedure}
+              subtitle={joinDetails(
+                card.surgeonName ?? NO_SURGEON_LABEL,
+                card.facilityName,
+                card.conflictOfId !== null && "Conflicted copy",
+              )}
+              leading={<IconTile {...getSpecialtyStyle(card.specialty)} />}
+              onPress={() => onSelect(card)}
+            />
+          </ListGroupCell>
+        )}
+        ListEmptyComponent={
+          <EmptyView
+            icon={SearchX}
+            title="No matching cards"
+            message="Try another procedure or surgeon."
+          />
+        }
+        renderScrollComponent={scrollComponent}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
+  },
+});

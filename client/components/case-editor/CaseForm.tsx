@@ -1,0 +1,99 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { Button } from "@/components/Button";
+import { FormTextField } from "@/components/FormTextField";
+import { Screen } from "@/components/Screen";
+import { EditorHeader } from "@/components/ScreenHeader";
+import { FormScrollView } from "@/components/ScreenScrollView";
+import { SectionTitle } from "@/components/SectionTitle";
+import { type CaseFormOptions, useCaseForm } from "@/hooks/useCaseForm";
+import { COMMON_CASE_ROLES } from "@/lib/cases/caseForm";
+import type { RecentValues } from "@/lib/cases/caseHistory";
+import { listDistinctLabels } from "@/lib/distinctLabels";
+import { COMMON_SPECIALTIES } from "@/lib/specialties";
+
+import { DurationField } from "./DurationField";
+import { LinkedCardField } from "./LinkedCardField";
+import { MemberFields } from "./MemberFields";
+import { OverlapWarning } from "./OverlapWarning";
+import { ReminderField } from "./ReminderField";
+import { StartFields } from "./StartFields";
+
+function getTitle({ caseId, isPastCase }: CaseFormOptions): string {
+  if (caseId) return "Edit case";
+  return isPastCase ? "Log a past case" : "New case";
+}
+
+export function CaseForm({
+  recentValues,
+  ...options
+}: CaseFormOptions & { recentValues: RecentValues }): ReactElement {
+  const { caseId, isPastCase, draft } = options;
+  const { form, saveCase } = useCaseForm(options);
+  const { control } = form;
+  const specialties = listDistinctLabels([
+    ...recentValues.specialty,
+    ...COMMON_SPECIALTIES,
+  ]);
+  const roles = listDistinctLabels([
+    ...recentValues.ownerRole,
+    ...COMMON_CASE_ROLES,
+  ]);
+  return (
+    <Screen>
+      <EditorHeader title={getTitle(options)} onSave={saveCase} />
+      <FormScrollView>
+        {draft.values !== draft.initialValues && (
+          <Banner
+            tone="info"
+            title="Draft restored"
+            message="These changes are not saved yet."
+          />
+        )}
+        <LinkedCardField form={form} />
+        <FormTextField
+          control={control}
+          name="procedure"
+          label="Procedure"
+          suggestions={recentValues.procedure}
+        />
+        <StartFields control={control} />
+        <FormTextField
+          control={control}
+          name="orName"
+          label="OR"
+          placeholder="Room number or name"
+          autoCorrect={false}
+          suggestions={recentValues.orName}
+        />
+        <OverlapWarning control={control} caseId={caseId} />
+        <DurationField control={control} />
+        <SectionTitle title="Details" />
+        <FormTextField
+          control={control}
+          name="surgeonName"
+          label="Surgeon"
+          autoCapitalize="words"
+          autoCorrect={false}
+          suggestions={recentValues.surgeonName}
+        />
+        <FormTextField
+          control={control}
+          name="specialty"
+          label="Specialty"
+          suggestions={specialties}
+        />
+        <FormTextField
+          control={control}
+          name="ownerRole"
+          label="My role"
+          suggestions={roles}
+        />
+        {!isPastCase && <ReminderField control={control} />}
+        <MemberFields control={control} recentMembers={recentValues.members} />
+        <Button label="Save case" onPress={saveCase} />
+      </FormScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import Link from "lucide-react-native/icons/link";
+import X from "lucide-react-native/icons/x";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { IconButton } from "@/components/IconButton";
+import { IconTile } from "@/components/IconTile";
+import { ListGroup } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { getSpecialtyStyle } from "@/components/specialtyStyle";
+import { useCard } from "@/hooks/useCard";
+import type { CaseFormMethods } from "@/hooks/useCaseForm";
+import type { Card } from "@/lib/cards/cardSchema";
+import { getLinkedCardFields } from "@/lib/cases/linkedCard";
+import { joinDetails } from "@/lib/joinDetails";
+
+import { CardPickerSheet } from "./CardPickerSheet";
+
+export function LinkedCardField({
+  form,
+}: {
+  form: CaseFormMethods;
+}): ReactElement {
+  const card = useCard(useWatch({ control: form.control, name: "cardId" }));
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function linkCard(selectedCard: Card): void {
+    const values = getLinkedCardFields(selectedCard);
+    for (const name of [
+      "cardId",
+      "procedure",
+      "surgeonName",
+      "specialty",
+    ] as const) {
+      form.setValue(name, values[name] ?? "", {
+        shouldDirty: true,
+        shouldValidate: true,
+      });
+    }
+    setIsPickerOpen(false);
+  }
+
+  return (
+    <>
+      <ListGroup>
+        {card ? (
+          <View style={styles.row}>
+            <View style={styles.card}>
+              <ListRow
+                title={card.procedure}
+                subtitle={joinDetails("Linked card", card.surgeonName)}
+                leading={<IconTile {...getSpecialtyStyle(card.specialty)} />}
+                onPress={() => setIsPickerOpen(true)}
+              />
+            </View>
+            <IconButton
+              icon={X}
+              variant="plain"
+              label="Unlink card"
+              onPress={() =>
+                form.setValue("cardId", null, { shouldDirty: true })
+              }
+            />
+          </View>
+        ) : (
+          <ListRow
+            title="Link a card"
+            subtitle="Fills in the case and adds a pick list"
+            leading={<IconTile icon={Link} />}
+            hasChevron
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </ListGroup>
+      {isPickerOpen && (
+        <CardPickerSheet
+          onSelect={linkCard}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  card: { flex: 1 },
+});

@@ -1,0 +1,93 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { DateData } from "react-native-calendars";
+
+import { AppText } from "@/components/AppText";
+import { Touchable } from "@/components/Touchable";
+import { type ColorName, createThemedStyles, radii, sizes } from "@/theme";
+
+/** Seven columns cannot grow, so their text scales less than the rest of the app's. */
+export const CALENDAR_MAX_FONT_SCALE = 1.4;
+
+export interface DayMarking {
+  selected?: boolean;
+  today?: boolean;
+  marked?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** The props that react-native-calendars passes to a `dayComponent`. */
+interface CalendarDayProps {
+  date?: DateData;
+  marking?: DayMarking;
+  onPress?: (date?: DateData) => void;
+}
+
+function getTextColor({ selected, today }: DayMarking): ColorName {
+  if (selected) return "onAccentFill";
+  return today ? "accentText" : "text";
+}
+
+export function CalendarDay({
+  date,
+  marking = {},
+  onPress,
+}: CalendarDayProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={marking.selected === true}
+      aria-label={marking.accessibilityLabel}
+      onPress={() => onPress?.(date)}
+      style={styles.cell}
+    >
+      <View
+        style={[
+          styles.circle,
+          marking.today && styles.today,
+          marking.selected && styles.selected,
+        ]}
+      >
+        <AppText
+          variant={marking.selected || marking.today ? "bodyStrong" : "body"}
+          color={getTextColor(marking)}
+          maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
+          isTabular
+        >
+          {date?.day}
+        </AppText>
+        {marking.marked && (
+          <View style={[styles.dot, marking.selected && styles.selectedDot]} />
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  cell: {
+    minHeight: sizes.touchTarget,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+  },
+  circle: {
+    width: 40,
+    height: 40,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 20,
+  },
+  today: { borderWidth: 1, borderColor: colors.accentText },
+  selected: { borderWidth: 0, backgroundColor: colors.accentFill },
+  dot: {
+    position: "absolute",
+    bottom: 3,
+    width: 5,
+    height: 5,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentText,
+  },
+  selectedDot: { backgroundColor: colors.onAccentFill },
+}));

@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/Button";
+import { EmptyView } from "@/components/EmptyView";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SkeletonList } from "@/components/SkeletonList";
+import { useIsLoadingCases } from "@/hooks/useCaseRecords";
+
+/** The whole screen for a route whose case is still loading or no longer exists. */
+export function MissingCaseView(): ReactElement {
+  const navigation = useNavigation();
+  const isLoading = useIsLoadingCases();
+  return (
+    <Screen>
+      <ScreenHeader title="Case" />
+      <ScreenScrollView>
+        {isLoading ? (
+          <SkeletonList label="Loading case" />
+        ) : (
+          <EmptyView
+            icon={CalendarX}
+            title="Case deleted"
+            message="This case is no longer in your schedule or log."
+          >
+            <Button
+              variant="secondary"
+              label="Go back"
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyView>
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useEffect } from "react";
+import {
+  type Control,
+  useForm,
+  type UseFormReturn,
+  useFormState,
+} from "react-hook-form";
+
+import {
+  type CaseDraft,
+  type CaseFormValues,
+  createCaseFormSchema,
+  selectEditedFields,
+} from "@/lib/cases/caseForm";
+import type { CaseDetails } from "@/lib/cases/caseSchema";
+import { createCase, editCase } from "@/stores/caseActions";
+import { runAndReportError } from "@/stores/overlayStore";
+
+import { useAsyncAction } from "./useAsyncAction";
+import { useDraftAutosave } from "./useDraft";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useServices } from "./useServices";
+
+export type CaseFormMethods = UseFormReturn<
+  CaseFormValues,
+  unknown,
+  CaseDetails
+>;
+export type CaseFormControl = Control<CaseFormValues, unknown, CaseDetails>;
+
+export interface CaseFormOptions {
+  /** Absent for a new case. */
+  caseId?: string;
+  isPastCase: boolean;
+  draftName: string;
+  draft: CaseDraft;
+  onSaved: (caseId: string, details: CaseDetails) => void;
+}
+
+/** Returns the case form, with its draft autosave and leave guard, and the handler of Save. */
+export function useCaseForm({
+  caseId,
+  isPastCase,
+  draftName,
+  draft,
+  onSaved,
+}: CaseFormOptions): { form: CaseFormMethods; saveCase: () => void } {
+  const { haptics } = useServices();
+  const { initialValues } = draft;
+  const form = useForm({
+    defaultValues: draft.values,
+    resolver: zodResolver(createCaseFormSchema(isPastCase, () => new Date())),
+  });
+  const { isDirty } = useFormState({ control: form.control });
+  const { saveDraft, clearDraft } = useDraftAutosave(draftName);
+  const allowLeave = useLeaveGuard({
+    hasChanges: isDirty || draft.values !== initialValues,
+    message: "Your changes to this case will be lost.",
+    onDiscard: clearDraft,
+  });
+
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ values }) => saveDraft({ initialValues, values }),
+      }),
+    [form, initialValues, saveDraft],
+  );
+
+  async function storeCase(details: CaseDetails): Promise<void> {
+    if (caseId)
+      await editCase(
+        caseId,
+        selectEditedFields(details, {
+          initialValues,
+          values: form.getValues(),
+        }),
+      );
+    const savedId =
+      caseId ?? (await createCase(details, { isCompleted: isPastCase }));
+    haptics.playSuccess();
+    runAndReportError(clearDraft);
+    allowLeave();
+    onSaved(savedId, details);
+  }
+
+  const { run } = useAsyncAction(() =>
+    form.handleSubmit(storeCase, () => haptics.playWarning())(),
+  );
+  return { form, saveCase: run };
+}

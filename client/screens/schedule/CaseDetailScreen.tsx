@@ -1,0 +1,151 @@
+import { useIsFocused } from "@react-navigation/native";
+import Check from "lucide-react-native/icons/check";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
+import { type ReactElement, useEffect, useState } from "react";
+
+import { BottomBar } from "@/components/BottomBar";
+import { Button } from "@/components/Button";
+import { RejectionBanner } from "@/components/cards/RejectionBanner";
+import { CaseInfo } from "@/components/case-detail/CaseInfo";
+import { CaseLinks } from "@/components/case-detail/CaseLinks";
+import { CaseMenuButton } from "@/components/case-detail/CaseMenuButton";
+import { CaseSummary } from "@/components/case-detail/CaseSummary";
+import { CaseTimeline } from "@/components/case-detail/CaseTimeline";
+import { MilestoneGrid } from "@/components/case-detail/MilestoneGrid";
+import { MilestoneSheet } from "@/components/case-detail/MilestoneSheet";
+import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { UpNextCard } from "@/components/schedule/UpNextCard";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { useCase, useCaseStatus, useTimeline } from "@/hooks/useCaseRecords";
+import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
+import { useServices } from "@/hooks/useServices";
+import { formatRoomAndTime } from "@/lib/cases/caseLabels";
+import type { Case, MilestoneDraft } from "@/lib/cases/caseSchema";
+import { canApplyStatusAction, isActiveStatus } from "@/lib/cases/caseStatus";
+import { getNextMilestoneType } from "@/lib/cases/timeline";
+import type { RootScreenProps } from "@/navigation/types";
+import { dismissToast } from "@/stores/overlayStore";
+
+export function CaseDetailScreen({
+  route,
+}: RootScreenProps<"CaseDetail">): ReactElement {
+  const surgicalCase = useCase(route.params.caseId);
+  if (!surgicalCase) return <MissingCaseView />;
+  return <CaseDetail key={surgicalCase.id} surgicalCase={surgicalCase} />;
+}
+
+function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
+  const dateFormat = useDateFormat();
+  const timeline = useTimeline(surgicalCase.id);
+  const status = useCaseStatus(surgicalCase);
+  const [draft, setDraft] = useState<MilestoneDraft | null>(null);
+
+  function openMilestoneSheet(nextDraft: MilestoneDraft): void {
+    // The Undo toast would cover the sheet's controls.
+    dismissToast();
+    setDraft(nextDraft);
+  }
+
+  const recordMilestone = useMilestoneRecorder({
+    surgicalCase,
+    timeline,
+    onEdit: openMilestoneSheet,
+  });
+  useScreenWakeLock(status === "in_progress");
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={formatRoomAndTime(surgicalCase, dateFormat)}
+        trailing={
+          <CaseMenuButton surgicalCase={surgicalCase} status={status} />
+        }
+      />
+      <ScreenScrollView>
+        <RejectionBanner recordId={surgicalCase.id} />
+        <CaseSummary
+          surgicalCase={surgicalCase}
+          status={status}
+          timeline={timeline}
+        />
+        {isActiveStatus(status) && (
+          <MilestoneGrid timeline={timeline} onRecord={recordMilestone} />
+        )}
+        {status === "completed" && (
+          <>
+            <UpNextCard />
+            <CaseLinks surgicalCase={surgicalCase} />
+          </>
+        )}
+        {timeline.length > 0 && (
+          <CaseTimeline
+            surgicalCase={surgicalCase}
+            timeline={timeline}
+            onEdit={openMilestoneSheet}
+          />
+        )}
+        {isActiveStatus(status) && <CaseLinks surgicalCase={surgicalCase} />}
+        <CaseInfo surgicalCase={surgicalCase} status={status} />
+      </ScreenScrollView>
+      {status !== "completed" && (
+        <CaseActionBar
+          surgicalCase={surgicalCase}
+          hasPatientLeft={getNextMilestoneType(timeline) === null}
+        />
+      )}
+      {draft && (
+        <MilestoneSheet
+          surgicalCase={surgicalCase}
+          draft={draft}
+          onClose={() => setDraft(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface CaseActionBarProps {
+  surgicalCase: Case;
+  hasPatientLeft: boolean;
+}
+
+function CaseActionBar({
+  surgicalCase,
+  hasPatientLeft,
+}: CaseActionBarProps): ReactElement {
+  const status = useCaseStatus(surgicalCase);
+  const changeStatus = useCaseStatusChange(surgicalCase);
+  return (
+    <BottomBar>
+      {status === "cancelled" ? (
+        <Button
+          icon={RotateCcw}
+          label="Un-cancel case"
+          onPress={() => changeStatus("uncancel")}
+        />
+      ) : (
+        <Button
+          variant={hasPatientLeft ? "primary" : "secondary"}
+          icon={Check}
+          label="Complete case"
+          isDisabled={!canApplyStatusAction("complete", status)}
+          onPress={() => changeStatus("complete")}
+        />
+      )}
+    </BottomBar>
+  );
+}
+
+/** Keeps the display on while `isEnabled` and this screen is focused. */
+function useScreenWakeLock(isEnabled: boolean): void {
+  const { screenWakeLock } = useServices();
+  const isHeld = useIsFocused() && isEnabled;
+  useEffect(
+    () => (isHeld ? screenWakeLock.acquire() : undefined),
+    [isHeld, screenWakeLock],
+  );
+}

@@ -1,0 +1,98 @@
+import { type ReactElement, useState } from "react";
+
+import { CaseForm } from "@/components/case-editor/CaseForm";
+import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { Screen } from "@/components/Screen";
+import { useCard } from "@/hooks/useCard";
+import { useCase } from "@/hooks/useCaseRecords";
+import { useStoredDraft } from "@/hooks/useDraft";
+import { getSelectionIncluding } from "@/lib/case-log/logSelection";
+import { toDayKey } from "@/lib/cases/calendarDays";
+import {
+  buildNewCaseValues,
+  type CaseDraft,
+  caseDraftSchema,
+  listEditedFields,
+  toCaseFormValues,
+} from "@/lib/cases/caseForm";
+import { getRecentValues } from "@/lib/cases/caseHistory";
+import type { CaseDetails } from "@/lib/cases/caseSchema";
+import type { RootScreenProps } from "@/navigation/types";
+import { showToast } from "@/stores/overlayStore";
+import { useRecordStore } from "@/stores/recordStore";
+
+type Props = RootScreenProps<"CaseEditor">;
+
+export function CaseEditorScreen(props: Props): ReactElement {
+  const { caseId, cardId, dayKey } = props.route.params;
+  const draftName = `case-draft.${caseId ?? cardId ?? dayKey ?? "past"}`;
+  const storedDraft = useStoredDraft(draftName, caseDraftSchema);
+  const surgicalCase = useCase(caseId);
+  if (caseId && !surgicalCase) return <MissingCaseView />;
+  if (storedDraft === undefined) return <Screen>{null}</Screen>;
+  const hasEdits =
+    storedDraft !== null && listEditedFields(storedDraft).length > 0;
+  return (
+    <CaseEditor
+      {...props}
+      draftName={draftName}
+      restoredDraft={hasEdits ? storedDraft : null}
+    />
+  );
+}
+
+interface CaseEditorProps extends Props {
+  draftName: string;
+  restoredDraft: CaseDraft | null;
+}
+
+function CaseEditor({
+  route,
+  navigation,
+  draftName,
+  restoredDraft,
+}: CaseEditorProps): ReactElement {
+  const { caseId, cardId, dayKey, isPastCase = false } = route.params;
+  const surgicalCase = useCase(caseId);
+  const card = useCard(cardId);
+  const cases = useRecordStore((state) => state.cases);
+  const recentValues = getRecentValues(cases.values());
+  const [draft] = useState(() => {
+    const values = surgicalCase
+      ? toCaseFormValues(surgicalCase)
+      : buildNewCaseValues(
+          { card, dayKey, isPastCase, ownerRole: recentValues.ownerRole[0] },
+          new Date(),
+        );
+    return restoredDraft ?? { initialValues: values, values };
+  });
+
+  function showSavedCase(savedId: string, { startAt }: CaseDetails): void {
+    if (caseId) {
+      navigation.goBack();
+    } else if (isPastCase) {
+      navigation.popTo("CaseLog", {
+        selection: getSelectionIncluding(startAt, toDayKey(new Date())),
+      });
+      showToast({ message: "Added to your log" });
+    } else if (cardId) {
+      navigation.replace("CaseDetail", { caseId: savedId });
+    } else {
+      navigation.popTo("Tabs", {
+        screen: "Schedule",
+        params: { dayKey: toDayKey(startAt) },
+      });
+    }
+  }
+
+  return (
+    <CaseForm
+      caseId={caseId}
+      isPastCase={isPastCase}
+      draftName={draftName}
+      draft={draft}
+      recentValues={recentValues}
+      onSaved={showSavedCase}
+    />
+  );
+}

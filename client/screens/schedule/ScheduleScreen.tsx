@@ -1,0 +1,67 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
+import NotebookText from "lucide-react-native/icons/notebook-text";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
+import { Button } from "@/components/Button";
+import { DayAgenda } from "@/components/schedule/DayAgenda";
+import { MonthCalendar } from "@/components/schedule/MonthCalendar";
+import { Screen } from "@/components/Screen";
+import { TabHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SyncRefreshControl } from "@/components/SyncRefreshControl";
+import { useTodayKey } from "@/hooks/useTodayKey";
+import type { TabRouteParams } from "@/navigation/types";
+
+export function ScheduleScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabRouteParams, "Schedule">): ReactElement {
+  const { navigate } = useNavigation();
+  const todayKey = useTodayKey();
+  const dayKey = route.params?.dayKey ?? todayKey;
+
+  // Today is stored as no selection, so the screen follows the date past midnight.
+  function selectDay(selectedKey: string): void {
+    navigation.setParams({
+      dayKey: selectedKey === todayKey ? undefined : selectedKey,
+    });
+  }
+
+  return (
+    <Screen>
+      <TabHeader
+        title="Schedule"
+        trailing={
+          <Button
+            variant="pill"
+            icon={NotebookText}
+            label="Case log"
+            onPress={() => navigate("CaseLog")}
+          />
+        }
+      />
+      <ScreenScrollView
+        refreshControl={<SyncRefreshControl />}
+        contentContainerStyle={styles.content}
+      >
+        <MonthCalendar
+          selectedDayKey={dayKey}
+          todayKey={todayKey}
+          onSelectDay={selectDay}
+        />
+        <DayAgenda dayKey={dayKey} />
+      </ScreenScrollView>
+      <AddButton
+        label="New case"
+        onPress={() => navigate("CaseEditor", { dayKey })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: ADD_BUTTON_CLEARANCE },
+});
