@@ -5,11 +5,11 @@ import type { Schemas } from "./types";
 export type MedicationLabel = Schemas["Label"];
 
 export async function fetchLabels(
-  client: AxiosInstance,
+  http: AxiosInstance,
   query: string,
   signal: AbortSignal,
 ): Promise<MedicationLabel[]> {
-  const response = await client.get<Schemas["LabelListResponse"]>("/labels", {
+  const response = await http.get<Schemas["LabelListResponse"]>("/labels", {
     params: { q: query },
     signal,
   });

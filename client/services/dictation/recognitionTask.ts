@@ -1,6 +1,6 @@
 import {
-  ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionErrorCode,
+  ExpoSpeechRecognitionModule,
   type ExpoSpeechRecognitionResultEvent,
 } from "expo-speech-recognition";
 
