@@ -1,4 +1,8 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import {
+  onlineManager,
+  QueryClient,
+  QueryClientProvider,
+} from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
@@ -58,7 +62,10 @@ function createQueryClient(): QueryClient {
   // Screens show a failure at once, with their own retry button.
   const options = { retry: false, networkMode: "always" } as const;
   return new QueryClient({
-    defaultOptions: { queries: options, mutations: options },
+    defaultOptions: {
+      queries: { ...options, refetchOnReconnect: true },
+      mutations: options,
+    },
   });
 }
 
@@ -76,6 +83,9 @@ function useStartup(services: Services): boolean {
     hasLoadedSession;
 
   useEffect(() => {
+    onlineManager.setEventListener((setOnline) =>
+      services.connectivity.subscribe(setOnline),
+    );
     const stopApp = startApp(services);
     runAndReportError(loadPreferences);
     return stopApp;

@@ -1,13 +1,86 @@
+import { useNavigation } from "@react-navigation/native";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import FileUp from "lucide-react-native/icons/file-up";
+import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
+import { AddButton } from "@/components/AddButton";
 import { BrandMark } from "@/components/BrandMark";
+import { CardBrowser } from "@/components/cards/CardBrowser";
+import { FirstSyncBanner } from "@/components/cards/FirstSyncBanner";
+import { NoCardsView } from "@/components/cards/NoCardsView";
+import { UpNextCard } from "@/components/schedule/UpNextCard";
+import { IconButton } from "@/components/IconButton";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { SyncRefreshControl } from "@/components/SyncRefreshControl";
+import { useSeenCards } from "@/hooks/useSeenCards";
+import { listActiveCards } from "@/lib/cards/cardList";
+import { showMenu } from "@/stores/overlayStore";
+import { useRecordStore } from "@/stores/recordStore";
+import { spacing } from "@/theme";
 
 export function CardListScreen(): ReactElement {
+  const navigation = useNavigation();
+  useSeenCards();
+  const cards = listActiveCards(useRecordStore((state) => state.cards));
+
+  function openMenu(): void {
+    showMenu({
+      title: "Manage cards",
+      actions: [
+        {
+          label: "Import and export",
+          icon: FileUp,
+          onPress: () => navigation.navigate("ImportExport"),
+        },
+        {
+          label: "Recently deleted",
+          icon: Trash,
+          onPress: () => navigation.navigate("RecentlyDeleted"),
+        },
+      ],
+    });
+  }
+
   return (
     <Screen>
-      <TabHeader title="Cards" leading={<BrandMark size={36} />} />
+      <TabHeader
+        title="Cards"
+        leading={<BrandMark size={36} />}
+        trailing={
+          <IconButton icon={Ellipsis} label="Manage cards" onPress={openMenu} />
+        }
+      />
+      {cards.length === 0 ? (
+        <ScreenScrollView refreshControl={<SyncRefreshControl />}>
+          <UpNextCard />
+          <NoCardsView />
+        </ScreenScrollView>
+      ) : (
+        <>
+          <CardBrowser cards={cards} header={<ListHeader />} />
+          <AddButton
+            label="New card"
+            onPress={() => navigation.navigate("CardEditor")}
+          />
+        </>
+      )}
     </Screen>
   );
 }
+
+function ListHeader(): ReactElement {
+  return (
+    <View style={styles.listHeader}>
+      <FirstSyncBanner />
+      <UpNextCard />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  listHeader: { gap: spacing.md, paddingTop: spacing.xs },
+});

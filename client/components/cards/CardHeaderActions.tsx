@@ -1,0 +1,87 @@
+import { useNavigation } from "@react-navigation/native";
+import BadgeCheck from "lucide-react-native/icons/badge-check";
+import Copy from "lucide-react-native/icons/copy";
+import Ellipsis from "lucide-react-native/icons/ellipsis";
+import Globe from "lucide-react-native/icons/globe";
+import Play from "lucide-react-native/icons/play";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+
+import { getPrintMenuActions } from "@/components/export/printMenuActions";
+import { IconButton } from "@/components/IconButton";
+import { Button } from "@/components/Button";
+import type { CardActions } from "@/hooks/useCardActions";
+import { useCardPermissions } from "@/hooks/useCardPermissions";
+import { useCardSharingActions } from "@/hooks/useCardSharingActions";
+import { useCardPrintActions } from "@/hooks/useDocumentActions";
+import { useHasPaidPlan } from "@/hooks/useHasPaidPlan";
+import { usePaidAction } from "@/hooks/usePaidAction";
+import { useStartCaseNow } from "@/hooks/useStartCaseNow";
+import type { Card } from "@/lib/cards/cardSchema";
+import { type MenuAction, showMenu } from "@/stores/overlayStore";
+
+interface CardHeaderActionsProps {
+  card: Card;
+  actions: CardActions;
+}
+
+export function CardHeaderActions({
+  card,
+  actions,
+}: CardHeaderActionsProps): ReactElement {
+  const startCase = useStartCaseNow(card);
+  const menuActions = useCardMenuActions(card, actions);
+  return (
+    <>
+      <Button
+        variant="pill"
+        icon={Play}
+        label="Start now"
+        onPress={startCase.run}
+      />
+      <IconButton
+        icon={Ellipsis}
+        label="Card actions"
+        onPress={() =>
+          showMenu({ title: "Card actions", actions: menuActions })
+        }
+      />
+    </>
+  );
+}
+
+function useCardMenuActions(card: Card, actions: CardActions): MenuAction[] {
+  const navigation = useNavigation();
+  const { canEdit, canDelete, canShare, canUnshare } = useCardPermissions(card);
+  const sharingActions = useCardSharingActions(card);
+  const printActions = useCardPrintActions(card);
+  const hasPaidPlan = useHasPaidPlan();
+  const runPaidAction = usePaidAction();
+
+  const menuActions: (MenuAction | false)[] = [
+    { label: "Duplicate", icon: Copy, onPress: actions.openDuplicate },
+    canEdit && {
+      label: "Mark as checked",
+      icon: BadgeCheck,
+      onPress: actions.markChecked,
+    },
+    ...sharingActions,
+    (canShare || canUnshare) && {
+      label: "Publish as template",
+      icon: Globe,
+      badge: hasPaidPlan ? undefined : "Premium",
+      onPress: () =>
+        runPaidAction("publish-template", async () =>
+          navigation.navigate("PublishTemplate", { cardId: card.id }),
+        ),
+    },
+    ...getPrintMenuActions(printActions),
+    canDelete && {
+      label: "Delete",
+      icon: Trash,
+      isDestructive: true,
+      onPress: actions.confirmDelete,
+    },
+  ];
+  return menuActions.filter((action) => action !== false);
+}

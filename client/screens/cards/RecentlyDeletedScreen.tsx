@@ -1,0 +1,126 @@
+import { FlashList } from "@shopify/flash-list";
+import Trash from "lucide-react-native/icons/trash";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Badge } from "@/components/Badge";
+import { BadgeRow } from "@/components/BadgeRow";
+import { Button } from "@/components/Button";
+import { EmptyView } from "@/components/EmptyView";
+import { ListGroupCell } from "@/components/ListGroup";
+import { ListRow } from "@/components/ListRow";
+import { Screen } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useCardAccess } from "@/hooks/useCardPermissions";
+import { useNow } from "@/hooks/useNow";
+import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
+import {
+  type DeletedCard,
+  listDeletedCards,
+  RETENTION_DAYS,
+} from "@/lib/cards/deletedCards";
+import { formatCount } from "@/lib/formatCount";
+import { getCardPermissions } from "@/lib/teams/cardPermissions";
+import type { RootScreenProps } from "@/navigation/types";
+import { restoreCard } from "@/stores/cardActions";
+import { runAndReportError, showToast } from "@/stores/overlayStore";
+import { useRecordStore } from "@/stores/recordStore";
+import { spacing } from "@/theme";
+
+const WARNING_DAYS = 3;
+
+export function RecentlyDeletedScreen({
+  navigation,
+}: RootScreenProps<"RecentlyDeleted">): ReactElement {
+  const paddingBottom = useBottomPadding();
+  const access = useCardAccess();
+  const now = useNow();
+  const cards = useRecordStore((state) => state.cards);
+  const deletedCards = listDeletedCards(cards, now).filter(
+    ({ card }) => getCardPermissions(card, access).canDelete,
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader title="Recently deleted" />
+      {deletedCards.length === 0 ? (
+        <ScreenScrollView>
+          <EmptyView
+            icon={Trash}
+            title="Nothing deleted"
+            message={`A card that you delete waits here for ${RETENTION_DAYS} days.`}
+          >
+            <Button
+              variant="secondary"
+              label="Go back"
+              onPress={() => navigation.goBack()}
+            />
+          </EmptyView>
+        </ScreenScrollView>
+      ) : (
+        <FlashList
+          data={deletedCards}
+          keyExtractor={({ card }) => card.id}
+          renderItem={({ item, index }) => (
+            <ListGroupCell
+              isFirst={index === 0}
+              isLast={index === deletedCards.length - 1}
+            >
+              <DeletedCardRow {...item} />
+            </ListGroupCell>
+          )}
+          ListHeaderComponent={
+            <AppText
+              variant="detail"
+              color="textMuted"
+              style={styles.explanation}
+            >
+              After {RETENTION_DAYS} days a deleted card is gone for good.
+            </AppText>
+          }
+          contentContainerStyle={{
+            paddingHorizontal: spacing.lg,
+            paddingBottom,
+          }}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function DeletedCardRow({ card, remainingDays }: DeletedCard): ReactElement {
+  async function handleRestore(): Promise<void> {
+    await restoreCard(card.id);
+    showToast({ message: `Restored ${card.procedure}` });
+  }
+
+  return (
+    <ListRow
+      title={card.procedure}
+      subtitle={card.surgeonName ?? NO_SURGEON_LABEL}
+      trailing={
+        <Button
+          variant="link"
+          label="Restore"
+          accessibilityLabel={`Restore ${card.procedure}`}
+          onPress={() => runAndReportError(handleRestore)}
+        />
+      }
+    >
+      <BadgeRow>
+        <Badge
+          label={`${formatCount(remainingDays, "day")} left`}
+          color={remainingDays <= WARNING_DAYS ? "warning" : "textMuted"}
+        />
+        {card.conflictOfId !== null && <Badge label="Conflicted copy" />}
+      </BadgeRow>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  explanation: { paddingBottom: spacing.md },
+});

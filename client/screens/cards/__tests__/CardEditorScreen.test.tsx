@@ -1,0 +1,203 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
+import { fillField, pressButton } from "@test/interactions";
+import { renderApp, restartApp } from "@test/renderApp";
+
+async function openNewCard(options) {
+  const device = await renderApp(options);
+  await pressButton("New card");
+  await screen.findByLabelText("General notes");
+  return device;
+}
+
+async function openEditor(overrides, otherCards = []) {
+  const card = buildCard(overrides);
+  const device = await renderApp({ cards: [card, ...otherCards] });
+  await pressButton(new RegExp(card.procedure));
+  await pressButton("Edit");
+  await screen.findByLabelText("General notes");
+  return device;
+}
+
+function listDraftKeys(services) {
+  return [...services.keyValueStore.values.keys()].filter((key) =>
+    key.includes("drafts/"),
+  );
+}
+
+describe("saving", () => {
+  it("opens the new card's detail", async () => {
+    await openNewCard();
+    await fillField("Procedure", "Appendectomy");
+    await fillField("Surgeon", "Dr. Rivera");
+
+    await pressButton("Save");
+
+    expect(
+      await screen.findByRole("heading", { name: "Appendectomy" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("names each missing field", async () => {
+    await openNewCard();
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Enter the procedure.")).toBeOnTheScreen();
+    expect(screen.getByText("Enter the surgeon.")).toBeOnTheScreen();
+  });
+
+  it("keeps text past a limit and names the limit", async () => {
+    const procedure = "x".repeat(121);
+    await openEditor();
+    await fillField("Procedure", procedure);
+
+    await pressButton("Save");
+
+    expect(
+      await screen.findByText("Use at most 120 characters."),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText("Procedure")).toHaveDisplayValue(procedure);
+  });
+
+  it("keeps the form when storage is full", async () => {
+    const { services } = await openEditor();
+    await fillField("Music", "Jazz");
+    services.keyValueStore.onWrite = () => {
+      throw new Error("Disk full");
+    };
+
+    await pressButton("Save");
+
+    expect(await screen.findByText(/Free up some storage/)).toBeOnTheScreen();
+    expect(screen.getByLabelText("Music")).toHaveDisplayValue("Jazz");
+  });
+});
+
+describe("steps and items", () => {
+  it("reorders steps with buttons", async () => {
+    await openEditor({ steps: buildSteps("Drape", "Prep") });
+
+    await pressButton("Move step 2 up");
+    await pressButton("Save");
+
+    expect(await screen.findByLabelText("Step 1: Prep")).toBeOnTheScreen();
+  });
+
+  it("restores a removed step on Undo", async () => {
+    await openEditor({ steps: buildSteps("Prep", "Drape") });
+    await pressButton("Remove step 1");
+
+    await pressButton("Undo");
+
+    expect(screen.getByLabelText("Step 1")).toHaveDisplayValue("Prep");
+  });
+
+  it("shows a medication's dose exactly as typed", async () => {
+    await openEditor();
+    await pressButton("Add medication");
+    await fillField("Name", "Bupivacaine");
+    await fillField("Dose", "0.25% 30 mL");
+
+    await pressButton("Add to card");
+
+    expect(await screen.findByText("0.25% 30 mL")).toBeOnTheScreen();
+  });
+
+  it("adds several medications without closing the sheet", async () => {
+    await openEditor();
+    await pressButton("Add medication");
+    await fillField("Name", "Cefazolin");
+
+    await pressButton("Add, then start another");
+    await screen.findByText("Added Cefazolin.");
+    await fillField("Name", "Heparin");
+    await pressButton("Add to card");
+
+    expect(await screen.findByText("Heparin")).toBeOnTheScreen();
+    expect(screen.getByText("Cefazolin")).toBeOnTheScreen();
+  });
+
+  it("lowers the hold with the quantity", async () => {
+    await openEditor({
+      items: [buildCardItem({ quantity: 2, holdQuantity: 2 })],
+    });
+    await pressButton(/Specimen bag/);
+
+    await pressButton("Decrease quantity");
+    await pressButton("Save item");
+
+    expect(
+      await screen.findByLabelText("Specimen bag, quantity 1, Hold"),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe("drafts", () => {
+  it("restores unsaved input after a restart", async () => {
+    const { services } = await openNewCard();
+    await fillField("Procedure", "Appendectomy");
+    await waitFor(() => expect(listDraftKeys(services)).toHaveLength(1));
+
+    await restartApp(services);
+    await pressButton("New card");
+
+    expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue(
+      "Appendectomy",
+    );
+  });
+
+  it("keeps the input when leaving is declined", async () => {
+    await openNewCard();
+    await fillField("Procedure", "Appendectomy");
+
+    await pressButton("Cancel");
+    await pressButton("Keep editing");
+
+    expect(screen.getByLabelText("Procedure")).toHaveDisplayValue(
+      "Appendectomy",
+    );
+  });
+
+  it.each([[["Save"]], [["Cancel", "Discard changes"]]])(
+    "removes the draft after %j",
+    async (buttonNames) => {
+      const { services } = await openEditor();
+      await fillField("General notes", "Warm the saline");
+      await waitFor(() => expect(listDraftKeys(services)).toHaveLength(1));
+
+      for (const name of buttonNames) await pressButton(name);
+
+      await waitFor(() => expect(listDraftKeys(services)).toEqual([]));
+    },
+  );
+});
+
+describe("a surgeon's details", () => {
+  it("are offered for a known surgeon", async () => {
+    await openNewCard({
+      cards: [buildCard({ gloveSize: "7.5", hand: "left" })],
+    });
+    await pressButton("Dr. Rivera");
+
+    await pressButton("Use these details");
+
+    expect(screen.getByLabelText("Gloves")).toHaveDisplayValue("7.5");
+    expect(screen.getByRole("radio", { name: "Left" })).toBeChecked();
+  });
+
+  it("can be applied to the surgeon's other cards", async () => {
+    await openEditor({ gloveSize: "7" }, [
+      buildCard({ procedure: "Appendectomy", gloveSize: "7" }),
+      buildCard({ procedure: "Arthroscopy", surgeonName: "Dr. Tanaka" }),
+    ]);
+    await fillField("Gloves", "8");
+    await pressButton("Save");
+
+    await pressButton("Apply to 1 other card");
+    await pressButton("Back");
+
+    expect(await screen.findByText("Dr. Rivera · Gloves 8")).toBeOnTheScreen();
+  });
+});

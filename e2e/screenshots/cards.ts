@@ -1,0 +1,124 @@
+import { randomUUID } from "node:crypto";
+
+import { pushRecords } from "@test/server/records";
+
+import { capture } from "../support/capture";
+import { editCardField, openCard } from "../support/cards";
+import { clickButton, fillField, getVisibleText } from "../support/controls";
+import { test } from "../support/fixtures";
+import {
+  buildLongTextCard,
+  buildSampleCard,
+  buildSampleCards,
+} from "../support/sampleCards";
+
+const ALL_VARIANTS = { hasLargeTextVariant: true, hasTabletVariant: true };
+const { procedure } = buildSampleCard();
+
+function jumpToSection(page, name) {
+  return page.getByRole("radio", { name }).click();
+}
+
+test("empty account", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await getVisibleText(page, "No cards yet").waitFor();
+  await capture(page, "list-empty");
+  await clickButton(page, "Manage cards");
+  await clickButton(page, "Recently deleted");
+  await capture(page, "deleted-empty");
+});
+
+test("list and detail", async ({ account, openDevice }) => {
+  await pushRecords(account, { cards: buildSampleCards() });
+  const page = await openDevice(account);
+  await getVisibleText(page, procedure).waitFor();
+  await capture(page, "list", ALL_VARIANTS);
+  await page.getByRole("searchbox").fill("whipple");
+  await capture(page, "list-no-results");
+  await clickButton(page, "Show all cards");
+
+  await openCard(page, procedure);
+  await capture(page, "detail", ALL_VARIANTS);
+  await jumpToSection(page, "Sutures");
+  await capture(page, "detail-sutures");
+  await clickButton(page, /^4-0 Monocryl/);
+  await clickButton(page, "Replace this item on other cards");
+  await fillField(page, "Replace with", "5-0 mono");
+  await capture(page, "replace-item");
+  await clickButton(page, "Back");
+
+  await clickButton(page, "Card actions");
+  await capture(page, "detail-menu");
+  await clickButton(page, "Delete");
+  await capture(page, "delete-dialog", ALL_VARIANTS);
+  await clickButton(page, "Delete card");
+  await capture(page, "list-undo");
+  await clickButton(page, "Manage cards");
+  await clickButton(page, "Recently deleted");
+  await capture(page, "deleted");
+});
+
+test("editor", async ({ account, openDevice }) => {
+  await pushRecords(account, { cards: buildSampleCards() });
+  const page = await openDevice(account);
+  await getVisibleText(page, procedure).waitFor();
+  await clickButton(page, "New card");
+  await capture(page, "editor-new", ALL_VARIANTS);
+  await clickButton(page, "Dr. Rivera");
+  await clickButton(page, "Save");
+  await capture(page, "editor-error");
+  await clickButton(page, "Cancel");
+  await capture(page, "editor-discard");
+  await clickButton(page, "Discard changes");
+
+  await openCard(page, procedure);
+  await clickButton(page, "Edit");
+  await jumpToSection(page, "Supplies");
+  await capture(page, "editor-supplies");
+  await clickButton(page, /^Trocar/);
+  await capture(page, "editor-item", ALL_VARIANTS);
+  await clickButton(page, "Close");
+  await clickButton(page, "Add medication");
+  await capture(page, "editor-medication");
+  await clickButton(page, "Close");
+  await jumpToSection(page, "Steps");
+  await capture(page, "editor-steps");
+  await clickButton(page, "Cancel");
+
+  await editCardField(page, "Gloves", "8");
+  await capture(page, "profile-dialog");
+});
+
+test("long text", async ({ account, openDevice }) => {
+  const card = buildLongTextCard();
+  await pushRecords(account, { cards: [card] });
+  const page = await openDevice(account);
+  await getVisibleText(page, card.procedure).waitFor();
+  await capture(page, "list-long-text");
+  await openCard(page, card.procedure);
+  await capture(page, "detail-long-text", ALL_VARIANTS);
+  await jumpToSection(page, "Medications");
+  await capture(page, "detail-long-items");
+});
+
+test("conflict", async ({ account, openDevice }) => {
+  const card = buildSampleCard();
+  const items = card.items
+    .slice(1)
+    .map((item) => (item.dose ? { ...item, dose: "0.5% 20 mL" } : item));
+  const copy = {
+    ...card,
+    id: randomUUID(),
+    conflictOfId: card.id,
+    gloveSize: "8",
+    items,
+  };
+  await pushRecords(account, { cards: [card, copy] });
+  const page = await openDevice(account);
+  await getVisibleText(page, "Conflicted copy").waitFor();
+  await capture(page, "list-conflict");
+  await openCard(page, "Conflicted copy");
+  await capture(page, "detail-conflict");
+  await clickButton(page, "Compare versions");
+  await capture(page, "compare", ALL_VARIANTS);
+});
