@@ -5,6 +5,7 @@ import { useCaseReminders } from "@/hooks/useCaseReminders";
 import { useUnpaidShareNotice } from "@/hooks/useUnpaidShareNotice";
 import { AccountScreen } from "@/screens/account/AccountScreen";
 import { CardListScreen } from "@/screens/cards/CardListScreen";
+import { LibraryScreen } from "@/screens/library/LibraryScreen";
 import { ScheduleScreen } from "@/screens/schedule/ScheduleScreen";
 
 import { TabBar } from "./TabBar";
@@ -22,6 +23,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Cards" component={CardListScreen} />
       <Tabs.Screen name="Schedule" component={ScheduleScreen} />
+      <Tabs.Screen name="Library" component={LibraryScreen} />
       <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
