@@ -7,7 +7,7 @@ import { getApiClient, useSessionStore } from "@/stores/sessionStore";
 import { syncNow } from "@/stores/syncStore";
 import { readUserValue, writeUserValue } from "@/stores/userValues";
 
-const STORED_TEAMS_NAME = "teams";
+const STORED_TEAMS_NAME = "cache/teams";
 const POLL_INTERVAL_MS = 10_000;
 
 const serverTeamsQuery = queryOptions({

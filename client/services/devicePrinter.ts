@@ -6,7 +6,7 @@ import {
 } from "expo-print";
 import { shareAsync } from "expo-sharing";
 
-import { prepareExportFile } from "./prepareExportFile";
+import { prepareExportFile } from "./cachedFiles";
 import type { PrintDocument, Printer } from "./types";
 
 const PAPER_SIZES_IN_POINTS = {

@@ -2,6 +2,7 @@ import { getStringAsync, setStringAsync } from "expo-clipboard";
 import { randomUUID } from "expo-crypto";
 import { Appearance, Linking, Platform } from "react-native";
 
+import { deleteCachedFiles } from "./cachedFiles";
 import { AndroidDateTimePicker } from "./date-time-picker/AndroidDateTimePicker";
 import { IosDateTimePicker } from "./date-time-picker/IosDateTimePicker";
 import { deviceAppState } from "./deviceAppState";
@@ -45,6 +46,7 @@ export function createDeviceServices({
     DateTimePicker:
       Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
     createId: randomUUID,
+    deleteCachedFiles,
     getLocaleSettings: getDeviceLocaleSettings,
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(

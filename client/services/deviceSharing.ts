@@ -1,7 +1,7 @@
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
-import { prepareExportFile } from "./prepareExportFile";
+import { prepareExportFile } from "./cachedFiles";
 import type { Sharing } from "./types";
 
 export const deviceSharing: Sharing = {

@@ -149,6 +149,8 @@ export interface Services {
   DateTimePicker: ComponentType<DateTimePickerProps>;
   /** Returns a random UUID. */
   createId: () => string;
+  /** Deletes the app's copies of exported and imported files. */
+  deleteCachedFiles: () => void;
   getLocaleSettings: () => LocaleSettings;
   /** Makes the keyboard and the native pickers follow the chosen appearance. */
   setNativeAppearance: (appearance: "system" | "light" | "dark") => void;

@@ -51,6 +51,7 @@ export function createBrowserServices(): Services {
     },
     DateTimePicker: BrowserDateTimePicker,
     createId: () => crypto.randomUUID(),
+    deleteCachedFiles: doNothing,
     getLocaleSettings: getDeviceLocaleSettings,
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme =

@@ -52,6 +52,7 @@ export function createFakeServices(
 ): FakeServices {
   return {
     ...createDefaultFakes(),
+    deleteCachedFiles: () => undefined,
     setNativeAppearance: () => undefined,
     httpAdapter: (request) =>
       Promise.reject(new Error(`No httpAdapter was given for ${request.url}`)),

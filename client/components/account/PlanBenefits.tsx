@@ -13,17 +13,17 @@ export function PlanBenefits(): ReactElement {
       <ListRow
         leading={<IconTile icon={Users} />}
         title="One card for the whole team"
-        subtitle="Fix it once and every phone has the change."
+        subtitle="Fix it once, and every phone has it."
       />
       <ListRow
         leading={<IconTile icon={Download} />}
         title="Start from a template"
-        subtitle="Download any card in the public library."
+        subtitle="Download from the public library."
       />
       <ListRow
         leading={<IconTile icon={Upload} />}
         title="Publish your own"
-        subtitle="Share a setup, without the surgeon’s name."
+        subtitle="The surgeon’s name stays private."
       />
     </ListGroup>
   );

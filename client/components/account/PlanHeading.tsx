@@ -32,7 +32,11 @@ export function PlanHeading({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { alignItems: "center", gap: spacing.sm, marginBottom: spacing.md },
+  heading: {
+    alignItems: "center",
+    gap: spacing.sm,
+    marginVertical: spacing.md,
+  },
   tile: {
     width: 72,
     height: 72,

@@ -3,7 +3,7 @@ import Crown from "lucide-react-native/icons/crown";
 import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 
-import { Badge } from "@/components/Badge";
+import { AppText } from "@/components/AppText";
 import { IconTile } from "@/components/IconTile";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
@@ -32,14 +32,15 @@ export function PlanSection(): ReactElement {
           leading={<IconTile icon={Crown} />}
           title={title}
           subtitle={detail}
-          trailing={
-            state !== "active" && (
-              <Badge label={ACTION_LABELS[state]} color="accentText" />
-            )
-          }
-          hasChevron={state === "active"}
+          hasChevron
           onPress={() => navigation.navigate("Upgrade")}
-        />
+        >
+          {state !== "active" && (
+            <AppText variant="detailStrong" color="accentText">
+              {ACTION_LABELS[state]}
+            </AppText>
+          )}
+        </ListRow>
         <ListRow
           leading={<IconTile icon={RefreshCw} />}
           title="Restore purchases"

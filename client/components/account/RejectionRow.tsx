@@ -26,6 +26,7 @@ export function RejectionRow({
   function openRecord(recordId: string): void {
     if (type === "card")
       navigation.navigate("CardDetail", { cardId: recordId });
+    else navigation.navigate("CaseDetail", { caseId: recordId });
   }
 
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import FileUp from "lucide-react-native/icons/file-up";
 import Trash from "lucide-react-native/icons/trash";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
@@ -22,6 +23,12 @@ export function WorkSection(): ReactElement {
           subtitle={memberships.map(({ teamName }) => teamName).join(", ")}
           hasChevron
           onPress={() => navigation.navigate("Teams")}
+        />
+        <ListRow
+          leading={<IconTile icon={FileUp} />}
+          title="Import and export"
+          hasChevron
+          onPress={() => navigation.navigate("ImportExport")}
         />
         <ListRow
           leading={<IconTile icon={Trash} />}

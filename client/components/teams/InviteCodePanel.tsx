@@ -31,7 +31,7 @@ export function InviteCodePanel({ team }: { team: Team }): ReactElement {
         {formatInviteCode(team.inviteCode)}
       </AppText>
       <AppText variant="detail" color="textMuted" isCentered>
-        Anyone with Premium and this code joins as a viewer.
+        New members join as viewers.
       </AppText>
       <View style={styles.buttons}>
         <Button

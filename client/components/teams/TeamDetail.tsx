@@ -87,7 +87,7 @@ function TeamOverview({ team, refreshError }: TeamOverviewProps): ReactElement {
         </AppText>
         <AppText color="textMuted">
           {cardCount === 0
-            ? "No shared cards yet. Editors share a card from its menu."
+            ? "No cards yet. The owner or an editor adds one with “Share to team” in a card’s menu."
             : formatCount(cardCount, "shared card")}
         </AppText>
       </View>

@@ -1,7 +1,4 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
-import { useForm, useFormState } from "react-hook-form";
-import { z } from "zod";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
@@ -11,28 +8,15 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import type { TextFieldProps } from "@/components/TextField";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { useLeaveGuard } from "@/hooks/useLeaveGuard";
-import { usePaidAction } from "@/hooks/usePaidAction";
-import { useServices } from "@/hooks/useServices";
-import { useTeamCache } from "@/hooks/useTeams";
-import { memberNameSchema, type Team } from "@/lib/teams/teamSchema";
-import { getErrorMessage } from "@/stores/errorMessages";
-import { updateProfile, useSessionStore } from "@/stores/sessionStore";
+import { type TeamFormOptions, useTeamForm } from "@/hooks/useTeamForm";
 
-interface TeamFormProps {
+interface TeamFormProps extends TeamFormOptions {
   title: string;
   description: string;
   submitLabel: string;
-  field: Pick<
-    TextFieldProps,
-    "label" | "placeholder" | "autoCapitalize" | "autoCorrect" | "style"
-  > & { hasDictation?: boolean };
-  fieldSchema: z.ZodString;
-  initialValue?: string;
-  sendRequest: (value: string) => Promise<Team>;
-  /** Leaves the screen. */
-  onSuccess: (team: Team) => void;
+  field: Omit<TextFieldProps, "value" | "onChangeText"> & {
+    hasDictation?: boolean;
+  };
 }
 
 /** The one-field form that creates, joins or renames a team. It also asks a nameless user for their name. */
@@ -41,47 +25,10 @@ export function TeamForm({
   description,
   submitLabel,
   field,
-  fieldSchema,
-  initialValue = "",
-  sendRequest,
-  onSuccess,
+  ...options
 }: TeamFormProps): ReactElement {
-  const { haptics } = useServices();
-  const runPaidAction = usePaidAction();
-  const { putTeam } = useTeamCache();
-  // The field stays after the name is saved, in case the team request then fails.
-  const [isNameMissing] = useState(
-    useSessionStore((state) => !state.user?.displayName),
-  );
-  const { control, handleSubmit, setError } = useForm({
-    defaultValues: { value: initialValue, displayName: "" },
-    resolver: zodResolver(
-      z.object({
-        value: fieldSchema,
-        displayName: isNameMissing ? memberNameSchema : z.string(),
-      }),
-    ),
-  });
-  const { isDirty, errors } = useFormState({ control });
-  const allowLeave = useLeaveGuard({
-    hasChanges: isDirty,
-    message: "What you entered will be lost.",
-  });
-
-  const submit = useAsyncAction(
-    handleSubmit(({ value, displayName }) =>
-      runPaidAction("teams", async () => {
-        if (isNameMissing) await updateProfile({ displayName });
-        const team = await sendRequest(value);
-        putTeam(team);
-        haptics.playSuccess();
-        allowLeave();
-        onSuccess(team);
-      }),
-    ),
-    (error) => setError("root", { message: getErrorMessage(error) }),
-  );
-
+  const { control, hasNameField, requestError, isSubmitting, submitForm } =
+    useTeamForm(options);
   return (
     <Screen>
       <ScreenHeader title={title} />
@@ -91,10 +38,10 @@ export function TeamForm({
           control={control}
           name="value"
           autoFocus
-          onSubmitEditing={() => submit.run()}
+          onSubmitEditing={submitForm}
           {...field}
         />
-        {isNameMissing && (
+        {hasNameField && (
           <FormTextField
             control={control}
             name="displayName"
@@ -102,16 +49,16 @@ export function TeamForm({
             hint="Shown to your team, and on the cards you change."
             autoCapitalize="words"
             autoComplete="name"
-            onSubmitEditing={() => submit.run()}
+            onSubmitEditing={submitForm}
           />
         )}
-        {errors.root?.message !== undefined && (
-          <Banner tone="danger" title={errors.root.message} />
+        {requestError !== undefined && (
+          <Banner tone="danger" title={requestError} />
         )}
         <Button
           label={submitLabel}
-          isLoading={submit.isRunning}
-          onPress={submit.run}
+          isLoading={isSubmitting}
+          onPress={submitForm}
         />
       </FormScrollView>
     </Screen>

@@ -1,5 +1,5 @@
 import type { Card } from "../cards/cardSchema";
-import { canContribute, type TeamRole } from "./teamRoles";
+import type { TeamRole } from "./teamRoles";
 
 export interface CardAccess {
   userId: string | undefined;
@@ -58,7 +58,9 @@ function findReadOnlyReason(
   access: CardAccess,
 ): ReadOnlyReason | null {
   if (role === "viewer") return "viewer";
-  if (!canContribute(role)) return "access-revoked";
+  // The user's own card can be shared with a new team before that membership is pulled.
+  if (role === undefined && card.ownerId !== access.userId)
+    return "access-revoked";
   if (!access.hasPaidPlan) return "plan-expired";
   return access.readOnlyCardIds.has(card.id) ? "access-revoked" : null;
 }

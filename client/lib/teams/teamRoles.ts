@@ -6,7 +6,7 @@ export const TEAM_ROLE_LABELS: Record<TeamRole, string> = {
   viewer: "Viewer",
 };
 
-/** Whether `role` may edit the team's cards and share its own. Undefined is a non-member. */
-export function canContribute(role: TeamRole | undefined): boolean {
+/** Whether `role` may edit the team's cards and share its own. */
+export function canContribute(role: TeamRole): boolean {
   return role === "owner" || role === "editor";
 }

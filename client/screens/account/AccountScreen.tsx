@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { PlanSection } from "@/components/account/PlanSection";
-import { ProfileRow } from "@/components/account/ProfileRow";
+import { ProfilePanel } from "@/components/account/ProfilePanel";
 import { SessionSection } from "@/components/account/SessionSection";
 import { SettingsSection } from "@/components/account/SettingsSection";
 import { SyncSummaryRow } from "@/components/account/SyncSummaryRow";
@@ -21,9 +21,7 @@ export function AccountScreen(): ReactElement | null {
     <Screen>
       <TabHeader title="Account" />
       <ScreenScrollView>
-        <ListGroup>
-          <ProfileRow user={user} />
-        </ListGroup>
+        <ProfilePanel user={user} />
         <ListGroup>
           <SyncSummaryRow onPress={() => navigation.navigate("SyncStatus")} />
         </ListGroup>

@@ -58,6 +58,10 @@ export function DeleteAccountScreen({
           tone="warning"
           title="This can’t be undone"
           message="Save a copy of your cards and case log if you may need them."
+          action={{
+            label: "Export first",
+            onPress: () => navigation.navigate("ImportExport"),
+          }}
         />
         <SectionTitle variant="overline" title="What is deleted" />
         <ListGroup>

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { joinTeam } from "@/api/teams";
 import { TeamForm } from "@/components/teams/TeamForm";
@@ -13,14 +14,14 @@ export function JoinTeamScreen({
   return (
     <TeamForm
       title="Join a team"
-      description="Ask someone in the team for its invite code. You join as a viewer, and your own cards stay private."
+      description="Ask a member for the code. You join as a viewer, and your own cards stay private."
       submitLabel="Join team"
       field={{
         label: "Invite code",
         autoCapitalize: "characters",
         autoCorrect: false,
         hasDictation: false,
-        style: textStyles.code,
+        style: styles.inviteCode,
       }}
       fieldSchema={inviteCodeSchema}
       sendRequest={(inviteCode) => joinTeam(getApiClient(), { inviteCode })}
@@ -30,3 +31,7 @@ export function JoinTeamScreen({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  inviteCode: { ...textStyles.section, letterSpacing: 2 },
+});

@@ -63,7 +63,7 @@ function TeamList(): ReactElement {
       <EmptyView
         icon={Users}
         title="No teams yet"
-        message="With Premium, everyone in the room reads the same up-to-date card."
+        message="In a team, everyone reads the same up-to-date card."
       />
     );
   }

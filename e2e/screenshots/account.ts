@@ -1,0 +1,102 @@
+import { buildCard } from "@test/factories/cards";
+import { buildCase } from "@test/factories/cases";
+import { setPlan } from "@test/server/accounts";
+import { pushRecords } from "@test/server/records";
+import { createTeamWithMembers } from "@test/server/teams";
+
+import { openAccountRow, setPurchaseResult } from "../support/account";
+import { capture } from "../support/capture";
+import { clickButton } from "../support/controls";
+import { openTab } from "../support/devices";
+import { test } from "../support/fixtures";
+
+test("account", async ({ createAccount, openDevice }) => {
+  const account = await createAccount({ plan: "premium" });
+  await account.api.patch("/account", { displayName: "Sam Lee", role: "tech" });
+  await createTeamWithMembers(account);
+  await createTeamWithMembers(account, { name: "Ortho team" });
+  await pushRecords(account, {
+    cards: [buildCard(), buildCard()],
+    cases: [buildCase()],
+  });
+  const page = await openDevice(account);
+
+  await openTab(page, "Account");
+  await page.getByText("Up to date").waitFor();
+  await capture(page, "tab", {
+    hasLargeTextVariant: true,
+    hasTabletVariant: true,
+  });
+
+  await clickButton(page, /^Sam Lee/);
+  await capture(page, "profile", { hasLargeTextVariant: true });
+  await clickButton(page, "Back");
+
+  await clickButton(page, /^Appearance/);
+  await capture(page, "appearance");
+  await clickButton(page, "Close");
+
+  await clickButton(page, /^Sign out/);
+  await capture(page, "sign-out");
+  await clickButton(page, "Cancel");
+  await capture(page, "tab-end");
+
+  await clickButton(page, "Delete account");
+  await capture(page, "delete", { hasLargeTextVariant: true });
+  await clickButton(page, "Delete my account");
+  await capture(page, "delete-confirmation");
+});
+
+test("sync status", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await openAccountRow(page, /^Up to date/);
+  await capture(page, "sync");
+
+  await page.route("**/sync/pull*", (route) => route.fulfill({ status: 503 }));
+  await clickButton(page, "Sync now");
+  await page.getByText("Last attempt").waitFor();
+  await capture(page, "sync-failed");
+
+  await page.context().setOffline(true);
+  await clickButton(page, "Back");
+  await capture(page, "tab-free-offline");
+
+  await clickButton(page, /^Add your name/);
+  await clickButton(page, "Save profile");
+  await page.getByText("Your profile wasn’t saved").waitFor();
+  await capture(page, "profile-offline");
+});
+
+test("upgrade", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await openAccountRow(page, /^Free plan/);
+  await capture(page, "upgrade", { hasLargeTextVariant: true });
+
+  for (const result of ["cancelled", "failed", "unavailable"] as const) {
+    await setPurchaseResult(page, result);
+    await clickButton(page, "Upgrade to Premium");
+    await capture(page, `upgrade-${result}`);
+  }
+
+  await setPlan(account, "premium");
+  await clickButton(page, "Restore purchases");
+  await page.getByText("Your plan is restored").waitFor();
+  await capture(page, "upgrade-restored");
+});
+
+test("expired plan", async ({ createAccount, openDevice }) => {
+  const account = await createAccount({
+    displayName: "Maria Guadalupe Fernández-Oyelaran de la Cruz Wojciechowska",
+  });
+  await setPlan(account, "premium", new Date("2026-03-04T12:00:00Z"));
+  const page = await openDevice(account);
+  await openTab(page, "Account");
+  await capture(page, "tab-expired-long-name");
+
+  await clickButton(page, /^Premium has ended/);
+  await capture(page, "upgrade-expired");
+
+  await page.route("**/dev/purchases", () => undefined);
+  await clickButton(page, "Renew Premium");
+  await capture(page, "upgrade-purchasing");
+});

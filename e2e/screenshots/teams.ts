@@ -1,0 +1,113 @@
+import { setPlan } from "@test/server/accounts";
+import { createTeamWithMembers } from "@test/server/teams";
+
+import { openAccountRow, openTeam } from "../support/account";
+import { capture } from "../support/capture";
+import { clickButton, fillField } from "../support/controls";
+import { test } from "../support/fixtures";
+
+test("first team", async ({ createAccount, openDevice }) => {
+  const page = await openDevice(await createAccount({ plan: "premium" }));
+  await openAccountRow(page, "Teams");
+  await capture(page, "list-empty", { hasLargeTextVariant: true });
+
+  await clickButton(page, "New team");
+  await clickButton(page, "Create team");
+  await capture(page, "create-errors");
+  await clickButton(page, "Back");
+
+  await clickButton(page, "Join a team");
+  await fillField(page, "Invite code", "ACDE 3479");
+  await fillField(page, "Your name", "Sam Lee");
+  await clickButton(page, "Join team");
+  await page.getByText(/match a team/).waitFor();
+  await capture(page, "join-wrong-code", { hasLargeTextVariant: true });
+});
+
+test("owner", async ({ createAccount, openDevice }) => {
+  const owner = await createAccount({
+    plan: "premium",
+    displayName: "Sam Lee",
+  });
+  const editor = await createAccount({
+    plan: "premium",
+    displayName: "Priya Nair",
+  });
+  const viewer = await createAccount({
+    plan: "premium",
+    displayName: "Jo Alvarez",
+  });
+  await editor.api.patch("/account", { role: "nurse" });
+  await createTeamWithMembers(owner, { editors: [editor], viewers: [viewer] });
+  await createTeamWithMembers(editor, { name: "Ortho team", viewers: [owner] });
+  const page = await openDevice(owner);
+
+  await openAccountRow(page, /^Teams/);
+  await page.getByText("Owner · 3 members").waitFor();
+  await capture(page, "list");
+
+  await clickButton(page, /^Main OR team/);
+  await capture(page, "detail", {
+    hasLargeTextVariant: true,
+    hasTabletVariant: true,
+  });
+
+  await clickButton(page, /^Priya Nair/);
+  await capture(page, "member-menu");
+  await clickButton(page, "Remove from team");
+  await capture(page, "remove-confirmation");
+  await clickButton(page, "Cancel");
+
+  await clickButton(page, "Team actions");
+  await capture(page, "team-menu");
+  await clickButton(page, "Dissolve team");
+  await capture(page, "dissolve-confirmation");
+});
+
+test("member with an expired plan", async ({ createAccount, openDevice }) => {
+  const name =
+    "Cardiothoracic and vascular theatres, weekend on-call team, north campus";
+  const owner = await createAccount({
+    plan: "premium",
+    displayName: "Maria Guadalupe Fernández-Oyelaran de la Cruz",
+  });
+  const member = await createAccount({ plan: "premium" });
+  const team = await createTeamWithMembers(owner, { name, viewers: [member] });
+  await setPlan(member, "premium", new Date(0));
+  const page = await openDevice(member);
+
+  await openTeam(page, name);
+  await capture(page, "detail-expired-long-name");
+
+  await owner.api.delete(`/teams/${team.id}`);
+  await page.getByText("You’re no longer in this team").waitFor();
+  await capture(page, "detail-removed");
+});
+
+test("unreachable server", async ({ createAccount, openDevice }) => {
+  const owner = await createAccount({ plan: "premium" });
+  await createTeamWithMembers(owner);
+  const page = await openDevice(owner);
+
+  await page.route("**/teams", (route) => route.fulfill({ status: 503 }));
+  await openAccountRow(page, "Teams Main OR team");
+  await page.getByText("Couldn’t load your teams").waitFor();
+  await capture(page, "list-error");
+
+  await page.route("**/teams", () => undefined);
+  await clickButton(page, "Back");
+  await clickButton(page, /^Teams/);
+  await capture(page, "list-loading");
+});
+
+test("offline", async ({ createAccount, openDevice }) => {
+  const owner = await createAccount({ plan: "premium" });
+  await createTeamWithMembers(owner);
+  const page = await openDevice(owner);
+  await openAccountRow(page, /^Teams/);
+  await page.getByText("Owner · 1 member").waitFor();
+
+  await page.context().setOffline(true);
+  await clickButton(page, /^Main OR team/);
+  await capture(page, "detail-offline");
+});
