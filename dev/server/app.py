@@ -2,7 +2,8 @@ from flask import Flask
 from pydantic import SecretStr
 
 from dev.server import routes
-from dev.server.serving import LOOPBACK_HOST, allow_browser_preview
+from dev.server.loopback import LOOPBACK_HOST
+from dev.server.serving import allow_browser_preview
 from dev.server.sign_in_codes import SignInCodeLog, create_code_blueprint
 from scrubset import create_app
 from scrubset.config import Settings

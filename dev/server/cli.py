@@ -2,11 +2,14 @@ from contextlib import ExitStack
 
 import click
 import flask_migrate
+from sqlalchemy import make_url
 
+from dev.seed.accounts import seed_accounts
 from dev.server.app import create_dev_app
 from dev.server.databases import create_missing_database, create_throwaway_database
 from dev.server.mail_sink import start_mail_sink
-from dev.server.serving import host_option, port_option, register_stop_signals, serve_app
+from dev.server.options import host_option, port_option, seed_option
+from dev.server.serving import register_stop_signals, serve_app
 from dev.server.sign_in_codes import SignInCodeLog
 
 
@@ -14,7 +17,7 @@ from dev.server.sign_in_codes import SignInCodeLog
 @host_option
 @port_option
 @click.option("--smtp-port", default=0, help="Port of the SMTP sink; by default, a free one.")
-@click.option("--seed", "should_seed", is_flag=True, help="Create the test logins and their data.")
+@seed_option
 @click.option(
     "--throwaway-database",
     "is_throwaway",
@@ -30,8 +33,11 @@ def run_server(host: str, port: int, smtp_port: int, should_seed: bool, is_throw
             if is_throwaway
             else create_missing_database()
         )
+        click.echo(f"Using database {make_url(database_url).database}")
         code_log = SignInCodeLog()
         app = create_dev_app(database_url, start_mail_sink(code_log, smtp_port), code_log)
         with app.app_context():
             flask_migrate.upgrade()
+        if should_seed:
+            seed_accounts(app)
         serve_app(app, host, port, stop_event)

@@ -4,11 +4,16 @@ from urllib.parse import urlsplit
 from flask import request
 from werkzeug.exceptions import Forbidden
 
-LOOPBACK_HOSTNAMES = ("localhost", "127.0.0.1", "::1")
+LOOPBACK_HOST = "127.0.0.1"
+LOOPBACK_HOSTNAMES = ("localhost", LOOPBACK_HOST, "::1")
 
 
 def require_loopback_request() -> None:
-    """Raises 403 unless the peer is local. Checking the Host header prevents DNS rebinding."""
+    """Raises 403 unless a local program sent the request.
+
+    The Host and Origin checks exclude remote web pages that are open in a local browser.
+    """
     is_local_peer = request.remote_addr is not None and ip_address(request.remote_addr).is_loopback
-    if not is_local_peer or urlsplit(request.host_url).hostname not in LOOPBACK_HOSTNAMES:
+    hostnames = {urlsplit(url).hostname for url in (request.host_url, request.origin) if url}
+    if not is_local_peer or not hostnames.issubset(LOOPBACK_HOSTNAMES):
         raise Forbidden(f"{request.path} answers loopback requests only")

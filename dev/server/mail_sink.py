@@ -9,7 +9,7 @@ from threading import Thread
 import click
 from aiosmtpd.smtp import SMTP, Envelope, Session
 
-from dev.server.serving import LOOPBACK_HOST
+from dev.server.loopback import LOOPBACK_HOST
 from dev.server.sign_in_codes import SignInCodeLog
 from scrubset.auth.schemas import CODE_LENGTH
 

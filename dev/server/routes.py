@@ -3,11 +3,13 @@ from flask import Blueprint
 from dev.server.loopback import require_loopback_request
 from dev.server.schemas import PurchaseRequest
 from scrubset.accounts.schemas import UserResponse
-from scrubset.api import api_operation
+from scrubset.api import NO_CONTENT, NoContent, api_operation
 from scrubset.auth.schemas import SignInCodeRequest, SignInResponse
 from scrubset.auth.service import get_or_create_user
 from scrubset.auth.sessions import get_authenticated_user, start_session
+from scrubset.clock import get_current_time
 from scrubset.plans.service import grant_plan
+from scrubset.sync.purge import purge_deleted_records
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
@@ -27,3 +29,11 @@ def create_session(json: SignInCodeRequest) -> SignInResponse:
     """Sign in without a code, for test setup that would exceed the sign-in rate limits."""
     require_loopback_request()
     return start_session(get_or_create_user(json.email))
+
+
+@blueprint.post("/purge")
+def purge_records() -> NoContent:
+    """Purge every deleted record now, as the daily task does after the restore period."""
+    require_loopback_request()
+    purge_deleted_records(get_current_time())
+    return NO_CONTENT

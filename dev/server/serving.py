@@ -10,21 +10,9 @@ from flask_cors import CORS
 from gevent.event import Event
 from gevent.pywsgi import WSGIHandler, WSGIServer
 
-LOOPBACK_HOST = "127.0.0.1"
-DEFAULT_PORT = 5050
 PREFLIGHT_CACHE_SECONDS = 7200
 # Web pages must not read the /dev routes that reveal codes and tokens.
 CROSS_ORIGIN_PATHS = [r"/(?!dev/).*", "/dev/purchases"]
-
-host_option = click.option(
-    "--host",
-    default=LOOPBACK_HOST,
-    show_default=True,
-    help="Address to bind; 0.0.0.0 admits phones on the same network.",
-)
-port_option = click.option(
-    "--port", default=DEFAULT_PORT, show_default=True, help="Port of the API; 0 picks a free one."
-)
 
 
 class RequestHandler(WSGIHandler):
