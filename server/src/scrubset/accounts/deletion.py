@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
-import scrubset.teams.models  # noqa: F401 (resolves the type of cards.team_id for CARD_TABLE)
 from scrubset.accounts.models import User
 from scrubset.auth.models import SignInCode
 from scrubset.cards.models import Card

@@ -60,7 +60,7 @@ class ReportTemplateRequest(ApiModel):
 class TemplateQuery(ApiModel):
     q: ShortText = Field("", description="Word prefixes of the title, procedure or specialty")
     specialty: ShortText = ""
-    mine: bool = False
+    mine: bool | Literal[""] = False
     cursor: TemplateCursor | Literal[""] = ""
 
 
