@@ -1,14 +1,13 @@
 import { type ChildProcess, spawn } from "node:child_process";
 import { once } from "node:events";
-import { createInterface } from "node:readline";
-import type { Readable } from "node:stream";
 
 import { REPOSITORY_ROOT } from "../../scripts/repositoryRoot";
 
-const READY_LINE_PATTERN = /API listening on (\S+)/;
+const STARTUP_OUTPUT_PATTERN = /Using database (\S+).*API listening on (\S+)\s/s;
 
 export interface DevServer {
   url: string;
+  databaseUrl: string;
   /** Stops the server, which drops its database. */
   stop(): Promise<void>;
 }
@@ -22,15 +21,19 @@ export async function startDevServer(): Promise<DevServer> {
     ["run", "--project", "server", ...command, ...options],
     { cwd: REPOSITORY_ROOT, stdio: ["ignore", "pipe", "inherit"] },
   );
-  const url = await waitForUrl(child, child.stdout);
-  return { url, stop: () => stopProcess(child) };
+  const [, databaseName, url] = await waitForStartupOutput(child);
+  const databaseUrl = new URL(process.env.DATABASE_URL || "postgresql://localhost");
+  databaseUrl.pathname = databaseName;
+  return { url, databaseUrl: databaseUrl.href, stop: () => stopProcess(child) };
 }
 
-function waitForUrl(child: ChildProcess, stdout: Readable): Promise<string> {
+function waitForStartupOutput(child: ChildProcess): Promise<RegExpExecArray> {
   return new Promise((resolve, reject) => {
-    createInterface({ input: stdout }).on("line", (line) => {
-      const url = READY_LINE_PATTERN.exec(line)?.[1];
-      if (url) resolve(url);
+    let output = "";
+    child.stdout?.on("data", (chunk) => {
+      output += chunk;
+      const match = STARTUP_OUTPUT_PATTERN.exec(output);
+      if (match) resolve(match);
     });
     child.once("error", reject);
     child.once("exit", (exitCode) =>

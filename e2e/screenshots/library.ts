@@ -1,0 +1,217 @@
+import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
+import { buildTemplate } from "@test/factories/templates";
+import { pushRecords } from "@test/server/records";
+import { publishCard } from "@test/server/templates";
+
+import { capture } from "../support/capture";
+import { chooseCardAction, openCard } from "../support/cards";
+import { clickButton, fillField } from "../support/controls";
+import { openTab } from "../support/devices";
+import { expect, test } from "../support/fixtures";
+
+const ALL_VARIANTS = { hasLargeTextVariant: true, hasTabletVariant: true };
+const LIST_URL = /\/templates\?/;
+const DETAIL_URL = /\/templates\/[\w-]+$/;
+
+const LISTED_TEMPLATES = [
+  ["Laparoscopic appendectomy", "General", 20, 8, 1312],
+  ["Cesarean delivery", "OB/GYN", 26, 10, 268],
+  ["Total hip arthroplasty, posterior approach", "Orthopedics", 44, 12, 190],
+  ["Carotid endarterectomy", "Vascular", 33, 11, 84],
+  [
+    "Esophagogastroduodenoscopy with percutaneous endoscopic gastrostomy placement",
+    "Pediatric gastroenterology and hepatology",
+    300,
+    100,
+    1,
+  ],
+].map(([title, specialty, itemCount, stepCount, downloads]) =>
+  buildTemplate({ title, specialty, itemCount, stepCount, downloads }),
+);
+
+const HERNIA_REPAIR = {
+  procedure: "Open umbilical hernia repair",
+  alertText: "Latex-free. No Foley.",
+  gloveSize: "7.5",
+  hand: "left",
+  positionNotes: "Supine, arms out on padded boards.",
+  items: [
+    buildCardItem({
+      kind: "instrument",
+      name: "Kelly clamp",
+      quantity: 4,
+      holdQuantity: 2,
+    }),
+    buildCardItem({
+      kind: "suture",
+      name: "0 Ethibond, CT-2",
+      quantity: 2,
+      note: "Fascia",
+    }),
+    buildCardItem({
+      kind: "medication",
+      name: "Bupivacaine",
+      dose: "0.25%, 30 mL",
+      note: "Before the incision",
+    }),
+  ],
+  steps: buildSteps(
+    "Prep from nipples to pubis.",
+    "Inject local before the incision.",
+  ),
+};
+
+/** The real list also holds the templates of other tests. */
+function stubList(page, templates, cursor = null) {
+  return page.route(LIST_URL, (route) =>
+    route.fulfill({ json: { templates, cursor, hasMore: cursor !== null } }),
+  );
+}
+
+async function captureOnText(page, text, name, options = {}) {
+  await expect(
+    page.getByText(text).filter({ visible: true }).last(),
+  ).toBeVisible();
+  await capture(page, name, options);
+}
+
+test("list", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  const selectSpecialty = (name) =>
+    page.getByRole("radio", { name, exact: true }).click();
+
+  await stubList(page, LISTED_TEMPLATES);
+  await openTab(page, "Library");
+  await captureOnText(page, "Cesarean delivery", "list", ALL_VARIANTS);
+
+  await stubList(page, []);
+  await page
+    .getByRole("searchbox", { name: "Search templates" })
+    .fill("whipple");
+  await captureOnText(page, "No matching templates", "list-no-results");
+
+  await page.route(LIST_URL, () => {});
+  await selectSpecialty("Orthopedics");
+  await expect(page.getByLabel("Loading templates")).toBeVisible();
+  await capture(page, "list-loading");
+
+  await page.route(LIST_URL, (route) => route.fulfill({ status: 500 }));
+  await clickButton(page, "Clear search");
+  await captureOnText(page, "Couldn’t load templates", "list-error");
+
+  await stubList(page, LISTED_TEMPLATES.slice(0, 1), "1.1");
+  await page.route(/cursor=1/, (route) => route.abort());
+  await selectSpecialty("General");
+  await captureOnText(page, "Couldn’t load more", "list-page-error");
+
+  await page.route(LIST_URL, (route) => route.abort());
+  await page.context().setOffline(true);
+  await selectSpecialty("OB/GYN");
+  await captureOnText(page, "You’re offline", "list-offline");
+});
+
+test("empty lists", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await stubList(page, []);
+
+  await openTab(page, "Library");
+  await captureOnText(page, "No templates yet", "list-empty");
+
+  await clickButton(page, "My templates");
+  await captureOnText(page, "Nothing published yet", "my-templates-empty");
+});
+
+test("preview", async ({ account, createAccount, openDevice }) => {
+  const template = await publishCard(
+    await createAccount({ plan: "premium" }),
+    HERNIA_REPAIR,
+  );
+  const page = await openDevice(account);
+  await stubList(page, [{ ...template, isMine: false }, ...LISTED_TEMPLATES]);
+  await openTab(page, "Library");
+
+  await clickButton(page, /Cesarean delivery/);
+  await captureOnText(page, "This template is gone", "preview-removed");
+  await clickButton(page, "Back to templates");
+
+  const pendingRoutes = [];
+  await page.route(DETAIL_URL, (route) => pendingRoutes.push(route), {
+    times: 1,
+  });
+  await clickButton(page, /hernia repair/);
+  await expect.poll(() => pendingRoutes).toHaveLength(1);
+  await capture(page, "preview-loading");
+
+  await pendingRoutes[0].fulfill({ status: 500 });
+  await captureOnText(page, "Couldn’t load this template", "preview-error");
+
+  await clickButton(page, "Try again");
+  await captureOnText(page, "Download with Premium", "preview", ALL_VARIANTS);
+
+  await clickButton(page, "Report template");
+  await page.getByRole("radio", { name: "Unsafe or wrong" }).click();
+  await fillField(page, "Details", "The concentration looks wrong.");
+  await capture(page, "report", { hasLargeTextVariant: true });
+
+  await page.route("**/reports", (route) => route.abort());
+  await clickButton(page, "Send report");
+  await captureOnText(page, "Couldn’t send the report", "report-error");
+  await clickButton(page, "Close");
+  await clickButton(page, "Discard changes");
+
+  await clickButton(page, "Download with Premium");
+  await clickButton(page, "Upgrade to Premium");
+  await captureOnText(page, "Check the doses", "dose-reminder");
+
+  await clickButton(page, "Later");
+  await captureOnText(page, "Open my copy", "preview-downloaded");
+});
+
+test("publish", async ({ createAccount, openDevice }) => {
+  const author = await createAccount({ plan: "premium" });
+  const card = buildCard({
+    ...HERNIA_REPAIR,
+    surgeonName: "Dr. Maria Kelly",
+    notes: "Pager 4411.",
+    steps: buildSteps(
+      "Call Dr. Kelly once the patient is asleep, before you prep and drape the abdomen.",
+    ),
+  });
+  await pushRecords(author, { cards: [card] });
+  const page = await openDevice(author);
+  await openCard(page, card.procedure);
+
+  await chooseCardAction(page, "Publish as template");
+  await captureOnText(page, "0 of 2 reviewed", "publish", ALL_VARIANTS);
+
+  await page.getByRole("radio", { name: "Keep Kelly in" }).click();
+  await clickButton(page, "Replace the rest");
+  await captureOnText(page, "2 of 2 reviewed", "publish-reviewed");
+
+  await page.mouse.wheel(0, 5000);
+  await captureOnText(page, "Bupivacaine", "publish-entries", {
+    hasLargeTextVariant: true,
+  });
+
+  await clickButton(page, /Bupivacaine/);
+  await captureOnText(page, "Edit medication", "publish-edit-item");
+  await clickButton(page, "Close");
+
+  await clickButton(page, "Publish");
+  await captureOnText(page, "Edit specialty", "publish-missing-specialty");
+  await clickButton(page, "General");
+  await clickButton(page, "Save text");
+
+  await clickButton(page, "Publish");
+  await captureOnText(page, "Withdraw from library", "preview-own");
+
+  await clickButton(page, "Withdraw from library");
+  await captureOnText(page, "Withdraw this template?", "withdraw");
+  await clickButton(page, "Cancel");
+
+  await clickButton(page, "Back");
+  await clickButton(page, "Back");
+  await openTab(page, "Library");
+  await clickButton(page, "My templates");
+  await captureOnText(page, "In the public library", "my-templates");
+});
