@@ -1,5 +1,8 @@
 import "react-native-gesture-handler/jestSetup";
 
+import { format } from "node:util";
+
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -14,3 +17,26 @@ jest.mock(
 setUpTests();
 // The first render of a test file also loads the app's modules.
 configure({ asyncUtilTimeout: 15_000 });
+
+// An unused query is collected after five minutes, and that timer would keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+function ignoreConsoleOutput(method: "error" | "warn", pattern: RegExp): void {
+  const writeOutput = console[method];
+  console[method] = (...values) => {
+    if (!pattern.test(format(...values))) writeOutput(...values);
+  };
+}
+
+// The test renderer has no native views for a sheet to find.
+ignoreConsoleOutput("warn", /^Couldn't find the scrollable node handle id/);
+// These library components update themselves from timers that a test cannot wrap.
+ignoreConsoleOutput(
+  "error",
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView) inside a test/,
+);
