@@ -26,6 +26,8 @@ export interface SectionJump {
 export function useSectionJump(sectionKeys: readonly string[]): SectionJump {
   const scrollViewRef = useRef<Scrollable>(null);
   const heightsRef = useRef(new Map<string, number>());
+  // A jump can precede the layout of its section.
+  const pendingKeyRef = useRef<string>(null);
   const [activeIndex, setActiveIndex] = useState(0);
 
   function getOffset(index: number): number {
@@ -35,18 +37,27 @@ export function useSectionJump(sectionKeys: readonly string[]): SectionJump {
     );
   }
 
+  function scrollToPendingSection(): void {
+    const index = sectionKeys.indexOf(pendingKeyRef.current ?? "");
+    const isLaidOut = sectionKeys.every((key) => heightsRef.current.has(key));
+    if (index === -1 || !isLaidOut) return;
+    pendingKeyRef.current = null;
+    scrollViewRef.current?.scrollTo({ y: getOffset(index), animated: false });
+  }
+
   return {
     activeKey: sectionKeys[activeIndex] ?? "",
     jumpToSection(key) {
-      const index = sectionKeys.indexOf(key);
-      setActiveIndex(index);
-      scrollViewRef.current?.scrollTo({ y: getOffset(index), animated: false });
+      setActiveIndex(sectionKeys.indexOf(key));
+      pendingKeyRef.current = key;
+      scrollToPendingSection();
     },
     registerScrollView(scrollView) {
       scrollViewRef.current = scrollView;
     },
     recordHeight(key, { nativeEvent }) {
       heightsRef.current.set(key, nativeEvent.layout.height);
+      scrollToPendingSection();
     },
     handleScroll({
       nativeEvent: { contentOffset, contentSize, layoutMeasurement },

@@ -19,6 +19,8 @@ import { spacing } from "@/theme";
 import { buildCardSections } from "./cardSections";
 
 const JUMP_BAR_INDICES = [1];
+// A longer title is set smaller, so that the alert stays in view.
+const MAX_LARGE_TITLE_LENGTH = 48;
 const FIRST_FRAME_SECTION_COUNT = 2;
 
 interface CardSummaryProps {
@@ -110,7 +112,12 @@ function CardSummary({
         {badges}
       </BadgeRow>
       <View style={styles.title}>
-        <AppText role="heading" variant="title">
+        <AppText
+          role="heading"
+          variant={
+            card.procedure.length > MAX_LARGE_TITLE_LENGTH ? "figure" : "title"
+          }
+        >
           {card.procedure}
         </AppText>
         <AppText color="textMuted">{subtitle}</AppText>

@@ -7,9 +7,9 @@ import Play from "lucide-react-native/icons/play";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 
+import { Button } from "@/components/Button";
 import { getPrintMenuActions } from "@/components/export/printMenuActions";
 import { IconButton } from "@/components/IconButton";
-import { Button } from "@/components/Button";
 import type { CardActions } from "@/hooks/useCardActions";
 import { useCardPermissions } from "@/hooks/useCardPermissions";
 import { useCardSharingActions } from "@/hooks/useCardSharingActions";

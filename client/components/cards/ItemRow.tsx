@@ -5,7 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { ListRow } from "@/components/ListRow";
 import { PacketColorBar } from "@/components/supply-picker/PacketColorBar";
-import { formatHold } from "@/lib/cards/cardItems";
+import { formatHold, isQuantityShown } from "@/lib/cards/cardItems";
 import type { CardItem } from "@/lib/cards/cardSchema";
 
 import { QuantityBadge } from "./QuantityBadge";
@@ -16,10 +16,9 @@ interface ItemRowProps {
 }
 
 export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
-  const { id, kind, name, dose, note, quantity, libraryItemId } = item;
+  const { id, name, dose, note, quantity, libraryItemId } = item;
   const holdLabel = formatHold(item);
-  // Beside a dose, "×1" would read as "give once".
-  const hasQuantityBadge = kind !== "medication" || quantity > 1;
+  const hasQuantityBadge = isQuantityShown(item);
   const spokenParts = [name, dose, `quantity ${quantity}`, holdLabel, note];
   return (
     <ListRow
@@ -48,7 +47,7 @@ export function ItemRow({ item, onPress }: ItemRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   badges: {
-    maxWidth: "48%",
+    maxWidth: "36%",
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

@@ -3,10 +3,10 @@ import { type UseFormReturn, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { FormTextField } from "@/components/FormTextField";
-import { Panel } from "@/components/Panel";
 import { Chip } from "@/components/Chip";
 import { ChipScroller } from "@/components/ChipScroller";
+import { FormTextField } from "@/components/FormTextField";
+import { Panel } from "@/components/Panel";
 import type { CardItem } from "@/lib/cards/cardSchema";
 import type { ReplacementForm } from "@/lib/cards/itemReplacement";
 import { searchLibrary } from "@/lib/supply-library/searchLibrary";

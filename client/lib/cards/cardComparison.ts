@@ -1,6 +1,6 @@
 import { joinDetails } from "@/lib/joinDetails";
 
-import { formatHold } from "./cardItems";
+import { formatHold, isQuantityShown } from "./cardItems";
 import {
   CARD_FIELD_LABELS,
   type CardField,
@@ -110,7 +110,7 @@ function describeItem(item: CardItem, counterpart: CardItem): string {
     item.name !== counterpart.name && item.name,
     item.kind !== counterpart.kind && ITEM_KIND_LABELS[item.kind].singular,
     item.dose,
-    `×${item.quantity}`,
+    isQuantityShown(item) && `×${item.quantity}`,
     formatHold(item),
     item.note,
   );

@@ -49,3 +49,8 @@ export function formatCardSize({ items, steps }: CardContent): string {
     steps.length > 0 && formatCount(steps.length, "step"),
   );
 }
+
+/** Returns false for a single medication: beside a dose, "×1" reads as "give once". */
+export function isQuantityShown({ kind, quantity }: CardItem): boolean {
+  return kind !== "medication" || quantity > 1;
+}

@@ -57,11 +57,17 @@ function Comparison({ original, copy }: ConflictProps): ReactElement {
   return (
     <ScreenScrollView tabIndex={0}>
       <AppText variant="section">{original.procedure}</AppText>
-      <AppText color="textMuted">
-        {formatCount(countDifferences(sections), "difference")}. The current
-        card was {formatLastUpdate(original, now)}; the copy was{" "}
-        {formatLastUpdate(copy, now)}.
-      </AppText>
+      <View>
+        <AppText variant="bodyStrong">
+          {formatCount(countDifferences(sections), "difference")}
+        </AppText>
+        <AppText variant="detail" color="textMuted">
+          Current: {formatLastUpdate(original, now)}
+        </AppText>
+        <AppText variant="detail" color="textMuted">
+          Copy: {formatLastUpdate(copy, now)}
+        </AppText>
+      </View>
       {sections.length === 0 && (
         <Banner tone="success" title="Both versions now read the same." />
       )}

@@ -53,8 +53,8 @@ it("shows both doses as typed", () => {
   ).toMatchObject([
     {
       label: "Bupivacaine",
-      first: "0.25% 30 mL · ×1",
-      second: "0.5% 20 mL · ×1",
+      first: "0.25% 30 mL",
+      second: "0.5% 20 mL",
     },
   ]);
 });
