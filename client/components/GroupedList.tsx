@@ -1,5 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useBottomPadding } from "@/hooks/useBottomPadding";
@@ -16,7 +20,11 @@ import { SectionTitle } from "./SectionTitle";
 // Anchoring to a row would scroll the header away when a filter changes the rows.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-interface GroupedListProps<Item> {
+interface GroupedListProps<Item> extends Pick<
+  FlashListProps<unknown>,
+  "refreshControl" | "ListFooterComponent"
+> {
+  ref?: Ref<FlashListRef<SectionRow<Item>>>;
   sections: readonly ListSection<Item>[];
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
@@ -32,6 +40,7 @@ export function GroupedList<Item>({
   renderItem,
   titleVariant,
   children,
+  ...listProps
 }: GroupedListProps<Item>): ReactElement {
   const paddingBottom = useBottomPadding();
 
@@ -59,6 +68,9 @@ export function GroupedList<Item>({
       }
       getItemType={(row) => row.type}
       renderItem={renderRow}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

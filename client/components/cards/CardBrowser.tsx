@@ -37,6 +37,7 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
     ? selectedKey
     : null;
   const matches = searchCards(cards, query);
+  const visibleCards = filterBySpecialty(matches, specialtyKey);
   const matchCounts = new Map(
     countSpecialties(matches).map(({ key, count }) => [key, count]),
   );
@@ -72,10 +73,11 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
         )}
       </View>
       <GroupedCardList
-        cards={filterBySpecialty(matches, specialtyKey)}
+        cards={visibleCards}
         filterKey={`${specialtyKey}:${query}`}
-        header={query === "" ? header : null}
-        emptyView={
+      >
+        {query === "" && header}
+        {visibleCards.length === 0 && (
           <EmptyView
             icon={SearchX}
             title="No matching cards"
@@ -87,8 +89,8 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
               onPress={clearFilters}
             />
           </EmptyView>
-        }
-      />
+        )}
+      </GroupedCardList>
     </>
   );
 }

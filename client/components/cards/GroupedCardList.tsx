@@ -1,16 +1,14 @@
 import { useNavigation, useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
-import { type ReactElement, useEffect, useRef } from "react";
+import type { FlashListRef } from "@shopify/flash-list";
+import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ADD_BUTTON_CLEARANCE } from "@/components/AddButton";
-import { ListGroupCell } from "@/components/ListGroup";
-import { SectionTitle } from "@/components/SectionTitle";
+import { GroupedList } from "@/components/GroupedList";
 import { SyncRefreshControl } from "@/components/SyncRefreshControl";
-import { buildCardListRows, type CardListRow } from "@/lib/cards/cardList";
+import { buildSurgeonSections } from "@/lib/cards/cardList";
 import type { Card } from "@/lib/cards/cardSchema";
-import { joinDetails } from "@/lib/joinDetails";
-import { spacing } from "@/theme";
+import type { SectionRow } from "@/lib/sectionRows";
 
 import { CardRow } from "./CardRow";
 
@@ -18,19 +16,18 @@ interface GroupedCardListProps {
   cards: readonly Card[];
   /** The list returns to its top when this changes. */
   filterKey: string;
-  header: ReactElement | null;
-  emptyView: ReactElement;
+  /** Shown above the first surgeon. */
+  children: ReactNode;
 }
 
 /** The virtualized list of cards under their surgeons. */
 export function GroupedCardList({
   cards,
   filterKey,
-  header,
-  emptyView,
+  children,
 }: GroupedCardListProps): ReactElement {
   const navigation = useNavigation();
-  const listRef = useRef<FlashListRef<CardListRow>>(null);
+  const listRef = useRef<FlashListRef<SectionRow<Card>>>(null);
   useScrollToTop(listRef);
   useEffect(
     () => listRef.current?.scrollToTop({ animated: false }),
@@ -41,49 +38,19 @@ export function GroupedCardList({
     navigation.navigate("CardDetail", { cardId });
   }
 
-  function renderRow({ item: row }: { item: CardListRow }): ReactElement {
-    if (row.type === "surgeon") {
-      return (
-        <View style={styles.heading}>
-          <SectionTitle
-            variant="overline"
-            title={joinDetails(
-              row.name,
-              row.gloveSize && `Gloves ${row.gloveSize}`,
-            )}
-          />
-        </View>
-      );
-    }
-    return (
-      <ListGroupCell isFirst={row.isFirst} isLast={row.isLast}>
-        <CardRow card={row.card} onPress={openCard} />
-      </ListGroupCell>
-    );
-  }
-
   return (
-    <FlashList
+    <GroupedList
       ref={listRef}
-      data={buildCardListRows(cards)}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      renderItem={renderRow}
-      ListHeaderComponent={header}
-      ListEmptyComponent={emptyView}
+      sections={buildSurgeonSections(cards)}
+      titleVariant="overline"
+      getKey={(card) => card.id}
+      renderItem={(card) => <CardRow card={card} onPress={openCard} />}
       refreshControl={<SyncRefreshControl />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    />
+      ListFooterComponent={<View style={styles.footer} />}
+    >
+      {children}
+    </GroupedList>
   );
 }
 
-const styles = StyleSheet.create({
-  content: {
-    paddingHorizontal: spacing.lg,
-    paddingBottom: ADD_BUTTON_CLEARANCE,
-  },
-  heading: { paddingTop: spacing.sm, paddingBottom: spacing.md },
-});
+const styles = StyleSheet.create({ footer: { height: ADD_BUTTON_CLEARANCE } });

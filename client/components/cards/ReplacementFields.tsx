@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { type UseFormReturn, useWatch } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Chip } from "@/components/Chip";
@@ -10,7 +9,6 @@ import { Panel } from "@/components/Panel";
 import type { CardItem } from "@/lib/cards/cardSchema";
 import type { ReplacementForm } from "@/lib/cards/itemReplacement";
 import { searchLibrary } from "@/lib/supply-library/searchLibrary";
-import { spacing } from "@/theme";
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -24,7 +22,7 @@ export function ReplacementFields({
   form,
 }: ReplacementFieldsProps): ReactElement {
   return (
-    <View style={styles.fields}>
+    <>
       <Panel>
         <AppText variant="overline" color="textMuted">
           Replace
@@ -52,7 +50,7 @@ export function ReplacementFields({
       ) : (
         <LibrarySuggestions form={form} />
       )}
-    </View>
+    </>
   );
 }
 
@@ -80,5 +78,3 @@ function LibrarySuggestions({
     </ChipScroller>
   );
 }
-
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });

@@ -1,8 +1,10 @@
+import { joinDetails } from "@/lib/joinDetails";
 import {
   compareKeys,
   getSearchWords,
   matchesWordPrefixes,
 } from "@/lib/searchText";
+import type { ListSection } from "@/lib/sectionRows";
 
 import { getCardKeys } from "./cardKeys";
 import { NO_SURGEON_LABEL } from "./cardLabels";
@@ -14,15 +16,8 @@ export interface SpecialtyCount {
   count: number;
 }
 
-export type CardListRow =
-  | { type: "surgeon"; key: string; name: string; gloveSize: string | null }
-  | {
-      type: "card";
-      key: string;
-      card: Card;
-      isFirst: boolean;
-      isLast: boolean;
-    };
+// A longer description belongs on the card, not in a heading.
+const MAX_HEADING_GLOVE_LENGTH = 12;
 
 /** Returns the cards that are not deleted, by surgeon and then by procedure. */
 export function listActiveCards(cards: ReadonlyMap<string, Card>): Card[] {
@@ -77,25 +72,14 @@ export function countSpecialties(cards: readonly Card[]): SpecialtyCount[] {
   );
 }
 
-/** Flattens cards in the order of `listActiveCards` into surgeon headings and card rows. */
-export function buildCardListRows(cards: readonly Card[]): CardListRow[] {
-  return [...groupBySurgeon(cards)].flatMap(
-    ([surgeonKey, group]): CardListRow[] => [
-      {
-        type: "surgeon",
-        key: `surgeon:${surgeonKey}`,
-        name: group[0]?.surgeonName ?? NO_SURGEON_LABEL,
-        gloveSize: surgeonKey === "" ? null : findSharedGloveSize(group),
-      },
-      ...group.map((card, index) => ({
-        type: "card" as const,
-        key: card.id,
-        card,
-        isFirst: index === 0,
-        isLast: index === group.length - 1,
-      })),
-    ],
-  );
+/** Groups cards in the order of `listActiveCards` under headings such as "Dr. Rivera · Gloves 7.5". */
+export function buildSurgeonSections(
+  cards: readonly Card[],
+): ListSection<Card>[] {
+  return [...groupBySurgeon(cards).values()].map((items) => ({
+    title: formatSurgeonHeading(items),
+    items,
+  }));
 }
 
 function groupBySurgeon(cards: readonly Card[]): Map<string, Card[]> {
@@ -109,11 +93,18 @@ function groupBySurgeon(cards: readonly Card[]): Map<string, Card[]> {
   return groups;
 }
 
-/** Returns null when the cards disagree, because a heading must not show the wrong size. */
-function findSharedGloveSize(cards: readonly Card[]): string | null {
-  const gloveSizes = new Set(
-    cards.map((card) => card.gloveSize).filter(Boolean),
+/** Omits the glove size when the cards disagree, because a heading must not show a wrong one. */
+function formatSurgeonHeading(cards: readonly Card[]): string {
+  const surgeonName = cards[0]?.surgeonName;
+  if (!surgeonName) return NO_SURGEON_LABEL;
+  const [gloveSize, ...otherSizes] = new Set(
+    cards.flatMap((card) => card.gloveSize ?? []),
   );
-  const [gloveSize = null] = gloveSizes;
-  return gloveSizes.size === 1 ? gloveSize : null;
+  if (
+    !gloveSize ||
+    otherSizes.length > 0 ||
+    gloveSize.length > MAX_HEADING_GLOVE_LENGTH
+  )
+    return surgeonName;
+  return joinDetails(surgeonName, `Gloves ${gloveSize}`);
 }

@@ -3,7 +3,6 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import FileUp from "lucide-react-native/icons/file-up";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { AddButton } from "@/components/AddButton";
 import { BrandMark } from "@/components/BrandMark";
@@ -20,7 +19,6 @@ import { useSeenCards } from "@/hooks/useSeenCards";
 import { listActiveCards } from "@/lib/cards/cardList";
 import { showMenu } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
-import { spacing } from "@/theme";
 
 export function CardListScreen(): ReactElement {
   const navigation = useNavigation();
@@ -61,7 +59,15 @@ export function CardListScreen(): ReactElement {
         </ScreenScrollView>
       ) : (
         <>
-          <CardBrowser cards={cards} header={<ListHeader />} />
+          <CardBrowser
+            cards={cards}
+            header={
+              <>
+                <FirstSyncBanner />
+                <UpNextCard />
+              </>
+            }
+          />
           <AddButton
             label="New card"
             onPress={() => navigation.navigate("CardEditor")}
@@ -71,16 +77,3 @@ export function CardListScreen(): ReactElement {
     </Screen>
   );
 }
-
-function ListHeader(): ReactElement {
-  return (
-    <View style={styles.listHeader}>
-      <FirstSyncBanner />
-      <UpNextCard />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({
-  listHeader: { gap: spacing.md, paddingTop: spacing.xs },
-});

@@ -1,19 +1,16 @@
-import { FlashList } from "@shopify/flash-list";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { BadgeRow } from "@/components/BadgeRow";
 import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
-import { ListGroupCell } from "@/components/ListGroup";
+import { GroupedList } from "@/components/GroupedList";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
-import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useCardAccess } from "@/hooks/useCardPermissions";
 import { useNow } from "@/hooks/useNow";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
@@ -28,14 +25,12 @@ import type { RootScreenProps } from "@/navigation/types";
 import { restoreCard } from "@/stores/cardActions";
 import { runAndReportError, showToast } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
-import { spacing } from "@/theme";
 
 const WARNING_DAYS = 3;
 
 export function RecentlyDeletedScreen({
   navigation,
 }: RootScreenProps<"RecentlyDeleted">): ReactElement {
-  const paddingBottom = useBottomPadding();
   const access = useCardAccess();
   const now = useNow();
   const cards = useRecordStore((state) => state.cards);
@@ -61,31 +56,21 @@ export function RecentlyDeletedScreen({
           </EmptyView>
         </ScreenScrollView>
       ) : (
-        <FlashList
-          data={deletedCards}
-          keyExtractor={({ card }) => card.id}
-          renderItem={({ item, index }) => (
-            <ListGroupCell
-              isFirst={index === 0}
-              isLast={index === deletedCards.length - 1}
-            >
-              <DeletedCardRow {...item} />
-            </ListGroupCell>
-          )}
-          ListHeaderComponent={
-            <AppText
-              variant="detail"
-              color="textMuted"
-              style={styles.explanation}
-            >
-              After {RETENTION_DAYS} days a deleted card is gone for good.
-            </AppText>
-          }
-          contentContainerStyle={{
-            paddingHorizontal: spacing.lg,
-            paddingBottom,
-          }}
-        />
+        <GroupedList
+          sections={[
+            {
+              title: formatCount(deletedCards.length, "card"),
+              items: deletedCards,
+            },
+          ]}
+          titleVariant="overline"
+          getKey={({ card }) => card.id}
+          renderItem={(deletedCard) => <DeletedCardRow {...deletedCard} />}
+        >
+          <AppText color="textMuted">
+            After {RETENTION_DAYS} days a deleted card is gone for good.
+          </AppText>
+        </GroupedList>
       )}
     </Screen>
   );
@@ -120,7 +105,3 @@ function DeletedCardRow({ card, remainingDays }: DeletedCard): ReactElement {
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  explanation: { paddingBottom: spacing.md },
-});

@@ -1,17 +1,15 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useState } from "react";
 import { useForm } from "react-hook-form";
-import { StyleSheet } from "react-native";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { ReplacementFields } from "@/components/cards/ReplacementFields";
 import { CheckRow } from "@/components/CheckRow";
-import { ListGroupCell } from "@/components/ListGroup";
+import { GroupedList } from "@/components/GroupedList";
+import { ListGroup } from "@/components/ListGroup";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { SectionTitle } from "@/components/SectionTitle";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCardAccess } from "@/hooks/useCardPermissions";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
@@ -29,7 +27,6 @@ import { updateCards } from "@/stores/cardActions";
 import { showUndoToast } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
 import { getServices } from "@/stores/runtime";
-import { spacing } from "@/theme";
 
 export function ReplaceItemScreen({
   navigation,
@@ -82,44 +79,32 @@ export function ReplaceItemScreen({
   return (
     <Screen>
       <ScreenHeader title="Replace item" />
-      <FlashList
-        data={cards}
-        keyExtractor={(card) => card.id}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          <>
-            <ReplacementFields item={item} form={form} />
-            <SectionTitle
-              variant="overline"
-              title={`On ${formatCount(cards.length, "card")}`}
-              trailing={
-                <Button
-                  variant="link"
-                  label={isAllSelected ? "Untick all" : "Tick all"}
-                  onPress={() =>
-                    setExcludedIds(new Set(isAllSelected ? cardIds : []))
-                  }
-                />
-              }
-            />
-          </>
-        }
-        renderItem={({ item: card, index }) => (
-          <ListGroupCell
-            isFirst={index === 0}
-            isLast={index === cards.length - 1}
-          >
-            <CheckRow
-              title={card.procedure}
-              subtitle={card.surgeonName ?? NO_SURGEON_LABEL}
-              isChecked={!excludedIds.has(card.id)}
-              onToggle={() => toggleCard(card.id)}
-            />
-          </ListGroupCell>
+      <GroupedList
+        sections={[
+          { title: `On ${formatCount(cards.length, "card")}`, items: cards },
+        ]}
+        titleVariant="overline"
+        getKey={(card) => card.id}
+        renderItem={(card) => (
+          <CheckRow
+            title={card.procedure}
+            subtitle={card.surgeonName ?? NO_SURGEON_LABEL}
+            isChecked={!excludedIds.has(card.id)}
+            onToggle={() => toggleCard(card.id)}
+          />
         )}
-        contentContainerStyle={styles.content}
-      />
+      >
+        <ReplacementFields item={item} form={form} />
+        <ListGroup>
+          <CheckRow
+            title="All cards"
+            isChecked={isAllSelected}
+            onToggle={() =>
+              setExcludedIds(new Set(isAllSelected ? cardIds : []))
+            }
+          />
+        </ListGroup>
+      </GroupedList>
       <BottomBar>
         <Button
           label={`Replace on ${formatCount(selectedIds.length, "card")}`}
@@ -131,7 +116,3 @@ export function ReplaceItemScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
-});

@@ -1,15 +1,15 @@
 import { buildCard, toCardMap } from "@test/factories/cards";
 
 import {
-  buildCardListRows,
+  buildSurgeonSections,
   countSpecialties,
   listActiveCards,
   searchCards,
 } from "../cardList";
 
 function listHeadings(...cards) {
-  return buildCardListRows(listActiveCards(toCardMap(cards))).filter(
-    (row) => row.type === "surgeon",
+  return buildSurgeonSections(listActiveCards(toCardMap(cards))).map(
+    ({ title }) => title,
   );
 }
 
@@ -68,7 +68,7 @@ it("shows the glove size that a surgeon's cards agree on", () => {
     buildCard({ gloveSize: null }),
   );
 
-  expect(headings).toMatchObject([{ gloveSize: "7.5" }]);
+  expect(headings).toEqual(["Dr. Rivera · Gloves 7.5"]);
 });
 
 it("shows no glove size when a surgeon's cards disagree", () => {
@@ -77,11 +77,11 @@ it("shows no glove size when a surgeon's cards disagree", () => {
     buildCard({ gloveSize: "8" }),
   );
 
-  expect(headings).toMatchObject([{ gloveSize: null }]);
+  expect(headings).toEqual(["Dr. Rivera"]);
 });
 
 it("labels cards without a surgeon", () => {
-  expect(listHeadings(buildCard({ surgeonName: null }))).toMatchObject([
-    { name: "No surgeon yet" },
+  expect(listHeadings(buildCard({ surgeonName: null }))).toEqual([
+    "No surgeon yet",
   ]);
 });
