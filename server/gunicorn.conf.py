@@ -26,6 +26,7 @@ logconfig_dict = {
     "root": {"level": "INFO", "handlers": ["stderr"]},
     "loggers": {
         "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
+        "alembic": {"level": "WARNING"},
         # The access log holds query strings, which contain search terms. The app logs requests.
         "gunicorn.access": {"level": "WARNING", "handlers": [], "propagate": False},
     },

@@ -245,6 +245,19 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_team_members_user_id"), "team_members", ["user_id"], unique=False)
     op.execute("INSERT INTO sync_epoch (epoch) VALUES (gen_random_uuid())")
+    _enable_lz4_compression()
+
+
+def _enable_lz4_compression() -> None:
+    """LZ4 reads and writes large values about a third faster than the default, pglz."""
+    is_supported = op.get_bind().scalar(
+        sa.text(
+            "SELECT 'lz4' = ANY(enumvals) FROM pg_settings WHERE name = 'default_toast_compression'"
+        )
+    )
+    if is_supported:
+        op.execute("ALTER TABLE cards ALTER items SET COMPRESSION lz4")
+        op.execute("ALTER TABLE cards ALTER steps SET COMPRESSION lz4")
 
 
 def downgrade() -> None:

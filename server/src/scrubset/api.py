@@ -5,16 +5,15 @@ from functools import wraps
 from http import HTTPStatus
 from typing import Any, Literal
 
-from flask import request
 from flask_jwt_extended import verify_jwt_in_request
 from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_camel
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
-from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 from scrubset import limits
 from scrubset.errors import convert_validation_error
+from scrubset.request_body import buffer_body, parse_json_body
 from scrubset.schemas import ErrorResponse
 
 View = Callable[..., Any]
@@ -46,24 +45,6 @@ api_spec = SpecTree(
         )
     ],
 )
-
-
-def _buffer_body(max_body_bytes: int) -> None:
-    """Runs before the first query, so that a slow upload holds no database connection."""
-    # Werkzeug truncates a chunked body at the limit, so one more byte is read to detect excess.
-    request.max_content_length = max_body_bytes + 1
-    if (request.content_length or 0) > max_body_bytes or len(request.get_data()) > max_body_bytes:
-        raise RequestEntityTooLarge(f"The request body exceeds {max_body_bytes} bytes")
-
-
-def _parse_json_body() -> None:
-    """Parses and caches the body before spectree, which treats malformed JSON as `{}`."""
-    try:
-        body = request.get_json()
-    except (BadRequest, RecursionError) as error:
-        raise BadRequest("The request body is malformed or too deeply nested JSON") from error
-    if not isinstance(body, dict):
-        raise BadRequest("The request body must be a JSON object")
 
 
 def api_operation(
@@ -100,11 +81,11 @@ def api_operation(
         @wraps(validated_view)
         def call_view(**path_parameters: object) -> Any:
             if has_body:
-                _buffer_body(max_body_bytes)
+                buffer_body(max_body_bytes)
             if token_type:
                 verify_jwt_in_request(refresh=token_type == "refresh")
             if has_body:
-                _parse_json_body()
+                parse_json_body()
             return validated_view(**path_parameters)
 
         return call_view

@@ -13,6 +13,7 @@ from pythonjsonlogger.json import JsonFormatter
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9_-]{8,64}")
+QUERY_STRING_PATTERN = re.compile(r"\?\S+")
 # Celery attaches task arguments and exception text to its log records under this name.
 CELERY_CONTEXT_ATTRIBUTE = "data"
 
@@ -38,6 +39,8 @@ class RedactingFormatter(JsonFormatter):
         return "".join(lines)
 
     def process_log_record(self, log_data: dict[str, Any]) -> dict[str, Any]:
+        # Gunicorn's error messages quote the request's URL.
+        log_data["message"] = QUERY_STRING_PATTERN.sub("", log_data["message"])
         if has_request_context() and "request_id" in g:
             log_data["request_id"] = g.request_id
         return log_data

@@ -8,6 +8,7 @@ from scrubset import create_app
 from scrubset.logs import configure_json_logging
 from scrubset.maintenance import delete_expired_rows, purge_expired_records
 
+configure_json_logging()
 celery: Celery = create_app().extensions["celery"]
 celery.conf.beat_schedule = {
     "purge-expired-records": {"task": purge_expired_records.name, "schedule": crontab(minute=0)},
@@ -16,5 +17,5 @@ celery.conf.beat_schedule = {
 
 
 @setup_logging.connect
-def _replace_celery_logging(**_options: object) -> None:
-    configure_json_logging()
+def _keep_logging_configuration(**_options: object) -> None:
+    """Celery replaces the log handlers unless this signal has a receiver."""

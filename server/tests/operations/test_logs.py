@@ -54,3 +54,9 @@ def test_unhandled_exception_returns_a_json_500_without_details(failing_client):
 
     assert (response.status_code, response.json["error"]["code"]) == (500, "internal_server_error")
     assert PRIVATE_TEXT not in response.text
+
+
+def test_query_string_is_removed_from_a_server_error(read_log_entries):
+    logging.getLogger("gunicorn.error").error("Error handling GET /labels?q=%s", PRIVATE_TEXT)
+
+    assert [entry["message"] for entry in read_log_entries()] == ["Error handling GET /labels"]

@@ -35,5 +35,7 @@ def premium_client(create_client):
 def test_operation_conforms_to_its_schema(case, app, premium_client):
     is_refresh = case.path in REFRESH_TOKEN_PATHS
     token = premium_client.refresh_token if is_refresh else premium_client.access_token
+    # Schemathesis does not decompress the responses of a WSGI app.
+    headers = build_bearer_header(token) | {"Accept-Encoding": "identity"}
 
-    case.call_and_validate(app=app, headers=build_bearer_header(token), checks=CHECKS)
+    case.call_and_validate(app=app, headers=headers, checks=CHECKS)

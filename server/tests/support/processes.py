@@ -68,9 +68,17 @@ def create_redis_process(log_directory):
     return ManagedProcess(command, log_directory / "redis.log", port, cwd=log_directory)
 
 
-def create_gunicorn_process(settings, log_directory):
+def create_gunicorn_process(settings, log_directory, worker_count=1):
     port = find_free_port()
-    command = [sys.executable, "-m", "gunicorn", "-b", f"{LOOPBACK_HOST}:{port}", "-w", 1]
+    command = [
+        sys.executable,
+        "-m",
+        "gunicorn",
+        "-b",
+        f"{LOOPBACK_HOST}:{port}",
+        "-w",
+        worker_count,
+    ]
     return ManagedProcess(
         [*command, "scrubset.wsgi:app"],
         log_directory / f"gunicorn-{port}.log",

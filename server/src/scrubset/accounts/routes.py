@@ -1,5 +1,6 @@
 from flask import Blueprint
 
+from scrubset import limits
 from scrubset.accounts.schemas import UpdateAccountRequest, UserResponse
 from scrubset.accounts.service import update_profile
 from scrubset.api import api_operation
@@ -16,7 +17,7 @@ def get_account() -> UserResponse:
 
 
 @blueprint.patch("/account")
-@api_operation({200: UserResponse})
+@api_operation({200: UserResponse}, max_body_bytes=limits.MAX_SMALL_BODY_BYTES)
 def update_account(json: UpdateAccountRequest) -> UserResponse:
     """Change the user's display name or role."""
     user = get_authenticated_user()

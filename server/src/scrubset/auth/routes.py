@@ -3,6 +3,7 @@ from uuid import UUID
 from flask import Blueprint, request
 from flask_jwt_extended import get_jwt_identity
 
+from scrubset import limits
 from scrubset.api import NO_CONTENT, NoContent, api_operation
 from scrubset.auth.schemas import (
     RefreshResponse,
@@ -17,7 +18,9 @@ blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
 
 @blueprint.post("/code")
-@api_operation({204: None}, errors=[429], token_type=None)
+@api_operation(
+    {204: None}, errors=[429], token_type=None, max_body_bytes=limits.MAX_SMALL_BODY_BYTES
+)
 def request_code(json: SignInCodeRequest) -> NoContent:
     """Email a sign-in code, whether or not the account exists."""
     issue_sign_in_code(json.email, request.remote_addr)
@@ -25,7 +28,12 @@ def request_code(json: SignInCodeRequest) -> NoContent:
 
 
 @blueprint.post("/verify")
-@api_operation({200: SignInResponse}, errors=[401, 429], token_type=None)
+@api_operation(
+    {200: SignInResponse},
+    errors=[401, 429],
+    token_type=None,
+    max_body_bytes=limits.MAX_SMALL_BODY_BYTES,
+)
 def verify_code(json: VerifyCodeRequest) -> SignInResponse:
     """Exchange a sign-in code for tokens."""
     return sign_in_with_code(json.email, json.code, request.remote_addr)

@@ -46,7 +46,7 @@ class CaseData(ApiModel):
         default=[], max_length=limits.MAX_MEMBERS_PER_CASE, fail_fast=True
     )
     pick_statuses: dict[PickKey, PickStatus] = Field(
-        default={}, max_length=limits.MAX_PICK_STATUSES_PER_CASE
+        default={}, max_length=limits.MAX_PICK_STATUSES_PER_CASE, fail_fast=True
     )
     unused_item_ids: list[UuidText] = Field(
         default=[], max_length=limits.MAX_ITEMS_PER_CARD, fail_fast=True

@@ -10,6 +10,7 @@ from sqlalchemy import (
     CTE,
     BigInteger,
     Executable,
+    Subquery,
     Text,
     Uuid,
     bindparam,
@@ -95,25 +96,36 @@ def _select_memberships() -> Expression:
     )
 
 
-def _build_page_query() -> Executable:
+def _aggregate_page() -> Subquery:
     entries = _select_page_entries()
+    record = entries.c.record
     removal = build_json_object(type=entries.c.record_type, id=entries.c.record_id)
-    records = select(aggregate_json_array(entries.c.record)).where(entries.c.record.is_not(None))
-    removals = select(aggregate_json_array(removal)).where(entries.c.record.is_(None))
-    page_end = select(func.coalesce(func.max(entries.c.sequence_number), SINCE)).scalar_subquery()
+    return select(
+        aggregate_json_array(record, record.is_not(None)).label("records"),
+        aggregate_json_array(removal, record.is_(None)).label("removals"),
+        func.coalesce(func.max(entries.c.sequence_number), SINCE).label("last_sequence_number"),
+    ).subquery()
+
+
+def _build_page_query() -> Executable:
+    page = _aggregate_page()
     epoch = select(SyncEpoch.epoch).scalar_subquery()
+    user = build_json_object(**get_schema_columns(User, UserResponse))
     response = build_json_object(
-        records=records.scalar_subquery(),
-        removals=removals.scalar_subquery(),
-        cursor=func.concat(epoch, build_text_constant(CURSOR_SEPARATOR), page_end),
-        has_more=exists().where(
-            SyncCounter.user_id == USER_ID, SyncCounter.last_sequence_number > page_end
+        records=page.c.records,
+        removals=page.c.removals,
+        cursor=func.concat(
+            epoch, build_text_constant(CURSOR_SEPARATOR), page.c.last_sequence_number
         ),
-        user=build_json_object(**get_schema_columns(User, UserResponse)),
+        has_more=exists().where(
+            SyncCounter.user_id == USER_ID,
+            SyncCounter.last_sequence_number > page.c.last_sequence_number,
+        ),
+        user=user,
         memberships=_select_memberships(),
     )
-    return select(epoch.label("epoch"), cast(response, Text).label("body")).where(
-        User.id == USER_ID
+    return select(epoch.label("epoch"), cast(response, Text).label("body")).join_from(
+        page, User, User.id == USER_ID
     )
 
 
@@ -124,6 +136,8 @@ def read_feed_page(user_id: UUID, cursor: str | None) -> str:
     """Returns a `PullResponse` as JSON text."""
     parameters = {"user_id": user_id, "since": get_sequence_number(cursor)}
     page = db.session.connection().execute(PAGE_QUERY, parameters).one_or_none()
+    # A rollback would make psycopg discard its prepared statements, and this one is slow to plan.
+    db.session.commit()
     if page is None:
         raise UnauthorizedError
     require_current_epoch(cursor, page.epoch)

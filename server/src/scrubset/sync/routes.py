@@ -30,10 +30,10 @@ blueprint = Blueprint("sync", __name__, url_prefix="/sync")
     errors=[410],
     max_body_bytes=limits.MAX_PUSH_BODY_BYTES,
 )
-def push_changes(json: PushRequest) -> tuple[dict[str, object], int]:
+def push_changes(json: PushRequest) -> tuple[PushResponse, int]:
     """Apply each change independently. The status is that of the first result that is not 200."""
     response = apply_push(get_authenticated_user(), json)
-    return response.model_dump(mode="json"), response.http_status
+    return response, response.http_status
 
 
 # PostgreSQL builds the response, so `skip_validation` keeps spectree from parsing it again.
