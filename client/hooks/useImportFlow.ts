@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import type { Checkpoint } from "@/lib/checkpoint";
+import { type CardSelection, selectNewCards } from "@/lib/import/cardSelection";
 import { type ColumnLayout, detectLayouts } from "@/lib/import/columnLayouts";
 import {
   type ImportDefaults,
@@ -14,8 +15,16 @@ import {
 import type { Sheet } from "@/lib/spreadsheet/sheet";
 import { previewImport, saveImportedCards } from "@/stores/importActions";
 
-import { type LongTask, useLongTask } from "./useLongTask";
+import {
+  type LongTask,
+  type TaskDescription,
+  useLongTask,
+} from "./useLongTask";
 import { useServices } from "./useServices";
+
+const READ_TASK = { label: "Reading rows", canCancel: true };
+const CHECK_TASK = { label: "Checking rows", canCancel: true };
+const SAVE_TASK = { label: "Saving cards", canCancel: false };
 
 export interface ImportSource {
   name: string;
@@ -28,6 +37,7 @@ export interface ImportSettings {
   layouts: ColumnLayout[];
   defaults: ImportDefaults;
   shouldRestoreSizes: boolean;
+  selection: CardSelection;
 }
 
 type ImportState =
@@ -57,60 +67,21 @@ export function useImportFlow(): ImportFlow {
   const task = useLongTask();
   const [state, setState] = useState<ImportState>({ step: "source" });
 
-  function readSource({ name, read }: ImportSource): void {
-    task.start(
-      { label: "Reading rows", canCancel: true },
-      async (checkpoint) => {
-        const layouts = await detectLayouts(await read(checkpoint), () =>
-          checkpoint(1),
-        );
-        const settings = {
-          sourceName: name,
-          layouts,
-          defaults: INITIAL_IMPORT_DEFAULTS,
-          shouldRestoreSizes: false,
-        };
-        setState({ step: "columns", settings });
-      },
-    );
-  }
-
-  function updateSettings(changes: Partial<ImportSettings>): void {
-    setState((current) =>
-      "settings" in current
-        ? { ...current, settings: { ...current.settings, ...changes } }
-        : current,
-    );
-  }
-
-  function applySettings(settings: ImportSettings): void {
-    task.start(
-      { label: "Checking rows", canCancel: true },
-      async (checkpoint) => {
-        const preview = await previewImport(
-          settings.layouts,
-          settings,
-          checkpoint,
-        );
-        const shouldAsk = state.step === "columns" && hasMissingValues(preview);
-        setState({
-          step: shouldAsk ? "details" : "preview",
-          settings,
-          preview,
-        });
-      },
-    );
+  function runStep(
+    description: TaskDescription,
+    getNextState: (checkpoint: Checkpoint) => Promise<ImportState>,
+  ): void {
+    task.start(description, async (checkpoint) => {
+      setState(await getNextState(checkpoint));
+    });
   }
 
   function saveCards(cards: readonly PreviewCard[]): void {
-    task.start(
-      { label: "Saving cards", canCancel: false },
-      async (checkpoint) => {
-        await saveImportedCards(cards, checkpoint);
-        haptics.playSuccess();
-        setState({ step: "done", cardCount: cards.length });
-      },
-    );
+    runStep(SAVE_TASK, async (checkpoint) => {
+      await saveImportedCards(cards, checkpoint);
+      haptics.playSuccess();
+      return { step: "done", cardCount: cards.length };
+    });
   }
 
   function goBack(): void {
@@ -122,12 +93,60 @@ export function useImportFlow(): ImportFlow {
   return {
     state,
     task,
-    readSource,
-    updateSettings,
-    applySettings,
+    readSource: (source) =>
+      runStep(READ_TASK, (checkpoint) => readColumns(source, checkpoint)),
+    updateSettings: (changes) =>
+      setState((current) => mergeSettings(current, changes)),
+    applySettings: (settings) =>
+      runStep(CHECK_TASK, (checkpoint) =>
+        checkRows(state.step, settings, checkpoint),
+      ),
     saveCards,
     goBack,
   };
+}
+
+async function readColumns(
+  { name, read }: ImportSource,
+  checkpoint: Checkpoint,
+): Promise<ImportState> {
+  const sheets = await read(checkpoint);
+  return {
+    step: "columns",
+    settings: {
+      sourceName: name,
+      layouts: await detectLayouts(sheets, () => checkpoint(1)),
+      defaults: INITIAL_IMPORT_DEFAULTS,
+      shouldRestoreSizes: false,
+      selection: [],
+    },
+  };
+}
+
+async function checkRows(
+  currentStep: ImportState["step"],
+  settings: ImportSettings,
+  checkpoint: Checkpoint,
+): Promise<ImportState> {
+  const preview = await previewImport(settings.layouts, settings, checkpoint);
+  const shouldAsk = currentStep === "columns" && hasMissingValues(preview);
+  const selection =
+    currentStep === "preview"
+      ? settings.selection
+      : selectNewCards(preview.cards);
+  return {
+    step: shouldAsk ? "details" : "preview",
+    settings: { ...settings, selection },
+    preview,
+  };
+}
+
+function mergeSettings(
+  state: ImportState,
+  changes: Partial<ImportSettings>,
+): ImportState {
+  if (!("settings" in state)) return state;
+  return { ...state, settings: { ...state.settings, ...changes } };
 }
 
 function getPreviousState(state: ImportState): ImportState {

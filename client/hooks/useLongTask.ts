@@ -3,10 +3,13 @@ import { useEffect, useRef, useState } from "react";
 import { type Checkpoint, createCheckpoint } from "@/lib/checkpoint";
 import { getErrorMessage } from "@/stores/errorMessages";
 
-export interface TaskProgress {
+export interface TaskDescription {
   label: string;
-  fraction: number;
   canCancel: boolean;
+}
+
+export interface TaskProgress extends TaskDescription {
+  fraction: number;
 }
 
 export interface LongTask {
@@ -15,7 +18,7 @@ export interface LongTask {
   /** Why the last task failed. */
   errorMessage: string | null;
   start: (
-    description: Omit<TaskProgress, "fraction">,
+    description: TaskDescription,
     task: (checkpoint: Checkpoint) => Promise<void>,
   ) => void;
   /** Stops the running task at its next checkpoint, and clears the error. */
@@ -30,6 +33,12 @@ export function useLongTask(): LongTask {
 
   useEffect(() => () => controllerRef.current?.abort(), []);
 
+  function endTask(message: string | null): void {
+    controllerRef.current = null;
+    setProgress(null);
+    setErrorMessage(message);
+  }
+
   const start: LongTask["start"] = (description, task) => {
     if (controllerRef.current) return;
     const controller = new AbortController();
@@ -39,19 +48,18 @@ export function useLongTask(): LongTask {
     controllerRef.current = controller;
     setErrorMessage(null);
     onProgress(0);
-    task(createCheckpoint({ onProgress, signal }))
-      .finally(() => {
-        controllerRef.current = null;
-        setProgress(null);
-      })
-      .catch((error: unknown) => {
-        if (!signal.aborted) setErrorMessage(getErrorMessage(error));
-      });
+    const finishTask = (message: string | null) => {
+      if (!signal.aborted) endTask(message);
+    };
+    task(createCheckpoint({ onProgress, signal })).then(
+      () => finishTask(null),
+      (error: unknown) => finishTask(getErrorMessage(error)),
+    );
   };
 
   function reset(): void {
     controllerRef.current?.abort();
-    setErrorMessage(null);
+    endTask(null);
   }
 
   return { progress, errorMessage, start, reset };

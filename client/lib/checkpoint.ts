@@ -18,7 +18,7 @@ export function createCheckpoint({
 }: CheckpointOptions = {}): Checkpoint {
   let sliceStartMs = performance.now();
   return async (fraction) => {
-    if (performance.now() - sliceStartMs >= TIME_SLICE_MS) {
+    if (!signal?.aborted && performance.now() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress?.(fraction);
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartMs = performance.now();

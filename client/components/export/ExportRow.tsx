@@ -11,7 +11,8 @@ import { formatCount } from "@/lib/formatCount";
 interface ExportRowProps {
   icon: LucideIcon;
   title: string;
-  count: number;
+  /** Null while the records load. */
+  count: number | null;
   /** The singular of what `count` counts. */
   noun: string;
   onExport: () => Promise<void>;
@@ -25,13 +26,13 @@ export function ExportRow({
   onExport,
 }: ExportRowProps): ReactElement {
   const { run, isRunning } = useAsyncAction(onExport);
-  if (count === 0) {
+  if (!count) {
     return (
       <ListRow
         leading={<IconTile icon={icon} color="textMuted" />}
         title={title}
         titleColor="textMuted"
-        subtitle={`No ${noun}s yet`}
+        subtitle={count === null ? "Loading…" : `No ${noun}s yet`}
       />
     );
   }

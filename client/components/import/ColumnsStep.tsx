@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { AppText } from "@/components/AppText";
 import { BottomBar } from "@/components/BottomBar";
@@ -17,16 +17,14 @@ import { ColumnMapping } from "./ColumnMapping";
 
 export interface SettingsStepProps {
   settings: ImportSettings;
-  errorBanner: ReactNode;
   onChange: (changes: Partial<ImportSettings>) => void;
-  onContinue: (settings: ImportSettings) => void;
+  onApply: (settings: ImportSettings) => void;
 }
 
 export function ColumnsStep({
   settings,
-  errorBanner,
   onChange,
-  onContinue,
+  onApply,
 }: SettingsStepProps): ReactElement {
   const { sourceName, layouts } = settings;
   const [layoutIndex, setLayoutIndex] = useState(0);
@@ -47,7 +45,6 @@ export function ColumnsStep({
   return (
     <>
       <ScreenScrollView>
-        {errorBanner}
         <SectionTitle
           variant="heading"
           title={sourceName}
@@ -71,7 +68,7 @@ export function ColumnsStep({
         <Button
           label="Continue"
           isDisabled={!layouts.some(hasItemColumn)}
-          onPress={() => onContinue(settings)}
+          onPress={() => onApply(settings)}
         />
       </BottomBar>
     </>

@@ -11,6 +11,8 @@ import {
   setDefaultProcedure,
 } from "@/lib/import/importDefaults";
 import type { ImportPreview } from "@/lib/import/importPreview";
+import { listRecentCards } from "@/lib/cards/surgeonProfiles";
+import { listDistinctLabels } from "@/lib/distinctLabels";
 import { useRecordStore } from "@/stores/recordStore";
 
 import type { SettingsStepProps } from "./ColumnsStep";
@@ -23,9 +25,8 @@ interface DetailsStepProps extends SettingsStepProps {
 export function DetailsStep({
   settings,
   preview,
-  errorBanner,
   onChange,
-  onContinue,
+  onApply,
 }: DetailsStepProps): ReactElement {
   const { defaults } = settings;
   const sheetNames = [...preview.sheetNamesMissingProcedure];
@@ -38,7 +39,6 @@ export function DetailsStep({
   return (
     <>
       <FormScrollView>
-        {errorBanner}
         {preview.isSurgeonMissing && (
           <SurgeonField
             value={defaults.surgeonName}
@@ -64,7 +64,7 @@ export function DetailsStep({
         <Button
           label="Continue"
           isDisabled={hasError}
-          onPress={() => onContinue(settings)}
+          onPress={() => onApply(settings)}
         />
       </BottomBar>
     </>
@@ -78,9 +78,9 @@ interface DetailFieldProps {
 
 function SurgeonField({ value, onChangeText }: DetailFieldProps): ReactElement {
   const cards = useRecordStore((state) => state.cards);
-  const surgeonNames = [
-    ...new Set([...cards.values()].flatMap((card) => card.surgeonName ?? [])),
-  ];
+  const surgeonNames = listDistinctLabels(
+    listRecentCards(cards).map((card) => card.surgeonName),
+  );
   return (
     <>
       <DictationTextField

@@ -32,7 +32,6 @@ export function ExampleSheet(): ReactElement {
               style={[styles.cell, columnIndex > 0 && styles.countCell]}
             >
               <AppText
-                maxFontSizeMultiplier={1}
                 variant={rowIndex === 0 ? "label" : "detail"}
                 color={rowIndex === 0 ? "text" : "textMuted"}
               >

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ChipBar } from "@/components/ChipBar";
 import { ListGroupCell } from "@/components/ListGroup";
-import type { ImportSelection } from "@/hooks/useImportSelection";
+import type { CardSelection } from "@/lib/import/cardSelection";
 import type { ImportPreview, PreviewCard } from "@/lib/import/importPreview";
 import type { ImportProblem } from "@/lib/import/importProblems";
 import { spacing } from "@/theme";
@@ -16,7 +16,8 @@ type PreviewTab = "cards" | "problems";
 
 interface PreviewListProps {
   preview: ImportPreview;
-  selection: ImportSelection;
+  selection: CardSelection;
+  onToggleCard: (index: number) => void;
   /** Notices above the list. */
   children: ReactNode;
 }
@@ -25,6 +26,7 @@ interface PreviewListProps {
 export function PreviewList({
   preview,
   selection,
+  onToggleCard,
   children,
 }: PreviewListProps): ReactElement {
   const hasErrors = preview.problems.some(
@@ -50,8 +52,8 @@ export function PreviewList({
           {"content" in item ? (
             <PreviewCardRow
               card={item}
-              isSelected={selection.isSelected(item, index)}
-              onToggle={() => selection.toggleCard(item, index)}
+              isSelected={selection[index] === true}
+              onToggle={() => onToggleCard(index)}
             />
           ) : (
             <ProblemRow problem={item} />

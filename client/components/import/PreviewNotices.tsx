@@ -27,6 +27,7 @@ export function MangledSizesNotice({
     <Banner
       tone="warning"
       title={`Excel turned ${sizes} into ${count === 1 ? "a date" : "dates"}`}
+      message="It reads a size such as 3-0 as March 2000."
       action={{ label: "Change back", onPress: onToggle }}
     />
   );

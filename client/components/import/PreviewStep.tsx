@@ -1,39 +1,45 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
-import type { ImportSettings } from "@/hooks/useImportFlow";
-import { useImportSelection } from "@/hooks/useImportSelection";
 import { formatCount } from "@/lib/formatCount";
+import {
+  hasSelectedExistingCard,
+  toggleCard,
+  toggleExistingCards,
+} from "@/lib/import/cardSelection";
 import type { ImportPreview, PreviewCard } from "@/lib/import/importPreview";
 
+import type { SettingsStepProps } from "./ColumnsStep";
 import { PreviewList } from "./PreviewList";
 import { ExistingCardsNotice, MangledSizesNotice } from "./PreviewNotices";
 
-interface PreviewStepProps {
-  settings: ImportSettings;
+interface PreviewStepProps extends SettingsStepProps {
   preview: ImportPreview;
-  errorBanner: ReactNode;
-  onApplySettings: (settings: ImportSettings) => void;
   onConfirm: (cards: readonly PreviewCard[]) => void;
 }
 
 export function PreviewStep({
   settings,
   preview,
-  errorBanner,
-  onApplySettings,
+  onChange,
+  onApply,
   onConfirm,
 }: PreviewStepProps): ReactElement {
-  const selection = useImportSelection(preview.cards);
-  const { selectedCards } = selection;
-  const { shouldRestoreSizes } = settings;
+  const { cards } = preview;
+  const { selection, shouldRestoreSizes } = settings;
+  const selectedCards = cards.filter((_card, index) => selection[index]);
   return (
     <>
-      <PreviewList preview={preview} selection={selection}>
-        {errorBanner}
-        {preview.cards.length === 0 && (
+      <PreviewList
+        preview={preview}
+        selection={selection}
+        onToggleCard={(index) =>
+          onChange({ selection: toggleCard(selection, index) })
+        }
+      >
+        {cards.length === 0 && (
           <Banner
             tone="warning"
             title="No cards to import"
@@ -44,16 +50,15 @@ export function PreviewStep({
           count={preview.mangledSizeCount}
           isAccepted={shouldRestoreSizes}
           onToggle={() =>
-            onApplySettings({
-              ...settings,
-              shouldRestoreSizes: !shouldRestoreSizes,
-            })
+            onApply({ ...settings, shouldRestoreSizes: !shouldRestoreSizes })
           }
         />
         <ExistingCardsNotice
-          count={preview.cards.filter((card) => card.isExisting).length}
-          isAccepted={selection.hasSelectedExisting}
-          onToggle={selection.toggleExistingCards}
+          count={cards.filter((card) => card.isExisting).length}
+          isAccepted={hasSelectedExistingCard(selection, cards)}
+          onToggle={() =>
+            onChange({ selection: toggleExistingCards(selection, cards) })
+          }
         />
       </PreviewList>
       <BottomBar>

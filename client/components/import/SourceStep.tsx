@@ -1,6 +1,6 @@
 import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
 import { IconTile } from "@/components/IconTile";
@@ -17,17 +17,12 @@ import { showToast } from "@/stores/overlayStore";
 import { ExampleSheet } from "./ExampleSheet";
 
 interface SourceStepProps {
-  errorBanner: ReactNode;
   onSelect: (source: ImportSource) => void;
 }
 
-export function SourceStep({
-  errorBanner,
-  onSelect,
-}: SourceStepProps): ReactElement {
+export function SourceStep({ onSelect }: SourceStepProps): ReactElement {
   return (
     <ScreenScrollView>
-      {errorBanner}
       <AppText color="textMuted">
         Bring your cards in from a spreadsheet. Nothing is saved until you have
         seen a preview.

@@ -1,4 +1,4 @@
-import { HAND_LABELS, ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
+import { formatCardField, ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
 import type { CardContent, CardItem } from "@/lib/cards/cardSchema";
 import type { Checkpoint } from "@/lib/checkpoint";
 import {
@@ -46,7 +46,7 @@ function getCardRows(card: CardContent, index: number): CsvRow[] {
     procedure,
   };
   const rows: ExportValues[] = [
-    { ...card, kind: "Card", hand: card.hand && HAND_LABELS[card.hand] },
+    { ...card, kind: "Card", hand: formatCardField(card, "hand") },
     ...card.items.map(getItemValues),
     ...card.steps.map((step) => ({ kind: "Step", name: step.text })),
   ];

@@ -1,7 +1,7 @@
 import {
   CARD_FIELD_LABELS,
-  HAND_LABELS,
   ITEM_KIND_LABELS,
+  listFilledFields,
   NO_SURGEON_LABEL,
 } from "@/lib/cards/cardLabels";
 import { groupItemsByKind } from "@/lib/cards/cardItems";
@@ -41,7 +41,14 @@ export function buildCardHtml(card: Card, context: PrintContext): string {
       ),
       body: [
         renderAlert(card.alertText),
-        renderPreferences(card),
+        renderFacts(
+          listFilledFields(card, ["gloveSize", "hand", "music"]),
+          "large",
+        ),
+        renderFacts(
+          listFilledFields(card, ["positionNotes", "skinPreparation"]),
+          "regular",
+        ),
         renderItems(card),
         renderSteps(card),
         renderNotes(card),
@@ -51,37 +58,17 @@ export function buildCardHtml(card: Card, context: PrintContext): string {
   );
 }
 
-function renderPreferences(card: Card): HtmlValue {
-  return [
-    renderFacts(
-      [
-        [CARD_FIELD_LABELS.gloveSize, card.gloveSize],
-        [CARD_FIELD_LABELS.hand, card.hand && HAND_LABELS[card.hand]],
-        [CARD_FIELD_LABELS.music, card.music],
-      ],
-      "large",
-    ),
-    renderFacts(
-      [
-        [CARD_FIELD_LABELS.positionNotes, card.positionNotes],
-        [CARD_FIELD_LABELS.skinPreparation, card.skinPreparation],
-      ],
-      "regular",
-    ),
-  ];
-}
-
 function renderItems({ items, procedure, surgeonName }: Card): HtmlValue {
   if (items.length === 0) return null;
   const columns = [
     // The header row repeats on each page, so a loose second page still names its card.
     {
       title: joinDetails(procedure, surgeonName),
-      width: "42%",
+      width: "45%",
       className: "running-title",
     },
     { title: PICK_SECTION_LABELS.open, width: "7%", className: "count" },
-    { title: PICK_SECTION_LABELS.hold, width: "11%", className: "count" },
+    { title: PICK_SECTION_LABELS.hold, width: "10%", className: "count" },
     { title: "Dose and notes" },
   ];
   const rows = groupItemsByKind(items).map((group) => [

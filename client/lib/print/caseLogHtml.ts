@@ -81,13 +81,17 @@ function renderTotals(entries: readonly LogEntry[]): HtmlValue {
   return [
     renderFacts(
       [
-        ["Cases", String(totals.caseCount)],
-        ["Time in room", formatTimeInRoom(totals)],
-        ["Median case", medians && formatDuration(medians.actualMin)],
-        [
-          "Time Out logged",
-          totals.timeOutPercent === null ? null : `${totals.timeOutPercent}%`,
-        ],
+        { label: "Cases", value: String(totals.caseCount) },
+        { label: "Time in room", value: formatTimeInRoom(totals) },
+        {
+          label: "Median case",
+          value: medians ? formatDuration(medians.actualMin) : "–",
+        },
+        {
+          label: "Time Out logged",
+          value:
+            totals.timeOutPercent === null ? "–" : `${totals.timeOutPercent}%`,
+        },
       ],
       "large",
     ),

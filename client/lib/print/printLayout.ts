@@ -1,3 +1,4 @@
+import type { LabelledValue } from "@/lib/cards/cardLabels";
 import type { CardItem } from "@/lib/cards/cardSchema";
 import type { DateFormat } from "@/lib/dateFormat";
 import { joinDetails } from "@/lib/joinDetails";
@@ -68,20 +69,18 @@ export function renderAlert(text: string | null): HtmlValue {
   );
 }
 
-/** Renders the `facts` that have a value side by side. */
+/** Renders `facts` side by side. */
 export function renderFacts(
-  facts: readonly [label: string, value: string | null][],
+  facts: readonly LabelledValue[],
   size: "large" | "regular",
 ): HtmlValue {
-  const cells = facts
-    .filter(([, value]) => value)
-    .map(
-      ([label, value]) =>
-        html`<div>
-          <dt class="label">${label}</dt>
-          <dd>${renderMultilineText(value)}</dd>
-        </div>`,
-    );
+  const cells = facts.map(
+    ({ label, value }) =>
+      html`<div>
+        <dt class="label">${label}</dt>
+        <dd>${renderMultilineText(value)}</dd>
+      </div>`,
+  );
   return cells.length > 0 && html`<dl class="facts ${size}">${cells}</dl>`;
 }
 

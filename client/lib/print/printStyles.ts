@@ -148,6 +148,7 @@ export const PRINT_STYLES = html`<style>
     break-after: avoid;
   }
   .grouped thead th {
+    padding-bottom: 2pt;
     border-bottom: 0;
   }
   .roomy td {

@@ -2,6 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Banner } from "@/components/Banner";
 import { ColumnsStep } from "@/components/import/ColumnsStep";
 import { DetailsStep } from "@/components/import/DetailsStep";
 import { DoneStep } from "@/components/import/DoneStep";
@@ -10,16 +11,16 @@ import { SourceStep } from "@/components/import/SourceStep";
 import { TaskProgressView } from "@/components/import/TaskProgressView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { Banner } from "@/components/Banner";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { type ImportFlow, useImportFlow } from "@/hooks/useImportFlow";
+import { spacing } from "@/theme";
 
 const STEP_TITLES = {
   source: "Import cards",
   columns: "Check the columns",
   details: "Add what’s missing",
   preview: "Preview",
-  done: "Import cards",
+  done: "Import finished",
 };
 
 export function ImportCardsScreen(): ReactElement {
@@ -27,56 +28,48 @@ export function ImportCardsScreen(): ReactElement {
   const { state, task } = flow;
   usePreventRemove("settings" in state || task.progress !== null, flow.goBack);
   useAnnouncement(task.progress?.label ?? STEP_TITLES[state.step]);
+  const errorTitle =
+    state.step === "source" ? "Can’t import this" : "The import didn’t finish";
 
   return (
     <Screen>
       <ScreenHeader title={STEP_TITLES[state.step]} />
-      {task.progress && (
-        <TaskProgressView progress={task.progress} onCancel={task.reset} />
+      {task.errorMessage !== null && (
+        <View style={styles.error}>
+          <Banner
+            tone="danger"
+            title={errorTitle}
+            message={task.errorMessage}
+            onDismiss={task.reset}
+          />
+        </View>
       )}
-      {/* The step stays mounted during a task, so that a failure keeps its selection. */}
-      <View style={task.progress ? styles.hidden : styles.step}>
+      {task.progress ? (
+        <TaskProgressView progress={task.progress} onCancel={task.reset} />
+      ) : (
         <CurrentStep flow={flow} />
-      </View>
+      )}
     </Screen>
   );
 }
 
 function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
-  const { state, task } = flow;
-  const errorBanner = task.errorMessage !== null && (
-    <Banner
-      tone="danger"
-      title={
-        state.step === "preview"
-          ? "The import didn’t finish"
-          : "Can’t import this"
-      }
-      message={task.errorMessage}
-    />
-  );
+  const { state } = flow;
+  const handlers = {
+    onChange: flow.updateSettings,
+    onApply: flow.applySettings,
+  };
   switch (state.step) {
     case "source":
-      return (
-        <SourceStep errorBanner={errorBanner} onSelect={flow.readSource} />
-      );
+      return <SourceStep onSelect={flow.readSource} />;
     case "columns":
-      return (
-        <ColumnsStep
-          settings={state.settings}
-          errorBanner={errorBanner}
-          onChange={flow.updateSettings}
-          onContinue={flow.applySettings}
-        />
-      );
+      return <ColumnsStep settings={state.settings} {...handlers} />;
     case "details":
       return (
         <DetailsStep
           settings={state.settings}
           preview={state.preview}
-          errorBanner={errorBanner}
-          onChange={flow.updateSettings}
-          onContinue={flow.applySettings}
+          {...handlers}
         />
       );
     case "preview":
@@ -84,9 +77,8 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
         <PreviewStep
           settings={state.settings}
           preview={state.preview}
-          errorBanner={errorBanner}
-          onApplySettings={flow.applySettings}
           onConfirm={flow.saveCards}
+          {...handlers}
         />
       );
     case "done":
@@ -95,6 +87,5 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  step: { flex: 1 },
-  hidden: { display: "none" },
+  error: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 });

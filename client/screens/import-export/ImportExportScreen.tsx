@@ -23,6 +23,7 @@ export function ImportExportScreen({
 }: RootScreenProps<"ImportExport">): ReactElement {
   const cards = useRecordStore((state) => state.cards);
   const cases = useRecordStore((state) => state.cases);
+  const hasLoadedCases = useRecordStore((state) => state.hasLoadedCases);
   const activeCards = listActiveCards(cards);
   const loggedCaseCount = [...cases.values()].filter(isLoggedCase).length;
 
@@ -52,7 +53,7 @@ export function ImportExportScreen({
           <ExportRow
             icon={ClipboardList}
             title="Export case log"
-            count={loggedCaseCount}
+            count={hasLoadedCases ? loggedCaseCount : null}
             noun="completed case"
             onExport={() =>
               shareCaseLogCsv(buildLogEntries(useRecordStore.getState()))
