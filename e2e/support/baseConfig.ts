@@ -5,7 +5,13 @@ import type { PlaywrightTestConfig } from "@playwright/test";
 
 import { VIEWPORTS } from "./viewports";
 
-const CHROMIUM_COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+// The headless shell comes first: it opens a page in half the time.
+const CHROMIUM_COMMANDS = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+];
 
 function findChromium(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);

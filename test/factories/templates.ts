@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Template } from "@/api/templates";
+import { getCardContent } from "@/lib/cards/cardContent";
 import type { CardContent } from "@/lib/cards/cardSchema";
 
 import { buildCardContent } from "./cards";
@@ -9,7 +10,7 @@ export function buildTemplatePayload(
   overrides: Partial<CardContent> = {},
 ): Template["payload"] {
   const { specialty, surgeonName, surgeonTitle, facilityName, ...payload } =
-    buildCardContent(overrides);
+    getCardContent(buildCardContent(overrides));
   return payload;
 }
 

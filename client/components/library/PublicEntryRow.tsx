@@ -42,17 +42,15 @@ export function PublicEntryRow({
               variant={index === 0 ? "body" : "detail"}
             />
           ))}
-        {entry.detail !== undefined && (
-          <AppText variant="detail" color="textMuted">
-            {entry.detail}
-          </AppText>
-        )}
         {error !== undefined && (
           <AppText variant="label" color="danger">
             {error}
           </AppText>
         )}
       </View>
+      {entry.detail !== undefined && (
+        <AppText style={styles.detail}>{entry.detail}</AppText>
+      )}
       <Icon icon={Pencil} color="textMuted" size={sizes.iconSmall} />
     </Touchable>
   );
@@ -68,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   texts: { flex: 1 },
+  detail: { maxWidth: "45%", textAlign: "right" },
 });

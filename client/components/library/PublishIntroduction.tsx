@@ -34,13 +34,13 @@ export function PublishIntroduction({
         tone="info"
         icon={Globe}
         title="Everything below becomes public"
-        message="Tap any line to edit it or leave it out. Your name and the card’s surgeon, title and facility fields are never included."
+        message="Tap a line to edit it or leave it out. The Surgeon and Facility fields stay private."
       />
       {hasNotes && (
         <ListGroup>
           <CheckRow
             title="Include general notes"
-            subtitle="They often hold names and phone numbers."
+            subtitle="Check them for personal details."
             isChecked={areNotesIncluded}
             onToggle={() =>
               actions.setIsIncluded(NOTES_ENTRY_KEY, !areNotesIncluded)
