@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { useEffect } from "react";
+import { type RefObject, useEffect, useRef } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import {
   type Control,
+  type FieldErrors,
   useForm,
   type UseFormReturn,
   useFormState,
@@ -38,6 +40,12 @@ export interface CaseFormOptions {
   onSaved: (caseId: string, details: CaseDetails) => void;
 }
 
+interface CaseForm {
+  form: CaseFormMethods;
+  scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  saveCase: () => void;
+}
+
 /** Returns the case form, with its draft autosave and leave guard, and the handler of Save. */
 export function useCaseForm({
   caseId,
@@ -45,8 +53,9 @@ export function useCaseForm({
   draftName,
   draft,
   onSaved,
-}: CaseFormOptions): { form: CaseFormMethods; saveCase: () => void } {
+}: CaseFormOptions): CaseForm {
   const { haptics } = useServices();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { initialValues } = draft;
   const form = useForm({
     defaultValues: draft.values,
@@ -86,8 +95,14 @@ export function useCaseForm({
     onSaved(savedId, details);
   }
 
+  function revealErrors(errors: FieldErrors<CaseFormValues>): void {
+    haptics.playWarning();
+    // A text field scrolls into view when it takes focus, which the date field cannot.
+    if (errors.startAt) scrollViewRef.current?.scrollTo({ y: 0 });
+  }
+
   const { run } = useAsyncAction(() =>
-    form.handleSubmit(storeCase, () => haptics.playWarning())(),
+    form.handleSubmit(storeCase, revealErrors)(),
   );
-  return { form, saveCase: run };
+  return { form, scrollViewRef, saveCase: run };
 }

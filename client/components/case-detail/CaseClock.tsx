@@ -5,9 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { ProgressBar } from "@/components/ProgressBar";
 import { CaseStatusBadge } from "@/components/schedule/CaseStatusBadge";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useNow } from "@/hooks/useNow";
 import { getCaseDuration, getElapsedMs } from "@/lib/cases/caseDuration";
 import type { CaseStatus, Milestone } from "@/lib/cases/caseSchema";
+import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { formatDuration, formatElapsedTime } from "@/lib/formatDuration";
 import { joinDetails } from "@/lib/joinDetails";
 import { spacing } from "@/theme";
@@ -62,13 +64,13 @@ function ClockFace({
   text,
   elapsedMin,
 }: ClockFaceProps): ReactElement {
-  const overrunMin = (elapsedMin ?? 0) - durationMin;
+  const isCompact = useIsShortScreen();
   return (
     <>
       <View style={styles.row}>
         <AppText
           role="timer"
-          variant="clock"
+          variant={isCompact ? "title" : "clock"}
           color={elapsedMin === null ? "textMuted" : "text"}
           maxFontSizeMultiplier={CLOCK_MAX_FONT_SCALE}
           isTabular={status !== "completed"}
@@ -77,6 +79,29 @@ function ClockFace({
         </AppText>
         <CaseStatusBadge status={status} />
       </View>
+      {/* On a short screen the milestone buttons need this space. */}
+      {!(isCompact && isActiveStatus(status)) && (
+        <PlanProgress
+          status={status}
+          durationMin={durationMin}
+          elapsedMin={elapsedMin}
+        />
+      )}
+    </>
+  );
+}
+
+function PlanProgress({
+  status,
+  durationMin,
+  elapsedMin,
+}: Pick<
+  ClockFaceProps,
+  "status" | "durationMin" | "elapsedMin"
+>): ReactElement {
+  const overrunMin = (elapsedMin ?? 0) - durationMin;
+  return (
+    <>
       <ProgressBar
         label="Planned time used"
         fraction={(elapsedMin ?? 0) / durationMin}

@@ -19,7 +19,7 @@ import {
 } from "@/lib/pick-lists/pickList";
 
 function describeReview({ reviewedAt, unusedItemIds }: Case): string {
-  if (reviewedAt === null) return "Optional. It helps keep the card right.";
+  if (reviewedAt === null) return "Optional. Keeps the card right.";
   return `Reviewed · ${formatCount(unusedItemIds.length, "item")} unused`;
 }
 

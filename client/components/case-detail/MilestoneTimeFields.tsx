@@ -6,11 +6,16 @@ import { DateTimeField } from "@/components/DateTimeField";
 import { WrappingRow } from "@/components/WrappingRow";
 import { resolveMilestoneTime } from "@/lib/cases/milestoneTime";
 
-const QUICK_OFFSETS = [
-  { label: "−5 min", offsetMin: -5 },
-  { label: "−1 min", offsetMin: -1 },
-  { label: "+1 min", offsetMin: 1 },
-  { label: "+5 min", offsetMin: 5 },
+// In pairs, so that a narrow screen wraps them evenly.
+const QUICK_OFFSET_PAIRS = [
+  [
+    { label: "−5 min", offsetMin: -5 },
+    { label: "−1 min", offsetMin: -1 },
+  ],
+  [
+    { label: "+1 min", offsetMin: 1 },
+    { label: "+5 min", offsetMin: 5 },
+  ],
 ];
 
 interface MilestoneTimeFieldsProps {
@@ -55,12 +60,16 @@ export function MilestoneTimeFields({
         />
       </WrappingRow>
       <WrappingRow>
-        {QUICK_OFFSETS.map(({ label, offsetMin }) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => onChange(addMinutes(value, offsetMin))}
-          />
+        {QUICK_OFFSET_PAIRS.map((pair, index) => (
+          <WrappingRow key={index}>
+            {pair.map(({ label, offsetMin }) => (
+              <Chip
+                key={label}
+                label={label}
+                onPress={() => onChange(addMinutes(value, offsetMin))}
+              />
+            ))}
+          </WrappingRow>
         ))}
       </WrappingRow>
     </>

@@ -17,6 +17,7 @@ import { DurationField } from "./DurationField";
 import { LinkedCardField } from "./LinkedCardField";
 import { MemberFields } from "./MemberFields";
 import { OverlapWarning } from "./OverlapWarning";
+import { ProcedureField } from "./ProcedureField";
 import { ReminderField } from "./ReminderField";
 import { StartFields } from "./StartFields";
 
@@ -30,7 +31,7 @@ export function CaseForm({
   ...options
 }: CaseFormOptions & { recentValues: RecentValues }): ReactElement {
   const { caseId, isPastCase, draft } = options;
-  const { form, saveCase } = useCaseForm(options);
+  const { form, scrollViewRef, saveCase } = useCaseForm(options);
   const { control } = form;
   const specialties = listDistinctLabels([
     ...recentValues.specialty,
@@ -43,7 +44,7 @@ export function CaseForm({
   return (
     <Screen>
       <EditorHeader title={getTitle(options)} onSave={saveCase} />
-      <FormScrollView>
+      <FormScrollView ref={scrollViewRef}>
         {draft.values !== draft.initialValues && (
           <Banner
             tone="info"
@@ -52,11 +53,9 @@ export function CaseForm({
           />
         )}
         <LinkedCardField form={form} />
-        <FormTextField
+        <ProcedureField
           control={control}
-          name="procedure"
-          label="Procedure"
-          suggestions={recentValues.procedure}
+          recentProcedures={recentValues.procedure}
         />
         <StartFields control={control} />
         <FormTextField

@@ -51,8 +51,7 @@ export function OverlapWarning({
       title={title}
       message={overlappingCases
         .map(
-          (other) =>
-            `${other.procedure}, ${formatTimeRange(other, dateFormat)}`,
+          (other) => `${formatTimeRange(other, dateFormat)} ${other.procedure}`,
         )
         .join("\n")}
       onDismiss={() => setDismissedIds(overlappingIds)}

@@ -12,7 +12,7 @@ import {
   type MonthCount,
 } from "@/lib/case-log/logStatistics";
 import { formatCount } from "@/lib/formatCount";
-import { createThemedStyles, spacing } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 2;
@@ -134,7 +134,13 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
   },
   title: { flexShrink: 1 },
-  pager: { flexDirection: "row", alignItems: "center" },
+  // The buttons keep their touch targets without making the title row taller.
+  pager: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    marginVertical: -spacing.md,
+  },
   columns: {
     minHeight: MAX_BAR_HEIGHT + 48,
     flexDirection: "row",

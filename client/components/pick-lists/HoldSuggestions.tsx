@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/Banner";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import type { Card, CardItem } from "@/lib/cards/cardSchema";
-import { findHoldSuggestions } from "@/lib/pick-lists/holdSuggestions";
+import { useHoldSuggestions } from "@/hooks/useHoldSuggestions";
 import { showUndoToast } from "@/stores/overlayStore";
 import { setHoldQuantity } from "@/stores/pickActions";
-import { useRecordStore } from "@/stores/recordStore";
+
+/** Further suggestions appear as these are answered, so they do not push the card off the screen. */
+const MAX_VISIBLE_COUNT = 2;
 
 interface HoldSuggestionsProps {
   card: Card;
@@ -19,7 +21,7 @@ export function HoldSuggestions({
   card,
   canEdit,
 }: HoldSuggestionsProps): ReactElement {
-  const cases = useRecordStore((state) => state.cases);
+  const { suggestions, dismissSuggestion } = useHoldSuggestions(card);
   const accept = useAsyncAction(async (item: CardItem) => {
     await setHoldQuantity(card.id, item.id, item.quantity);
     showUndoToast(`${item.name} moved to hold`, () =>
@@ -28,12 +30,14 @@ export function HoldSuggestions({
   });
   return (
     <>
-      {findHoldSuggestions(card, cases.values()).map(
-        ({ item, unusedCount, reviewedCount }) => (
+      {suggestions
+        .slice(0, MAX_VISIBLE_COUNT)
+        .map(({ item, unusedCount, reviewedCount }) => (
           <Banner
             key={item.id}
             tone="info"
             icon={Lightbulb}
+            onDismiss={() => dismissSuggestion(item.id)}
             title={item.name}
             message={`Opened but not used in ${unusedCount} of your last ${reviewedCount} reviewed cases.`}
             action={
@@ -42,8 +46,7 @@ export function HoldSuggestions({
                 : undefined
             }
           />
-        ),
-      )}
+        ))}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import PackageX from "lucide-react-native/icons/package-x";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
@@ -15,6 +15,9 @@ import { joinDetails } from "@/lib/joinDetails";
 import { PICK_SECTION_LABELS, type PickLine } from "@/lib/pick-lists/pickList";
 import { sizes, spacing } from "@/theme";
 
+/** With less room than this at the normal text size, the quantity wraps under the name. */
+const MIN_TEXT_WIDTH = 112;
+
 interface PickRowProps {
   line: PickLine;
   /** Muted text under the name and dose. */
@@ -27,6 +30,7 @@ export function PickRow({
   detail,
   onChangeStatus,
 }: PickRowProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const { item, section, quantity, status } = line;
   const isPicked = status === "picked";
   const isMissing = status === "missing";
@@ -46,19 +50,23 @@ export function PickRow({
         style={styles.checkbox}
       >
         <Checkmark isChecked={isPicked} />
-        <View style={styles.text}>
-          <AppText variant="bodyStrong">{item.name}</AppText>
-          {item.dose !== null && <AppText>{item.dose}</AppText>}
-          {detail !== null && (
-            <AppText variant="detail" color="textMuted">
-              {detail}
-            </AppText>
-          )}
-          <BadgeRow>
-            {isMissing && <Badge label="Missing" color="warning" />}
-          </BadgeRow>
+        <View style={styles.body}>
+          <View
+            style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          >
+            <AppText variant="bodyStrong">{item.name}</AppText>
+            {item.dose !== null && <AppText>{item.dose}</AppText>}
+            {detail !== null && (
+              <AppText variant="detail" color="textMuted">
+                {detail}
+              </AppText>
+            )}
+            <BadgeRow>
+              {isMissing && <Badge label="Missing" color="warning" />}
+            </BadgeRow>
+          </View>
+          <QuantityBadge quantity={quantity} />
         </View>
-        <QuantityBadge quantity={quantity} />
       </Touchable>
       <IconButton
         variant="plain"
@@ -81,5 +89,12 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingVertical: 10,
   },
-  text: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: spacing.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import type { DateData } from "react-native-calendars";
 
 import { AppText } from "@/components/AppText";
 import { Touchable } from "@/components/Touchable";
@@ -16,11 +15,10 @@ export interface DayMarking {
   accessibilityLabel?: string;
 }
 
-/** The props that react-native-calendars passes to a `dayComponent`. */
 interface CalendarDayProps {
-  date?: DateData;
-  marking?: DayMarking;
-  onPress?: (date?: DateData) => void;
+  dayOfMonth: number | undefined;
+  marking: DayMarking;
+  onPress: () => void;
 }
 
 function getTextColor({ selected, today }: DayMarking): ColorName {
@@ -29,8 +27,8 @@ function getTextColor({ selected, today }: DayMarking): ColorName {
 }
 
 export function CalendarDay({
-  date,
-  marking = {},
+  dayOfMonth,
+  marking,
   onPress,
 }: CalendarDayProps): ReactElement {
   const styles = useStyles();
@@ -39,7 +37,7 @@ export function CalendarDay({
       role="radio"
       aria-checked={marking.selected === true}
       aria-label={marking.accessibilityLabel}
-      onPress={() => onPress?.(date)}
+      onPress={onPress}
       style={styles.cell}
     >
       <View
@@ -55,7 +53,7 @@ export function CalendarDay({
           maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
           isTabular
         >
-          {date?.day}
+          {dayOfMonth}
         </AppText>
         {marking.marked && (
           <View style={[styles.dot, marking.selected && styles.selectedDot]} />

@@ -1,7 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { formatISO } from "date-fns/formatISO";
-import { lastDayOfMonth } from "date-fns/lastDayOfMonth";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
 
@@ -62,13 +61,14 @@ export function findCasesOnDay(cases: Iterable<Case>, dayKey: string): Case[] {
   return findCasesInInterval(cases, getDaysInterval(day, day));
 }
 
-/** Counts the non-cancelled cases on each day of the month that starts on `firstDayKey`. */
-export function countCasesInMonth(
+/** Counts the non-cancelled cases on each day from `startKey` up to but excluding `endKey`. */
+export function countCasesByDay(
   cases: Iterable<Case>,
-  firstDayKey: string,
+  startKey: string,
+  endKey: string,
 ): Map<string, number> {
-  const start = parseDayKey(firstDayKey);
-  const end = lastDayOfMonth(start);
+  const start = parseDayKey(startKey);
+  const end = addDays(parseDayKey(endKey), -1);
   const caseIntervals = findCasesInInterval(cases, getDaysInterval(start, end))
     .filter(({ status }) => status !== "cancelled")
     .map(getCaseInterval);

@@ -17,7 +17,7 @@ export const COMMON_CASE_ROLES = [
   "First scrub",
   "Second scrub",
   "Circulator",
-  "Surgeon",
+  "Primary surgeon",
   "First assist",
   "Observer",
 ];

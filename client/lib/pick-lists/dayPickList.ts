@@ -1,9 +1,7 @@
 import { type Card, type CardItem, ITEM_KINDS } from "@/lib/cards/cardSchema";
-import { formatRoomAndTime } from "@/lib/cases/caseLabels";
 import type { Case, PickStatus } from "@/lib/cases/caseSchema";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
-import type { DateFormat } from "@/lib/dateFormat";
-import { joinDetails } from "@/lib/joinDetails";
+import { findLinkedCard } from "@/lib/cases/linkedCard";
 import { toLabelKey } from "@/lib/labelKey";
 
 import { buildPickList, PICK_SECTIONS, type PickLine } from "./pickList";
@@ -51,11 +49,11 @@ function addSource(
 
 /** Returns the items of the linked card; a completed or cancelled case needs none. */
 export function listItemsToPick(
-  { status, cardId }: Case,
+  surgicalCase: Case,
   cards: ReadonlyMap<string, Card>,
 ): CardItem[] {
-  const card = cardId && isActiveStatus(status) ? cards.get(cardId) : undefined;
-  return card?.deletedAt === null ? card.items : [];
+  if (!isActiveStatus(surgicalCase.status)) return [];
+  return findLinkedCard(surgicalCase, cards)?.items ?? [];
 }
 
 /** Sums equal items over the `dayCases` that still need them. */
@@ -83,16 +81,4 @@ export function buildDayPickList(
 export function selectAffectedSources(dayLine: DayPickLine): CasePickLine[] {
   if (dayLine.status === "picked") return dayLine.sources;
   return dayLine.sources.filter(({ line }) => line.status !== "picked");
-}
-
-/** Returns "OR 3 · 08:00 ×2 · picked". */
-export function describeSource(
-  { surgicalCase, line }: CasePickLine,
-  dateFormat: DateFormat,
-): string {
-  return joinDetails(
-    `${formatRoomAndTime(surgicalCase, dateFormat)} ×${line.quantity}`,
-    line.item.note,
-    line.status,
-  );
 }

@@ -14,10 +14,14 @@ export interface HoldSuggestion {
   reviewedCount: number;
 }
 
-/** Returns the open items of `card` that were unused in at least 3 of its last 5 reviewed cases. */
+/**
+ * Returns the open items of `card` that were unused in at least 3 of its last 5 reviewed cases.
+ * Reviews before an item's entry in `dismissalTimes` (epoch milliseconds) do not count toward the 3.
+ */
 export function findHoldSuggestions(
   card: Card,
   cases: Iterable<Case>,
+  dismissalTimes: Readonly<Record<string, number>> = {},
 ): HoldSuggestion[] {
   const reviewedCases = Array.from(cases)
     .filter(
@@ -30,14 +34,22 @@ export function findHoldSuggestions(
     .slice(0, REVIEW_WINDOW_SIZE);
   return card.items
     .filter((item) => getSectionQuantity(item, "open") > 0)
-    .map((item) => ({
-      item,
-      unusedCount: reviewedCases.filter(({ unusedItemIds }) =>
+    .flatMap((item) => {
+      const unusedCases = reviewedCases.filter(({ unusedItemIds }) =>
         unusedItemIds.includes(item.id),
-      ).length,
-      reviewedCount: reviewedCases.length,
-    }))
-    .filter(({ unusedCount }) => unusedCount >= MIN_UNUSED_COUNT);
+      );
+      const dismissalTime = dismissalTimes[item.id] ?? 0;
+      const undismissedCases = unusedCases.filter(
+        ({ reviewedAt }) =>
+          reviewedAt && Date.parse(reviewedAt) > dismissalTime,
+      );
+      if (undismissedCases.length < MIN_UNUSED_COUNT) return [];
+      return {
+        item,
+        unusedCount: unusedCases.length,
+        reviewedCount: reviewedCases.length,
+      };
+    });
 }
 
 /** Returns `items` with the hold count of `itemId` set to `holdQuantity`, at most its quantity. */

@@ -1,4 +1,3 @@
-import ChartColumn from "lucide-react-native/icons/chart-column";
 import NotebookText from "lucide-react-native/icons/notebook-text";
 import type { ReactElement } from "react";
 
@@ -58,7 +57,7 @@ export function CaseLogScreen({
         <WrappingRow>
           <Button
             variant="secondary"
-            icon={ChartColumn}
+
             label="Statistics"
             onPress={() => navigation.navigate("CaseStatistics", { selection })}
           />

@@ -6,19 +6,20 @@ import { NoItemsView } from "@/components/pick-lists/NoItemsView";
 import { PickListView } from "@/components/pick-lists/PickListView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
-import { useCard } from "@/hooks/useCard";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { findCasesOnDay, parseDayKey } from "@/lib/cases/calendarDays";
-import { formatRoomAndTime } from "@/lib/cases/caseLabels";
-import type { Case } from "@/lib/cases/caseSchema";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { formatCount } from "@/lib/formatCount";
 import { joinDetails } from "@/lib/joinDetails";
 import {
   buildDayPickList,
-  describeSource,
   selectAffectedSources,
 } from "@/lib/pick-lists/dayPickList";
+import {
+  describeAlerts,
+  describeCasesWithoutCard,
+  describeSources,
+} from "@/lib/pick-lists/dayPickText";
 import type { RootScreenProps } from "@/navigation/types";
 import { setPickStatus } from "@/stores/pickActions";
 import { useRecordStore } from "@/stores/recordStore";
@@ -38,6 +39,8 @@ export function DayPickListScreen({
   const lines = buildDayPickList(dayCases, cards);
   const dayLabel = dateFormat.formatDay(parseDayKey(dayKey));
   const caseCountLabel = formatCount(dayCases.length, "case");
+  const alertText = describeAlerts(dayCases, cards, dateFormat);
+  const omissionText = describeCasesWithoutCard(dayCases, cards, dateFormat);
 
   if (lines.length === 0) {
     return (
@@ -56,47 +59,27 @@ export function DayPickListScreen({
             title={dayLabel}
             subtitle={caseCountLabel}
             lines={lines}
+            alertText={alertText}
           />
         }
       />
       <PickListView
         lines={lines}
         subtitle={joinDetails(dayLabel, caseCountLabel)}
-        getDetail={({ sources }) =>
-          sources.map((source) => describeSource(source, dateFormat)).join("\n")
-        }
+        getDetail={({ sources }) => describeSources(sources, dateFormat)}
         onChangeStatus={(line, status) =>
           setPickStatus(selectAffectedSources(line), status)
         }
       >
-        {dayCases.map((dayCase) => (
-          <CaseNotice key={dayCase.id} surgicalCase={dayCase} />
-        ))}
+        {alertText !== null && <Banner tone="warning" title={alertText} />}
+        {omissionText !== null && (
+          <Banner
+            tone="info"
+            title="No card, so not on this list"
+            message={omissionText}
+          />
+        )}
       </PickListView>
     </Screen>
   );
-}
-
-/** Shows the alert of the case's card, or that the case has no card and so adds no items. */
-function CaseNotice({
-  surgicalCase,
-}: {
-  surgicalCase: Case;
-}): ReactElement | null {
-  const dateFormat = useDateFormat();
-  const card = useCard(surgicalCase.cardId);
-  const message = joinDetails(
-    surgicalCase.procedure,
-    formatRoomAndTime(surgicalCase, dateFormat),
-  );
-  if (!card)
-    return (
-      <Banner
-        tone="info"
-        title="No card, so not on this list"
-        message={message}
-      />
-    );
-  if (card.alertText === null) return null;
-  return <Banner tone="warning" title={card.alertText} message={message} />;
 }

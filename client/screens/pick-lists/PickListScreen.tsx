@@ -67,7 +67,7 @@ function CasePickList({
       />
       <PickListView
         lines={lines}
-        subtitle={joinDetails(procedure, roomAndTime)}
+        subtitle={joinDetails(roomAndTime, procedure)}
         getDetail={({ item }) => item.note}
         onChangeStatus={(line, status) =>
           setPickStatus([{ surgicalCase, line }], status)

@@ -7,7 +7,7 @@ import { StyleSheet } from "react-native";
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
 import { Button } from "@/components/Button";
 import { DayAgenda } from "@/components/schedule/DayAgenda";
-import { MonthCalendar } from "@/components/schedule/MonthCalendar";
+import { ScheduleCalendar } from "@/components/schedule/ScheduleCalendar";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -47,7 +47,7 @@ export function ScheduleScreen({
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
       >
-        <MonthCalendar
+        <ScheduleCalendar
           selectedDayKey={dayKey}
           todayKey={todayKey}
           onSelectDay={selectDay}

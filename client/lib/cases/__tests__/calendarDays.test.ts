@@ -1,5 +1,5 @@
 import {
-  countCasesInMonth,
+  countCasesByDay,
   findCasesOnDay,
   parseDayKey,
   toDayKey,
@@ -13,7 +13,7 @@ function buildCaseAt(localStart: string, durationMin = 30) {
 }
 
 function listMarkedDays(cases: Case[]) {
-  return [...countCasesInMonth(cases, "2027-01-01")]
+  return [...countCasesByDay(cases, "2027-01-01", "2027-02-01")]
     .filter(([, caseCount]) => caseCount > 0)
     .map(([dayKey]) => dayKey);
 }

@@ -2,6 +2,7 @@ import {
   buildStartNowDetails,
   getRecentValues,
   suggestDuration,
+  suggestMembers,
 } from "@/lib/cases/caseHistory";
 import { caseDetailsSchema } from "@/lib/cases/caseSchema";
 import { UNASSIGNED_OR_NAME } from "@/lib/cases/operatingRoom";
@@ -105,5 +106,30 @@ describe("suggestDuration", () => {
 
   it("returns null when the median is below the minimum duration", () => {
     expect(suggestDuration(buildTimedRecords([1]), card.id)).toBeNull();
+  });
+});
+
+describe("suggestMembers", () => {
+  const ana = { name: "Ana Silva", role: "Circulator" };
+  const sam = { name: "Sam Okafor", role: "" };
+
+  it("appends the candidates who are not members yet", () => {
+    expect(suggestMembers([ana, sam, ana], [sam])).toEqual({
+      suggestions: [ana],
+      targetIndex: 1,
+    });
+  });
+
+  it("completes a partly typed last member", () => {
+    expect(suggestMembers([ana, sam], [{ name: "sil", role: "" }])).toEqual({
+      suggestions: [ana],
+      targetIndex: 0,
+    });
+  });
+
+  it("does not replace a typed name that matches no candidate", () => {
+    expect(suggestMembers([ana], [{ name: "Lee", role: "" }]).targetIndex).toBe(
+      1,
+    );
   });
 });

@@ -65,3 +65,14 @@ it("stops suggesting an item once it is on hold", () => {
     ),
   ).toEqual([]);
 });
+
+it.each([
+  ["2027-01-09T12:00:00.000Z", 0],
+  ["2027-01-08T12:00:00.000Z", 1],
+])("needs 3 reviews after a dismissal at %s", (dismissedAt, expectedCount) => {
+  const cases = buildReviewedCases(true, true, true, true, true);
+
+  expect(
+    findHoldSuggestions(card, cases, { [item.id]: Date.parse(dismissedAt) }),
+  ).toHaveLength(expectedCount);
+});

@@ -1,0 +1,133 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Icon } from "@/components/Icon";
+import { IconButton } from "@/components/IconButton";
+import { Panel } from "@/components/Panel";
+import { Touchable } from "@/components/Touchable";
+import { useDateFormat } from "@/hooks/useDateFormat";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
+import { useServices } from "@/hooks/useServices";
+import { parseDayKey } from "@/lib/cases/calendarDays";
+import {
+  type CalendarUnit,
+  getPeriodStartKey,
+  selectDayInPeriod,
+} from "@/lib/cases/calendarPeriod";
+import { sizes, spacing } from "@/theme";
+
+import { CalendarGrid, type DaySelectionProps } from "./CalendarGrid";
+
+const SWIPE_DISTANCE = 24;
+
+/** Shows the month or the week of `selectedDayKey`. A short screen starts on the week, to leave room for the cases. */
+export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
+  const { selectedDayKey, todayKey, onSelectDay } = props;
+  const { firstWeekday } = useServices().getLocaleSettings();
+  const isShortScreen = useIsShortScreen();
+  const [chosenUnit, setChosenUnit] = useState<CalendarUnit>();
+  const unit = chosenUnit ?? (isShortScreen ? "week" : "month");
+  const startKey = getPeriodStartKey(selectedDayKey, unit, firstWeekday);
+
+  function changePeriod(offset: number): void {
+    onSelectDay(selectDayInPeriod(startKey, unit, offset, todayKey));
+  }
+
+  const swipe = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .failOffsetY([-SWIPE_DISTANCE, SWIPE_DISTANCE])
+    .onEnd(({ translationX }, isCompleted) => {
+      if (isCompleted) changePeriod(translationX < 0 ? 1 : -1);
+    });
+
+  return (
+    <Panel style={styles.panel}>
+      <View style={styles.header}>
+        <UnitToggle
+          dayKey={selectedDayKey}
+          unit={unit}
+          onChange={setChosenUnit}
+        />
+        <View style={styles.buttons}>
+          <Button
+            variant="link"
+            label="Today"
+            onPress={() => onSelectDay(todayKey)}
+          />
+          <IconButton
+            icon={ChevronLeft}
+            label={`Previous ${unit}`}
+            variant="plain"
+            onPress={() => changePeriod(-1)}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={`Next ${unit}`}
+            variant="plain"
+            onPress={() => changePeriod(1)}
+          />
+        </View>
+      </View>
+      <GestureDetector gesture={swipe}>
+        <View role="radiogroup" aria-label="Day" collapsable={false}>
+          <CalendarGrid {...props} unit={unit} startKey={startKey} />
+        </View>
+      </GestureDetector>
+    </Panel>
+  );
+}
+
+interface UnitToggleProps {
+  dayKey: string;
+  unit: CalendarUnit;
+  onChange: (unit: CalendarUnit) => void;
+}
+
+function UnitToggle({ dayKey, unit, onChange }: UnitToggleProps): ReactElement {
+  const monthLabel = useDateFormat().formatMonth(parseDayKey(dayKey));
+  const otherUnit = unit === "month" ? "week" : "month";
+  return (
+    <Touchable
+      aria-label={`${monthLabel}, show ${otherUnit}`}
+      onPress={() => onChange(otherUnit)}
+      style={styles.toggle}
+    >
+      <AppText variant="heading" style={styles.month}>
+        {monthLabel}
+      </AppText>
+      <Icon
+        icon={unit === "month" ? ChevronUp : ChevronDown}
+        color="textMuted"
+        size={sizes.iconSmall}
+      />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 0, padding: 0, paddingBottom: spacing.xs },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    paddingLeft: spacing.lg,
+  },
+  toggle: {
+    minHeight: sizes.touchTarget,
+    flexGrow: 1,
+    flexBasis: "40%",
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xs,
+  },
+  month: { flexShrink: 1 },
+  buttons: { flexDirection: "row" },
+});

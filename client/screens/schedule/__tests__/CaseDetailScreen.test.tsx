@@ -1,0 +1,132 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
+import {
+  findButton,
+  getStoredCases,
+  renderCaseDetail,
+  selectCaseAction,
+} from "@test/caseScreens";
+import { setUpClock } from "@test/clock";
+import { buildCard } from "@test/factories/cards";
+import {
+  buildCase,
+  buildCompletedCase,
+  buildRoomMilestones,
+} from "@test/factories/cases";
+import { pressButton } from "@test/interactions";
+import { setUpTimeZone } from "@test/timeZone";
+
+setUpTimeZone("UTC");
+setUpClock("2027-01-12T10:20");
+
+const runningCase = buildCase({ status: "in_progress" });
+const milestones = buildRoomMilestones(runningCase, 135);
+
+it("disables Complete case before the first milestone", async () => {
+  await renderCaseDetail(buildCase());
+
+  expect(await findButton("Complete case")).toBeDisabled();
+});
+
+it("shows the measured duration after completion", async () => {
+  await renderCaseDetail(runningCase, { milestones });
+
+  await pressButton("Complete case");
+
+  expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  expect(screen.getByText("2 h 15 min")).toBeOnTheScreen();
+});
+
+it("offers the next case after completion", async () => {
+  const nextCase = buildCase({
+    procedure: "Appendectomy",
+    startAt: "2027-01-12T11:00:00.000Z",
+  });
+  await renderCaseDetail(runningCase, { milestones, cases: [nextCase] });
+  await pressButton("Complete case");
+
+  await pressButton(/Up next/);
+
+  expect(
+    await screen.findByRole("heading", { name: "Appendectomy" }),
+  ).toBeOnTheScreen();
+});
+
+it("keeps the screen awake only while the case is running", async () => {
+  const { services } = await renderCaseDetail(runningCase, { milestones });
+  expect(services.screenWakeLock.isHeld).toBe(true);
+
+  await pressButton("Complete case");
+
+  await waitFor(() => expect(services.screenWakeLock.isHeld).toBe(false));
+});
+
+it("reopens a completed case", async () => {
+  await renderCaseDetail(buildCompletedCase({ id: runningCase.id }), {
+    milestones,
+  });
+
+  await selectCaseAction("Reopen case");
+
+  expect(await screen.findByText("In progress")).toBeOnTheScreen();
+  expect(getStoredCases()).toMatchObject([{ completedAt: null }]);
+});
+
+it("undoes the reopening of a case that has no milestones", async () => {
+  const pastCase = buildCompletedCase();
+  await renderCaseDetail(pastCase);
+  await selectCaseAction("Reopen case");
+
+  await pressButton("Undo");
+
+  expect(await screen.findByText("Completed")).toBeOnTheScreen();
+  expect(getStoredCases()).toMatchObject([
+    { completedAt: pastCase.completedAt },
+  ]);
+});
+
+it("cancels and un-cancels a scheduled case", async () => {
+  await renderCaseDetail(buildCase());
+
+  await selectCaseAction("Cancel case");
+  expect(await screen.findByText("Cancelled")).toBeOnTheScreen();
+
+  await pressButton("Un-cancel case");
+  expect(await screen.findByText("Scheduled")).toBeOnTheScreen();
+});
+
+it("deletes a case after confirmation and restores it on Undo", async () => {
+  await renderCaseDetail(runningCase, { milestones });
+
+  await selectCaseAction("Delete case");
+  await pressButton("Delete");
+  expect(await screen.findByText("No cases scheduled")).toBeOnTheScreen();
+
+  await pressButton("Undo");
+  expect(await findButton(/cholecystectomy/)).toHaveTextContent(/In progress/);
+});
+
+it("shows the alert of the linked card", async () => {
+  const card = buildCard({ alertText: "Latex-free" });
+
+  await renderCaseDetail(buildCase({ cardId: card.id }), { cards: [card] });
+
+  expect(screen.getByText("Latex-free")).toBeOnTheScreen();
+});
+
+it("keeps its labels after the linked card is deleted", async () => {
+  const card = buildCard({ deletedAt: "2027-01-11T08:00:00.000Z" });
+
+  await renderCaseDetail(
+    buildCase({ cardId: card.id, surgeonName: "Dr. Rivera" }),
+    { cards: [card] },
+  );
+
+  expect(
+    screen.getByRole("heading", { name: "Laparoscopic cholecystectomy" }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText("Dr. Rivera")).toBeOnTheScreen();
+  expect(
+    screen.queryByRole("button", { name: "Open card" }),
+  ).not.toBeOnTheScreen();
+});

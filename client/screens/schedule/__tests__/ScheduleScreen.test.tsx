@@ -1,0 +1,97 @@
+import { screen } from "@testing-library/react-native";
+
+import { findButton, renderSchedule, selectOption } from "@test/caseScreens";
+import { setUpClock } from "@test/clock";
+import { buildCase, buildMilestone } from "@test/factories/cases";
+import { renderApp } from "@test/renderApp";
+import { pressButton } from "@test/interactions";
+import { setUpTimeZone, toTimestamp } from "@test/timeZone";
+
+describe.each(["Pacific/Auckland", "Pacific/Honolulu"])("in %s", (timeZone) => {
+  setUpTimeZone(timeZone);
+  setUpClock("2027-01-12T07:35");
+
+  it("lists an overnight case on both of its days, across a month boundary", async () => {
+    await renderSchedule({
+      cases: [buildCase({ startAt: toTimestamp("2027-01-31T23:00") })],
+    });
+
+    await selectOption("Sunday, January 31, 1 case");
+    expect(await findButton(/cholecystectomy/)).toHaveTextContent(
+      /Until Feb 1/,
+    );
+
+    await pressButton("Next month");
+    expect(
+      screen.getByRole("radio", { name: "Monday, February 1, 1 case" }),
+    ).toBeChecked();
+    expect(await findButton(/cholecystectomy/)).toHaveTextContent(
+      /From Jan 31/,
+    );
+  });
+});
+
+describe("in UTC", () => {
+  setUpTimeZone("UTC");
+  setUpClock("2027-01-12T07:35");
+
+  it("shows the empty state on a day without cases", async () => {
+    await renderSchedule({ cases: [buildCase()] });
+
+    await selectOption(/January 13/);
+
+    expect(await screen.findByText("No cases scheduled")).toBeOnTheScreen();
+  });
+
+  it("returns to the current day with Today", async () => {
+    await renderSchedule();
+    await pressButton("Previous month");
+
+    await pressButton("Today");
+
+    expect(screen.getByRole("radio", { name: /January 12/ })).toBeChecked();
+  });
+
+  it("collapses to a week and moves by weeks", async () => {
+    await renderSchedule();
+
+    await pressButton("January 2027, show week");
+    await pressButton("Next week");
+
+    expect(screen.getAllByRole("radio")).toHaveLength(7);
+    expect(screen.getByRole("radio", { name: /January 17/ })).toBeChecked();
+  });
+
+  it("badges the cases that overlap in one OR", async () => {
+    await renderSchedule({
+      cases: [
+        buildCase(),
+        buildCase({ orName: "3" }),
+        buildCase({ orName: "OR 5" }),
+      ],
+    });
+
+    expect(await screen.findAllByText("Overlap")).toHaveLength(2);
+  });
+
+  it("opens the next case from the top of Cards", async () => {
+    await renderApp({ cases: [buildCase()] });
+
+    await pressButton(/Up next · OR 3 · 08:00/);
+
+    expect(await findButton("Patient in room, next")).toBeOnTheScreen();
+  });
+
+  it("shows the running case and its latest milestone at the top of Cards", async () => {
+    const runningCase = buildCase({ status: "in_progress" });
+
+    await renderApp({
+      cases: [runningCase],
+      milestones: [buildMilestone({ caseId: runningCase.id })],
+    });
+
+    expect(await findButton(/In progress · OR 3/)).toHaveTextContent(
+      /Time Out 08:15/,
+    );
+  });
+});

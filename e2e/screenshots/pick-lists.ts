@@ -1,0 +1,29 @@
+import { capture } from "../support/capture";
+import { getRow, openCase, recordMilestone } from "../support/cases";
+import { test } from "../support/caseScenario";
+import { clickButton } from "../support/controls";
+
+test("pick lists", async ({ page }) => {
+  await openCase(page, "cholecystectomy");
+  await getRow(page, "Pick list").click();
+  await capture(page, "case", { hasLargeTextVariant: true });
+  await page.getByRole("radio", { name: "Missing" }).click();
+  await clickButton(page, "Mark Specimen bag not missing");
+  await capture(page, "nothing-missing");
+  await clickButton(page, "Back");
+  await clickButton(page, "Back");
+  await clickButton(page, "Day pick list");
+  await capture(page, "day");
+});
+
+test("review", async ({ page }) => {
+  await openCase(page, "cholecystectomy");
+  await recordMilestone(page, "Time Out");
+  await clickButton(page, "Complete case");
+  await getRow(page, "Review unused items").click();
+  await page.getByRole("checkbox", { name: "Specimen bag" }).click();
+  await capture(page, "review", { hasLargeTextVariant: true });
+  await clickButton(page, "Save 1 unused item");
+  await clickButton(page, "Open card");
+  await capture(page, "hold-suggestion");
+});
