@@ -69,7 +69,7 @@ export function Button({
       <AppText
         variant="bodyStrong"
         color={labelColor}
-        isCentered
+        isCentered={variant !== "link"}
         style={styles.label}
       >
         {label}

@@ -90,7 +90,12 @@ export function Sheet({
             <AppText role="heading" variant="section" style={styles.fill}>
               {title}
             </AppText>
-            <Button variant="link" label={closeLabel} onPress={onClose} />
+            <Button
+              variant="link"
+              label={closeLabel}
+              style={styles.closeButton}
+              onPress={onClose}
+            />
           </View>
           {children}
         </SheetBody>
@@ -193,6 +198,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   body: { width: "100%", maxWidth: sizes.maxContentWidth, alignSelf: "center" },
   header: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  closeButton: { maxWidth: "50%" },
   gutter: { paddingHorizontal: spacing.lg },
   spaced: { gap: spacing.md },
   fill: { flex: 1 },

@@ -37,7 +37,7 @@ export function formatOpenAndHold(items: readonly CardItem[]): string {
 export function formatHold({
   quantity,
   holdQuantity,
-}: CardItem): string | null {
+}: Pick<CardItem, "quantity" | "holdQuantity">): string | null {
   if (holdQuantity === 0) return null;
   return holdQuantity === quantity ? "Hold" : `Hold ${holdQuantity}`;
 }
