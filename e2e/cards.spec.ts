@@ -1,5 +1,6 @@
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { pushRecords } from "@test/server/records";
+import { createTeamWithMembers } from "@test/server/teams";
 
 import { chooseCardAction, editCardField, openCard } from "./support/cards";
 import { clickButton, fillField, getVisibleText } from "./support/controls";
@@ -140,4 +141,23 @@ test("a checked card shows the date", async ({ account, openDevice }) => {
   await clickButton(page, "Mark as checked");
 
   await expect(getVisibleText(page, "Last checked Jan 5, 2027")).toBeVisible();
+});
+
+test("a teammate's edit is badged and shows what changed", async ({
+  createAccount,
+  openDevice,
+}) => {
+  const owner = await createAccount({ plan: "premium" });
+  const viewer = await createAccount({ plan: "premium" });
+  const team = await createTeamWithMembers(owner, { viewers: [viewer] });
+  const card = buildCard({ teamId: team.id, gloveSize: "7" });
+  await pushRecords(owner, { cards: [card] });
+  const page = await openDevice(viewer);
+  await editTeamCard(await openDevice(owner), page, card.procedure);
+
+  await openCard(page, "Updated");
+  await clickButton(page, "See what changed");
+
+  await expect(page.getByRole("group", { name: "Before: 7" })).toBeVisible();
+  await expect(page.getByRole("group", { name: "Now: 8" })).toBeVisible();
 });

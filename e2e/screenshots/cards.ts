@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { pushRecords } from "@test/server/records";
+import { createTeamWithMembers } from "@test/server/teams";
 
 import { capture } from "../support/capture";
 import { editCardField, openCard } from "../support/cards";
@@ -121,4 +122,24 @@ test("conflict", async ({ account, openDevice }) => {
   await capture(page, "detail-conflict");
   await clickButton(page, "Compare versions");
   await capture(page, "compare", ALL_VARIANTS);
+});
+
+test("teammate's edit", async ({ createAccount, openDevice }) => {
+  const owner = await createAccount({
+    plan: "premium",
+    displayName: "Sam Lee",
+  });
+  const editor = await createAccount({ plan: "premium" });
+  const team = await createTeamWithMembers(owner, { editors: [editor] });
+  await pushRecords(owner, {
+    cards: [{ ...buildSampleCard(), teamId: team.id }],
+  });
+  const page = await openDevice(editor);
+  await editTeamCard(await openDevice(owner), page, procedure);
+  await getVisibleText(page, "Updated").waitFor();
+  await capture(page, "list-updated");
+  await openCard(page, procedure);
+  await capture(page, "detail-updated");
+  await clickButton(page, "See what changed");
+  await capture(page, "what-changed");
 });

@@ -36,3 +36,15 @@ export async function editCardField(
   await clickButton(page, "Save");
   await expect(page.getByRole("heading", { name: "Edit card" })).toBeHidden();
 }
+
+/** Has the card's owner change its gloves after `readerPage` has opened it once. */
+export async function editTeamCard(
+  ownerPage: Page,
+  readerPage: Page,
+  procedure: string,
+): Promise<void> {
+  await openCard(readerPage, procedure);
+  await clickButton(readerPage, "Back");
+  await openCard(ownerPage, procedure);
+  await editCardField(ownerPage, "Gloves", "8");
+}
