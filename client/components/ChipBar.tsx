@@ -1,6 +1,12 @@
 import { type ReactElement, useEffect, useRef } from "react";
-import type { LayoutRectangle, ScrollView } from "react-native";
+import {
+  Dimensions,
+  type LayoutRectangle,
+  type ScrollView,
+} from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
+
+import { spacing } from "@/theme";
 
 import { Chip, type ChipOption } from "./Chip";
 import { ChipScroller } from "./ChipScroller";
@@ -32,6 +38,22 @@ export function ChipBar<Value>({
     scrollerRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [value, isMotionReduced]);
 
+  function storeChipLayout(chipValue: Value, layout: LayoutRectangle): void {
+    const isFirstLayout = !chipLayoutsRef.current.has(chipValue);
+    chipLayoutsRef.current.set(chipValue, layout);
+    // The effect runs before the first layout, so it cannot reveal the initial selection.
+    if (
+      isFirstLayout &&
+      chipValue === value &&
+      layout.x + layout.width > Dimensions.get("window").width
+    ) {
+      scrollerRef.current?.scrollTo({
+        x: layout.x - spacing.xxl,
+        animated: false,
+      });
+    }
+  }
+
   return (
     <ChipScroller
       ref={scrollerRef}
@@ -48,7 +70,7 @@ export function ChipBar<Value>({
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           onLayout={({ nativeEvent }) =>
-            chipLayoutsRef.current.set(option.value, nativeEvent.layout)
+            storeChipLayout(option.value, nativeEvent.layout)
           }
         />
       ))}

@@ -12,6 +12,7 @@ export const LIMITS = {
   membersPerCase: 30,
   minDurationMin: 5,
   maxDurationMin: 1440,
+  maxReminderMin: 10_080,
   minTemplateTitleLength: 3,
   maxTemplateTitleLength: 80,
 } as const;

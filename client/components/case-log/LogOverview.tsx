@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
+import { FirstSyncNotice } from "@/components/schedule/FirstSyncNotice";
 import { StatTiles } from "@/components/StatTiles";
 import type { CaseLog } from "@/hooks/useCaseLog";
 import {
@@ -30,6 +31,7 @@ export function LogOverview({
 }: LogOverviewProps): ReactElement {
   return (
     <>
+      <FirstSyncNotice />
       <LogFilterBar log={log} onChange={onChangeSelection} />
       {log.entries.length === 0 ? (
         <EmptyView

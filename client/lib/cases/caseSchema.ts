@@ -33,7 +33,7 @@ export const caseDetailsSchema = z.object({
     .min(LIMITS.minDurationMin, durationMessage)
     .max(LIMITS.maxDurationMin, durationMessage),
   orName: createRequiredTextSchema(LIMITS.orNameLength, "Enter the OR."),
-  reminderMin: z.int().min(0).nullable(),
+  reminderMin: z.int().min(0).max(LIMITS.maxReminderMin).nullable(),
   members: z
     .array(caseMemberSchema)
     .max(LIMITS.membersPerCase, MEMBER_LIMIT_MESSAGE),

@@ -6,6 +6,7 @@ import { Button } from "@/components/Button";
 import { LogEntryList } from "@/components/case-log/LogEntryList";
 import { EmptyView } from "@/components/EmptyView";
 import { ExportCaseLogButton } from "@/components/export/ExportCaseLogButton";
+import { FirstSyncNotice } from "@/components/schedule/FirstSyncNotice";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -74,6 +75,7 @@ function EmptyCaseLog({ action }: { action: ReactElement }): ReactElement {
     <Screen>
       <ScreenHeader title="Case log" />
       <ScreenScrollView>
+        <FirstSyncNotice />
         {isLoading ? (
           <SkeletonList label="Loading cases" />
         ) : (

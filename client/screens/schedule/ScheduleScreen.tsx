@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
 import { Button } from "@/components/Button";
 import { DayAgenda } from "@/components/schedule/DayAgenda";
+import { FirstSyncNotice } from "@/components/schedule/FirstSyncNotice";
 import { ScheduleCalendar } from "@/components/schedule/ScheduleCalendar";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
@@ -47,6 +48,7 @@ export function ScheduleScreen({
         refreshControl={<SyncRefreshControl />}
         contentContainerStyle={styles.content}
       >
+        <FirstSyncNotice />
         <ScheduleCalendar
           selectedDayKey={dayKey}
           todayKey={todayKey}

@@ -17,7 +17,9 @@ import {
   buildRoomMilestones,
 } from "@test/factories/cases";
 import { pickDateTime } from "@test/pickDateTime";
+import { setServerTeams } from "@test/renderAccount";
 import { restartApp } from "@test/renderApp";
+import { buildMembership, buildTeam } from "@test/factories/teams";
 import { fillField, pressButton } from "@test/interactions";
 import { setUpTimeZone } from "@test/timeZone";
 
@@ -125,6 +127,21 @@ it("offers an earlier OR and team member in one tap each", async () => {
   expect(screen.getByLabelText("OR")).toHaveDisplayValue("Cysto 1");
   expect(screen.getByLabelText("Name of team member 1")).toHaveDisplayValue(
     "Ana",
+  );
+});
+
+it("offers the members of the user's team", async () => {
+  const { api } = await renderSchedule({
+    user: { plan: "premium" },
+    memberships: [buildMembership("viewer")],
+  });
+  setServerTeams(api, [buildTeam("viewer")]);
+  await pressButton("New case");
+
+  await pressButton(/^Add Priya Nair/);
+
+  expect(screen.getByLabelText("Name of team member 1")).toHaveDisplayValue(
+    "Priya Nair",
   );
 });
 

@@ -4,6 +4,7 @@ import { findButton, renderSchedule, selectOption } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
 import { renderApp } from "@test/renderApp";
+import { createFakeApi } from "@test/fakes/fakeApi";
 import { pressButton } from "@test/interactions";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
@@ -60,6 +61,17 @@ describe("in UTC", () => {
 
     expect(screen.getAllByRole("radio")).toHaveLength(7);
     expect(screen.getByRole("radio", { name: /January 17/ })).toBeChecked();
+  });
+
+  it("says that cases are missing while the first sync cannot connect", async () => {
+    const offlineApi = createFakeApi({ cases: [buildCase()] });
+    offlineApi.isOffline = true;
+
+    await renderSchedule({ services: { httpAdapter: offlineApi.httpAdapter } });
+
+    expect(
+      await screen.findByText(/Cases in your account arrive/),
+    ).toBeOnTheScreen();
   });
 
   it("badges the cases that overlap in one OR", async () => {

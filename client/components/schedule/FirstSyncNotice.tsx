@@ -1,0 +1,26 @@
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/Banner";
+import { FirstSyncBanner } from "@/components/cards/FirstSyncBanner";
+import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { syncNow, useSyncStore } from "@/stores/syncStore";
+
+/** Says that a list of cases is incomplete until this device's first sync has finished. */
+export function FirstSyncNotice(): ReactElement {
+  const retry = useAsyncAction(syncNow);
+  const isBlocked = useSyncStore(
+    (state) =>
+      !state.hasCompletedFirstSync && (state.hasFailed || !state.isOnline),
+  );
+  if (!isBlocked) return <FirstSyncBanner />;
+  return (
+    <Banner
+      tone="info"
+      icon={CloudOff}
+      title="Waiting for a connection"
+      message="Cases in your account arrive once you’re connected."
+      action={{ label: "Try again", onPress: retry.run }}
+    />
+  );
+}
