@@ -81,6 +81,23 @@ def test_publication_between_pages_neither_repeats_nor_skips(author, client, mon
     assert (first_page["hasMore"], last_page["hasMore"], last_page["cursor"]) == (True, False, None)
 
 
+@pytest.mark.parametrize("scan_row_count", [1, 4, 100])
+def test_pages_do_not_depend_on_the_search_strategy(author, client, monkeypatch, scan_row_count):
+    monkeypatch.setattr(search, "PAGE_SIZE", 2)
+    monkeypatch.setattr(search, "MAX_RANKING_SCAN_ROWS", scan_row_count)
+    for title in ("Knee A", "Knee B", "Hip", "Knee C"):
+        publish_template(author, title=title)
+
+    cursor = client.get("/templates?q=knee").json["cursor"]
+
+    assert search_titles(client, q="knee") == ["Knee C", "Knee B"]
+    assert search_titles(client, q="knee", cursor=cursor) == ["Knee A"]
+
+
+def test_largest_cursor_starts_at_the_first_template(client, template):
+    assert search_titles(client, cursor=f"{'9' * 9}.{'9' * 18}") == [template["title"]]
+
+
 def test_empty_parameters_are_ignored(client, template):
     assert search_titles(client, q="", specialty="", mine="", cursor="") == [template["title"]]
 

@@ -30,7 +30,7 @@ class Template(Base):
     title: Mapped[str]
     specialty: Mapped[str]
     specialty_key: Mapped[str]
-    search_words: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
+    search_words: Mapped[str] = mapped_column(TSVECTOR)
     item_count: Mapped[int]
     step_count: Mapped[int]
     downloads: Mapped[int] = mapped_column(default=0)

@@ -1,12 +1,15 @@
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from scrubset.card_templates.models import Template, TemplateContent
-from scrubset.card_templates.schemas import TemplatePayload, TemplateResponse, TemplateSummary
+from scrubset.card_templates.schemas import TemplateResponse, TemplateSummary
 from scrubset.database import db
 from scrubset.errors import ApiError
+
+AnySelect = Select[*tuple[Any, ...]]
 
 
 class TemplateNotFoundError(ApiError):
@@ -15,17 +18,25 @@ class TemplateNotFoundError(ApiError):
         super().__init__(HTTPStatus.NOT_FOUND, "template_not_found", message)
 
 
+def select_summaries(user_id: UUID) -> AnySelect:
+    """Selects the fields of `TemplateSummary` for each published template, as `user_id` sees it."""
+    columns = [
+        column for column in Template.__table__.columns if column.name in TemplateSummary.model_fields
+    ]
+    is_mine = (Template.author_id == user_id).label("is_mine")
+    return select(*columns, is_mine).where(Template.status == "published")
+
+
 def read_template(user_id: UUID, template_id: UUID) -> TemplateResponse:
-    """Returns a published template as `user_id` sees it."""
     row = db.session.execute(
-        select(Template, TemplateContent.payload)
-        .join(TemplateContent)
-        .where(Template.id == template_id, Template.status == "published")
+        select_summaries(user_id)
+        .add_columns(TemplateContent.payload)
+        .join_from(Template, TemplateContent)
+        .where(Template.id == template_id)
     ).one_or_none()
     if row is None:
         raise TemplateNotFoundError(template_id)
-    summary = build_summary(row.Template, user_id)
-    return TemplateResponse(**dict(summary), payload=TemplatePayload.model_validate(row.payload))
+    return TemplateResponse.model_validate(row._asdict())
 
 
 def lock_published_template(template_id: UUID) -> Template:
@@ -34,16 +45,3 @@ def lock_published_template(template_id: UUID) -> Template:
     if template is None or template.status != "published":
         raise TemplateNotFoundError(template_id)
     return template
-
-
-def build_summary(template: Template, user_id: UUID) -> TemplateSummary:
-    return TemplateSummary(
-        id=template.id,
-        title=template.title,
-        specialty=template.specialty,
-        item_count=template.item_count,
-        step_count=template.step_count,
-        downloads=template.downloads,
-        published_at=template.published_at,
-        is_mine=template.author_id == user_id,
-    )
