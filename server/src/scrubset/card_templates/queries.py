@@ -21,7 +21,9 @@ class TemplateNotFoundError(ApiError):
 def select_summaries(user_id: UUID) -> AnySelect:
     """Selects the fields of `TemplateSummary` for each published template, as `user_id` sees it."""
     columns = [
-        column for column in Template.__table__.columns if column.name in TemplateSummary.model_fields
+        column
+        for column in Template.__table__.columns
+        if column.name in TemplateSummary.model_fields
     ]
     is_mine = (Template.author_id == user_id).label("is_mine")
     return select(*columns, is_mine).where(Template.status == "published")

@@ -47,7 +47,9 @@ def _find_top_matches(
     # A word holds only letters and digits, so it cannot contain a tsquery operator.
     prefixes = cast(" & ".join(f"{word}:*" for word in dict.fromkeys(words)), TSQUERY)
     top = _select_top(candidates.subquery(), MAX_RANKING_SCAN_ROWS).subquery()
-    rows = _fetch_rows(_select_top(top, row_count).where(top.c.search_words.bool_op("@@")(prefixes)))
+    rows = _fetch_rows(
+        _select_top(top, row_count).where(top.c.search_words.bool_op("@@")(prefixes))
+    )
     if len(rows) == row_count:
         return rows
 
