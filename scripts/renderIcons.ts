@@ -3,6 +3,8 @@ import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
 
+import { baseConfig } from "../e2e/support/baseConfig";
+
 const AMBER = "#F0AE2B";
 const CHARCOAL = "#14100A";
 
@@ -30,10 +32,7 @@ const ICONS = [
 
 async function renderIcons(): Promise<void> {
   const markSvg = readFileSync("assets/mark.svg", "utf8");
-  const browser = await chromium.launch({
-    executablePath: "/usr/bin/chromium",
-    args: ["--disable-background-networking"],
-  });
+  const browser = await chromium.launch(baseConfig.use?.launchOptions);
   const page = await browser.newPage();
   for (const {
     name,

@@ -6,6 +6,7 @@ import { createTeamWithMembers } from "@test/server/teams";
 
 import { openAccountRow, setPurchaseResult } from "../support/account";
 import { capture } from "../support/capture";
+import { editCardField, openCard } from "../support/cards";
 import { clickButton } from "../support/controls";
 import { openTab } from "../support/devices";
 import { test } from "../support/fixtures";
@@ -99,4 +100,22 @@ test("expired plan", async ({ createAccount, openDevice }) => {
   await page.route("**/dev/purchases", () => undefined);
   await clickButton(page, "Renew Premium");
   await capture(page, "upgrade-purchasing");
+});
+
+test("rejected change", async ({ account, openDevice }) => {
+  const card = buildCard();
+  await pushRecords(account, { cards: [card] });
+  const page = await openDevice(account);
+  // The editor accepts only valid cards, so the request is made invalid in transit.
+  await page.route("**/sync/push", (route) =>
+    route.continue({
+      postData: route.request().postData()?.replace("Jazz", "z".repeat(121)),
+    }),
+  );
+  await openCard(page, card.procedure);
+  await editCardField(page, "Music", "Jazz");
+  await clickButton(page, "Back");
+
+  await openAccountRow(page, /^Not synced/);
+  await capture(page, "sync-rejected");
 });

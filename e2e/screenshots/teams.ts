@@ -1,8 +1,11 @@
+import { buildCard } from "@test/factories/cards";
 import { setPlan } from "@test/server/accounts";
+import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
 import { openAccountRow, openTeam } from "../support/account";
 import { capture } from "../support/capture";
+import { chooseCardAction, openCard } from "../support/cards";
 import { clickButton, fillField } from "../support/controls";
 import { test } from "../support/fixtures";
 
@@ -110,4 +113,29 @@ test("offline", async ({ createAccount, openDevice }) => {
   await page.context().setOffline(true);
   await clickButton(page, /^Main OR team/);
   await capture(page, "detail-offline");
+});
+
+test("sharing", async ({ createAccount, openDevice }) => {
+  const owner = await createAccount({
+    plan: "premium",
+    displayName: "Priya Nair",
+  });
+  const viewer = await createAccount({ plan: "premium" });
+  const team = await createTeamWithMembers(owner, { viewers: [viewer] });
+  await createTeamWithMembers(viewer, { name: "Ortho team" });
+  await pushRecords(owner, {
+    cards: [buildCard({ teamId: team.id, procedure: "Appendectomy" })],
+  });
+  await pushRecords(viewer, {
+    cards: [buildCard({ procedure: "Knee arthroscopy" })],
+  });
+  const page = await openDevice(viewer);
+
+  await openCard(page, "Appendectomy");
+  await capture(page, "card-read-only");
+  await clickButton(page, "Back");
+
+  await openCard(page, "Knee arthroscopy");
+  await chooseCardAction(page, "Share to team");
+  await capture(page, "share-menu");
 });
