@@ -3,8 +3,6 @@ import { readFileSync } from "node:fs";
 
 import { chromium } from "@playwright/test";
 
-import { baseConfig } from "../e2e/support/baseConfig";
-
 const AMBER = "#F0AE2B";
 const CHARCOAL = "#14100A";
 
@@ -32,7 +30,10 @@ const ICONS = [
 
 async function renderIcons(): Promise<void> {
   const markSvg = readFileSync("assets/mark.svg", "utf8");
-  const browser = await chromium.launch(baseConfig.use?.launchOptions);
+  const browser = await chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH,
+    args: ["--disable-background-networking"],
+  });
   const page = await browser.newPage();
   for (const {
     name,
