@@ -55,6 +55,16 @@ def test_edit_queued_before_a_demotion_becomes_a_private_copy(team, owner, edito
     assert owner.pull_page()["records"] == [shared_card]
 
 
+def test_edit_queued_before_an_expiry_becomes_a_private_copy(app, owner, editor, shared_card):
+    change = build_edit(shared_card, notes="Queued offline")
+    app.test_cli_runner().invoke(args=f"plans grant {editor.email} premium --expires-at 2020-01-01")
+
+    editor.push_change(change)
+
+    assert [copy["data"]["notes"] for copy in editor.pull_conflicted_copies()] == ["Queued offline"]
+    assert owner.pull_page()["records"] == [shared_card]
+
+
 def test_remaining_members_lose_the_cards_of_a_former_member(team, owner, editor):
     card = editor.create_card(teamId=team.id)
     cursor = owner.pull_page()["cursor"]
