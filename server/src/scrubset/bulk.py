@@ -1,16 +1,26 @@
-from sqlalchemy import JSON, bindparam, column, func, select
+from typing import Any
+
+from sqlalchemy import JSON, Column, bindparam, column, func, select
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from scrubset.database import Base
 
 
+def get_writable_columns(model: type[Base]) -> list[Column[Any]]:
+    return [
+        source
+        for source in Base.metadata.tables[model.__tablename__].columns
+        if source.computed is None
+    ]
+
+
 def build_bulk_insert(model: type[Base]) -> Insert:
-    """Returns an INSERT of the `rows` parameter: a list of dictionaries that hold every column.
+    """Returns an INSERT of the `rows` parameter: dictionaries that hold every writable column.
 
     The rows are sent as one JSON value and inserted in list order. Unlike `executemany`, this
     runs a single statement for any row count.
     """
-    columns = [column(source.name, source.type) for source in model.__table__.columns]
+    columns = [column(source.name, source.type) for source in get_writable_columns(model)]
     rows = (
         func.json_to_recordset(bindparam("rows", type_=JSON))
         .table_valued(*columns)

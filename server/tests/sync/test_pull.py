@@ -3,7 +3,7 @@ import json
 
 import pytest
 
-from scrubset.sync.pull import PAGE_SIZE
+from scrubset.sync.pull import MAX_PAGE_BYTES, PAGE_SIZE
 from scrubset.sync.schemas import PullResponse
 from tests.support.changes import (
     build_edit,
@@ -96,6 +96,19 @@ def test_pages_cover_every_record_once(client):
     assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
     pulled_ids = [record["id"] for record in first_page["records"] + second_page["records"]]
     assert sorted(pulled_ids) == sorted(change["id"] for change in changes)
+
+
+def test_page_of_very_large_cards_ends_at_the_size_limit(client):
+    items = [build_item(note="x" * 500)] * 300
+    card_count = MAX_PAGE_BYTES // len(json.dumps(items)) + 5
+    for _ in range(card_count):
+        client.push_change(build_new_card(items=items))
+
+    first_page = client.pull_page()
+    second_page = client.pull_page(first_page["cursor"])
+
+    assert (first_page["hasMore"], second_page["hasMore"]) == (True, False)
+    assert len(first_page["records"] + second_page["records"]) == card_count
 
 
 def test_large_page_is_compressed(client):

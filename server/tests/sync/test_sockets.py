@@ -41,6 +41,12 @@ def test_shared_edit_notifies_members_only(connect_socket, owner, viewer, shared
     assert (member_socket.get_received(), socket.get_received()) == ([CHANGED_EVENT], [])
 
 
+def test_profile_change_notifies_the_users_devices(client, socket):
+    client.patch("/account", json={"role": "nurse"})
+
+    assert socket.get_received() == [CHANGED_EVENT]
+
+
 def test_rolled_back_transaction_notifies_nobody(app, client, socket):
     with app.app_context():
         db.session.connection()

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import JSON, ForeignKey, Text, Uuid
+from sqlalchemy import JSON, Computed, ForeignKey, Text, Uuid
 from sqlalchemy.orm import Mapped, mapped_column
 
 from scrubset.cards.schemas import CardItem, CardStep, Hand
@@ -36,5 +36,8 @@ class Card(SyncedRecord):
     # `json`, not `jsonb`: PostgreSQL copies the stored text into a response without parsing it.
     items: Mapped[list[CardItem]] = mapped_column(JSON)
     steps: Mapped[list[CardStep]] = mapped_column(JSON)
+    json_size_bytes: Mapped[int] = mapped_column(
+        Computed("octet_length(items::text) + octet_length(steps::text)", persisted=True)
+    )
     # Not a foreign key: the original can be purged.
     conflict_of_id: Mapped[UUID | None]

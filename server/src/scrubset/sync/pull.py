@@ -32,6 +32,7 @@ from scrubset.cards.schemas import PulledCardData
 from scrubset.cases.models import Case, Milestone
 from scrubset.cases.schemas import CaseData, MilestoneData
 from scrubset.database import db
+from scrubset.limits import MEGABYTE
 from scrubset.schemas import ApiModel
 from scrubset.sync.cursors import CURSOR_SEPARATOR, get_sequence_number, require_current_epoch
 from scrubset.sync.models import SyncCounter, SyncedRecord, SyncEntry, SyncEpoch
@@ -46,6 +47,8 @@ from scrubset.sync.sql_json import (
 from scrubset.teams.models import Team, TeamMember
 
 PAGE_SIZE = 500
+# The largest valid card is about 2.2 MB, so a page always has room for one.
+MAX_PAGE_BYTES = 8 * MEGABYTE
 
 USER_ID = bindparam("user_id", type_=Uuid)
 SINCE = bindparam("since", type_=BigInteger)
@@ -60,18 +63,29 @@ def _select_record(
         **get_schema_columns(model, RecordEnvelope),
         data=build_json_object(**get_schema_columns(model, data_schema)),
     )
-    query = select(record).where(model.id == page.c.record_id, is_visible)
+    # In WHERE, `is_visible` would let the planner scan the owner index once for every entry.
+    query = select(case((is_visible, record))).where(model.id == page.c.record_id)
     return query.correlate(page).scalar_subquery()
 
 
-def _select_page_entries() -> CTE:
-    page = (
+def _select_page() -> CTE:
+    """Selects the entries after SINCE, up to PAGE_SIZE of them and MAX_PAGE_BYTES of cards."""
+    candidates = (
         select(SyncEntry)
         .where(SyncEntry.user_id == USER_ID, SyncEntry.sequence_number > SINCE)
         .order_by(SyncEntry.sequence_number)
         .limit(literal_column(str(PAGE_SIZE)))
-        .cte("page")
+        .subquery()
     )
+    card_bytes = select(Card.json_size_bytes).where(Card.id == candidates.c.record_id)
+    total_bytes = func.sum(card_bytes.scalar_subquery()).over(order_by=candidates.c.sequence_number)
+    sized = select(candidates, total_bytes.label("total_bytes")).subquery()
+    is_within_limit = sized.c.total_bytes.is_(None) | (sized.c.total_bytes <= MAX_PAGE_BYTES)
+    return select(sized).where(is_within_limit).cte("page")
+
+
+def _select_page_entries() -> CTE:
+    page = _select_page()
     team_ids = select(TeamMember.team_id).where(TeamMember.user_id == USER_ID)
     is_card_visible = or_(Card.owner_id == USER_ID, Card.team_id.in_(team_ids))
     records_by_type = {
@@ -83,7 +97,8 @@ def _select_page_entries() -> CTE:
         {build_text_constant(name): query for name, query in records_by_type.items()},
         value=page.c.record_type,
     )
-    return select(page, record.label("record")).cte("entries")
+    # OFFSET 0 prevents inlining, which would build each record once for every reference to it.
+    return select(page, record.label("record")).offset(literal_column("0")).cte("entries")
 
 
 def _select_memberships() -> Expression:

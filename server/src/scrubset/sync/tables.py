@@ -7,7 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 
-from scrubset.bulk import build_bulk_insert
+from scrubset.bulk import build_bulk_insert, get_writable_columns
 from scrubset.cards.models import Card
 from scrubset.cases.models import Case, Milestone
 from scrubset.database import db
@@ -23,13 +23,14 @@ class RecordTable(Generic[StateT]):
     def __init__(self, model: type[SyncedRecord], state_class: type[StateT]) -> None:
         self._state_class = state_class
         self._attribute_names = {field.name for field in fields(state_class)} - {"content"}
-        self._select = select(model.__table__).where(
-            model.id == any_(bindparam("ids", type_=ARRAY(Uuid)))
-        )
+        columns = get_writable_columns(model)
+        self._select = select(*columns).where(model.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
         insert = build_bulk_insert(model)
         self._upsert = insert.on_conflict_do_update(
             index_elements=[model.id],
-            set_={column.name: column for column in insert.excluded if column.name != "id"},
+            set_={
+                column: insert.excluded[column.name] for column in columns if not column.primary_key
+            },
         )
 
     def read_states(self, record_ids: Collection[UUID]) -> dict[UUID, StateT]:
