@@ -17,6 +17,7 @@ from tests.support.changes import build_new_card
         pytest.param(b"[]", 400, id="array"),
         pytest.param(b"null", 400, id="null"),
         pytest.param(b'{"role": "\xff"}', 400, id="invalid UTF-8"),
+        pytest.param("{}".encode("utf-16"), 400, id="UTF-16"),
         pytest.param(b'{"role":' + b"[" * 50_000, 400, id="deeply nested"),
         pytest.param(b'{"role":' + b"9" * 50_000 + b"}", 400, id="huge integer"),
         pytest.param(b'{"\\ud800": 1}', 422, id="surrogate key"),

@@ -9,7 +9,6 @@ from scrubset.database import init_database
 from scrubset.errors import register_error_handlers
 from scrubset.logs import init_request_logging
 from scrubset.mail import init_mail
-from scrubset.request_body import PydanticJsonProvider
 from scrubset.sync.socket_hub import AsyncMode, SocketHub
 from scrubset.task_queue import init_task_queue
 
@@ -18,7 +17,6 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     """Creates the app. `settings` defaults to the environment's."""
     settings = settings or Settings()
     app = Flask("scrubset", static_folder=None)
-    app.json = PydanticJsonProvider(app)
 
     init_request_logging(app)
     init_database(app, settings)

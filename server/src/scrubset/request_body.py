@@ -1,28 +1,14 @@
 """Reads and parses JSON request bodies within bounded time and memory."""
 
 import re
-from typing import Any
 
 from flask import request
-from flask.json.provider import DefaultJSONProvider
-from pydantic_core import from_json
 from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 from scrubset import limits
 
 # The closing quote is optional, so that an unterminated string is scanned only once.
 JSON_STRING_PATTERN = re.compile(rb'"(?:[^"\\]++|\\.)*+"?')
-
-
-class PydanticJsonProvider(DefaultJSONProvider):
-    """Parses with Pydantic's parser, which is twice as fast on a large push."""
-
-    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
-        try:
-            return from_json(s)
-        except ValueError:
-            # The standard parser accepts a lone surrogate, so validation rejects only its change.
-            return super().loads(s.decode() if isinstance(s, bytes) else s, **kwargs)
 
 
 def buffer_body(max_body_bytes: int) -> None:
@@ -35,6 +21,9 @@ def buffer_body(max_body_bytes: int) -> None:
 
 def parse_json_body() -> None:
     """Parses and caches the body before spectree, which treats malformed JSON as `{}`."""
+    # UTF-16 and UTF-32 always contain NUL bytes, and would defeat the count of containers.
+    if b"\0" in request.get_data():
+        raise BadRequest("The request body must be JSON in UTF-8")
     if _has_too_many_containers(request.get_data()):
         raise BadRequest(
             f"The request body has more than {limits.MAX_JSON_CONTAINERS} arrays and objects"
