@@ -1,4 +1,8 @@
 import type { Page } from "@playwright/test";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { ITEM_KINDS } from "@/lib/cards/cardSchema";
+import type { PrintDocument } from "@/services/types";
 import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
 import {
   buildCase,
@@ -7,19 +11,20 @@ import {
 } from "@test/factories/cases";
 import { pushRecords } from "@test/server/records";
 
-import { ITEM_KINDS } from "@/lib/cards/cardSchema";
-import type { PrintDocument } from "@/services/types";
-
 import { chooseCardAction, openCard } from "./support/cards";
 import { clickButton } from "./support/controls";
 import { openTab } from "./support/devices";
 import { expect, test } from "./support/fixtures";
 import { downloadCsv } from "./support/importExport";
 
-const DEVICE_OPTIONS = {
-  now: new Date("2027-01-12T07:30:00Z"),
-  timezoneId: "UTC",
-};
+const DEVICE_OPTIONS = { timezoneId: "UTC" };
+
+// These tests use the real clock: the printer stand-in's frame blocks the script of a fake one.
+function getUtcDay(daysAgo: number) {
+  return new Date(Date.now() - daysAgo * millisecondsInDay)
+    .toISOString()
+    .slice(0, 10);
+}
 
 /** Opens the document that the app sent to the printer stand-in, in a new tab. */
 async function openPrintedDocument(page: Page) {
@@ -87,7 +92,7 @@ test.describe("pick lists", () => {
       buildCase({
         cardId: card.id,
         procedure: `Case at ${time}`,
-        startAt: `2027-01-12T${time}:00Z`,
+        startAt: `${getUtcDay(0)}T${time}:00Z`,
       }),
     );
     await pushRecords(account, { cards: [card], cases });
@@ -136,11 +141,11 @@ test("the case log is printed and exported with its filter", async ({
 }) => {
   const recentCase = buildCompletedCase({
     procedure: "Hernia",
-    startAt: "2027-01-05T08:00:00Z",
+    startAt: `${getUtcDay(7)}T08:00:00Z`,
   });
   const oldCase = buildCompletedCase({
     procedure: "Whipple",
-    startAt: "2026-10-05T08:00:00Z",
+    startAt: `${getUtcDay(90)}T08:00:00Z`,
   });
   await pushRecords(account, {
     cases: [recentCase, oldCase],
@@ -158,6 +163,6 @@ test("the case log is printed and exported with its filter", async ({
 
   const text = await (await openPrintedDocument(page)).innerText("body");
   expect(text).toMatch(/Cases\s+1\s+Time in room\s+2 h 15 min/i);
-  expect(csv).toContain("2027-01-05,08:00,OR 3,Hernia,,,,135,90");
+  expect(csv).toContain(`${getUtcDay(7)},08:00,OR 3,Hernia,,,,135,90`);
   expect(csv + text).not.toContain("Whipple");
 });

@@ -8,6 +8,9 @@ import type { Printer } from "@/services/types";
 import { useAsyncAction } from "./useAsyncAction";
 import { useServices } from "./useServices";
 
+// In code points. A file name holds 255 bytes, and a code point takes up to four.
+const MAX_FILE_NAME_LENGTH = 62;
+
 export interface PrintActions {
   print: () => void;
   sharePdf: () => void;
@@ -16,7 +19,7 @@ export interface PrintActions {
 
 /** Returns actions that build a document on the region's paper size, and report their own errors. */
 export function usePrintActions(
-  fileName: string,
+  title: string,
   buildHtml: (context: PrintContext) => string | Promise<string>,
 ): PrintActions {
   const { printer, getLocaleSettings } = useServices();
@@ -27,6 +30,7 @@ export function usePrintActions(
       dateFormat: getDateFormat(localeSettings),
     });
     const paperSize = getPaperSize(localeSettings.regionCode);
+    const fileName = [...title].slice(0, MAX_FILE_NAME_LENGTH).join("");
     await printer[method]({ fileName, html, paperSize });
   });
   return {
@@ -37,8 +41,6 @@ export function usePrintActions(
 }
 
 export function useCardPrintActions(card: Card): PrintActions {
-  const fileName = [card.procedure, card.surgeonName]
-    .filter(Boolean)
-    .join(" - ");
-  return usePrintActions(fileName, (context) => buildCardHtml(card, context));
+  const title = [card.procedure, card.surgeonName].filter(Boolean).join(" - ");
+  return usePrintActions(title, (context) => buildCardHtml(card, context));
 }

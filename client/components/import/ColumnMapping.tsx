@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
-
 import { StyleSheet, View } from "react-native";
-import { joinDetails } from "@/lib/joinDetails";
+
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { Banner } from "@/components/Banner";
@@ -21,6 +20,7 @@ import {
   IMPORT_FIELD_LABELS,
   type ImportField,
 } from "@/lib/import/importFields";
+import { joinDetails } from "@/lib/joinDetails";
 
 import { showFieldMenu } from "./showFieldMenu";
 

@@ -5,14 +5,14 @@ import { Button } from "@/components/Button";
 import { DictationTextField } from "@/components/DictationTextField";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SuggestionChips } from "@/components/SuggestionChips";
+import { listRecentCards } from "@/lib/cards/surgeonProfiles";
+import { listDistinctLabels } from "@/lib/distinctLabels";
 import {
   findDefaultError,
   getDefaultProcedure,
   setDefaultProcedure,
 } from "@/lib/import/importDefaults";
 import type { ImportPreview } from "@/lib/import/importPreview";
-import { listRecentCards } from "@/lib/cards/surgeonProfiles";
-import { listDistinctLabels } from "@/lib/distinctLabels";
 import { useRecordStore } from "@/stores/recordStore";
 
 import type { SettingsStepProps } from "./ColumnsStep";

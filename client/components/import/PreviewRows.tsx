@@ -1,16 +1,17 @@
+import { useNavigation } from "@react-navigation/native";
 import CircleX from "lucide-react-native/icons/circle-x";
 import Eye from "lucide-react-native/icons/eye";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/components/Badge";
 import { BadgeRow } from "@/components/BadgeRow";
 import { CheckRow } from "@/components/CheckRow";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
-import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import { formatCardSize } from "@/lib/cards/cardItems";
-import { useNavigation } from "@react-navigation/native";
+import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import type { PreviewCard } from "@/lib/import/importPreview";
 import {
   formatRowLocation,
@@ -18,7 +19,6 @@ import {
 } from "@/lib/import/importProblems";
 import { joinDetails } from "@/lib/joinDetails";
 import { spacing } from "@/theme";
-import { StyleSheet, View } from "react-native";
 
 const SEVERITY_BADGES = {
   error: { label: "Left out", color: "danger", icon: CircleX },

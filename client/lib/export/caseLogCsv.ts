@@ -5,8 +5,8 @@ import { toDayKey } from "@/lib/cases/calendarDays";
 import { getMilestoneLabel, MILESTONE_LABELS } from "@/lib/cases/caseLabels";
 import {
   type CaseMember,
-  MILESTONE_TYPES,
   type Milestone,
+  MILESTONE_TYPES,
 } from "@/lib/cases/caseSchema";
 import { findLatestMilestone, getTimeline } from "@/lib/cases/timeline";
 import type { Checkpoint } from "@/lib/checkpoint";

@@ -3,8 +3,8 @@ import { readDelimitedText } from "@/lib/spreadsheet/readDelimitedText";
 import { readWorkbook } from "@/lib/spreadsheet/readWorkbook";
 import type { Sheet } from "@/lib/spreadsheet/sheet";
 import {
-  SpreadsheetError,
   SPREADSHEET_LIMITS,
+  SpreadsheetError,
 } from "@/lib/spreadsheet/spreadsheetError";
 
 import { detectDelimiter } from "./headerDetection";

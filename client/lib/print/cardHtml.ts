@@ -1,10 +1,10 @@
+import { groupItemsByKind } from "@/lib/cards/cardItems";
 import {
   CARD_FIELD_LABELS,
   ITEM_KIND_LABELS,
   listFilledFields,
   NO_SURGEON_LABEL,
 } from "@/lib/cards/cardLabels";
-import { groupItemsByKind } from "@/lib/cards/cardItems";
 import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import {

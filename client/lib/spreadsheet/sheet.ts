@@ -1,4 +1,4 @@
-import { SpreadsheetError, SPREADSHEET_LIMITS } from "./spreadsheetError";
+import { SPREADSHEET_LIMITS, SpreadsheetError } from "./spreadsheetError";
 
 export interface SheetRow {
   /** As a spreadsheet program shows it: from 1, counting empty rows. */

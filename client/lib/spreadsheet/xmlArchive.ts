@@ -3,7 +3,7 @@ import { SaxesParser } from "saxes";
 
 import type { Checkpoint } from "@/lib/checkpoint";
 
-import { SpreadsheetError, SPREADSHEET_LIMITS } from "./spreadsheetError";
+import { SPREADSHEET_LIMITS, SpreadsheetError } from "./spreadsheetError";
 
 // Worksheet XML inflates about tenfold, which keeps the work per chunk within a frame.
 const CHUNK_BYTE_COUNT = 4 * 1024;

@@ -1,8 +1,9 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCase, buildCompletedCase } from "@test/factories/cases";
 import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
-import { screen, waitFor } from "@testing-library/react-native";
 
 const card = buildCard({
   procedure: "Hernia",

@@ -1,3 +1,7 @@
+import fc from "fast-check";
+
+import { type CardContent, HANDS, ITEM_KINDS } from "@/lib/cards/cardSchema";
+import { createCheckpoint } from "@/lib/checkpoint";
 import {
   buildCard,
   buildCardContent,
@@ -5,10 +9,6 @@ import {
   buildSteps,
 } from "@test/factories/cards";
 import { previewFile, removeIds } from "@test/importFile";
-import fc from "fast-check";
-
-import { type CardContent, HANDS, ITEM_KINDS } from "@/lib/cards/cardSchema";
-import { createCheckpoint } from "@/lib/checkpoint";
 
 import { buildCardsCsv } from "../cardsCsv";
 

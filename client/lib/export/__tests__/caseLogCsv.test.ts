@@ -1,3 +1,8 @@
+import Papa from "papaparse";
+
+import { buildLogEntries } from "@/lib/case-log/logEntries";
+import type { Case, Milestone } from "@/lib/cases/caseSchema";
+import { createCheckpoint } from "@/lib/checkpoint";
 import {
   buildCaseRecords,
   buildCompletedCase,
@@ -5,11 +10,6 @@ import {
   buildRoomMilestones,
 } from "@test/factories/cases";
 import { setUpTimeZone } from "@test/timeZone";
-import Papa from "papaparse";
-
-import { buildLogEntries } from "@/lib/case-log/logEntries";
-import type { Case, Milestone } from "@/lib/cases/caseSchema";
-import { createCheckpoint } from "@/lib/checkpoint";
 
 import { buildCaseLogCsv } from "../caseLogCsv";
 

@@ -1,9 +1,9 @@
-import { buildCardContent } from "@test/factories/cards";
-import { buildWorkbook, MANGLED_SIZE_CELL } from "@test/factories/spreadsheets";
-import { previewFile } from "@test/importFile";
 import fc from "fast-check";
 
 import { cardContentSchema } from "@/lib/cards/cardSchema";
+import { buildCardContent } from "@test/factories/cards";
+import { buildWorkbook, MANGLED_SIZE_CELL } from "@test/factories/spreadsheets";
+import { previewFile } from "@test/importFile";
 
 describe("cards", () => {
   it("collects a card's rows wherever they are", async () => {

@@ -1,7 +1,6 @@
+import { createCheckpoint } from "@/lib/checkpoint";
 import { buildCsv, buildItemRows } from "@test/factories/spreadsheets";
 import { previewFile, readSheets } from "@test/importFile";
-
-import { createCheckpoint } from "@/lib/checkpoint";
 
 import { readImportFile } from "../readImportSource";
 

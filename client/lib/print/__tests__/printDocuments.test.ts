@@ -1,3 +1,10 @@
+import type { Card } from "@/lib/cards/cardSchema";
+import { buildLogEntries } from "@/lib/case-log/logEntries";
+import type { Case, Milestone } from "@/lib/cases/caseSchema";
+import { createCheckpoint } from "@/lib/checkpoint";
+import { getDateFormat } from "@/lib/dateFormat";
+import { buildDayPickList } from "@/lib/pick-lists/dayPickList";
+import { buildPickList } from "@/lib/pick-lists/pickList";
 import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
 import {
   buildCase,
@@ -6,14 +13,6 @@ import {
   buildRoomMilestones,
 } from "@test/factories/cases";
 import { setUpTimeZone } from "@test/timeZone";
-
-import type { Card } from "@/lib/cards/cardSchema";
-import { buildLogEntries } from "@/lib/case-log/logEntries";
-import type { Case, Milestone } from "@/lib/cases/caseSchema";
-import { createCheckpoint } from "@/lib/checkpoint";
-import { getDateFormat } from "@/lib/dateFormat";
-import { buildDayPickList } from "@/lib/pick-lists/dayPickList";
-import { buildPickList } from "@/lib/pick-lists/pickList";
 
 import { buildCardHtml } from "../cardHtml";
 import { buildCaseLogHtml } from "../caseLogHtml";

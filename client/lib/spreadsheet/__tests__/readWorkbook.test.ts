@@ -1,11 +1,10 @@
+import { createCheckpoint } from "@/lib/checkpoint";
 import {
   buildFormattedCell,
   buildItemRows,
   buildWorkbook,
   MANGLED_SIZE_CELL,
 } from "@test/factories/spreadsheets";
-
-import { createCheckpoint } from "@/lib/checkpoint";
 
 import { readWorkbook } from "../readWorkbook";
 import { SPREADSHEET_LIMITS } from "../spreadsheetError";

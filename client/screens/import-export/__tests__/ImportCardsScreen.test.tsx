@@ -1,3 +1,7 @@
+import { act, screen, userEvent } from "@testing-library/react-native";
+
+import type { Card } from "@/lib/cards/cardSchema";
+import { useRecordStore } from "@/stores/recordStore";
 import { buildCard } from "@test/factories/cards";
 import {
   buildCsv,
@@ -7,10 +11,6 @@ import {
 } from "@test/factories/spreadsheets";
 import { fillField, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
-import { act, screen, userEvent } from "@testing-library/react-native";
-
-import type { Card } from "@/lib/cards/cardSchema";
-import { useRecordStore } from "@/stores/recordStore";
 
 const CSV = `Surgeon,Procedure,Item,Qty,Bin
 Dr. Rivera,Lap chole,Trocar,3,A12

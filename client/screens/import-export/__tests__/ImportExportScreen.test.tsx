@@ -1,8 +1,9 @@
+import { screen, waitFor } from "@testing-library/react-native";
+
 import { buildCard } from "@test/factories/cards";
 import { buildCase, buildCompletedCase } from "@test/factories/cases";
 import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
-import { screen, waitFor } from "@testing-library/react-native";
 
 async function openImportExport(options?: Parameters<typeof renderApp>[0]) {
   const { services } = await renderApp(options);
