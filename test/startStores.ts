@@ -38,6 +38,7 @@ export async function createSignedInServices(options?: FakeApiOptions) {
     connectivity: createFakeConnectivity(),
     appState: createFakeAppState(),
     createId: () => crypto.randomUUID(),
+    deleteCachedFiles: jest.fn(),
   };
   await storeSignedInState(services, api);
   return { api, services };

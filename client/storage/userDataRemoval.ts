@@ -2,7 +2,7 @@ import type { KeyValueStore } from "@/services/types";
 
 import { removeCheckpoint } from "./checkpointStorage";
 import { wrapStorageError } from "./errors";
-import { getUserKeyPrefix } from "./keys";
+import { buildUserKey, getUserKeyPrefix } from "./keys";
 import { hasUnsyncedChange } from "./recordEntry";
 import { RecordRepository } from "./recordRepository";
 
@@ -13,6 +13,7 @@ export async function removeSyncedData(
 ): Promise<void> {
   // First, so that a kill cannot leave a cursor that covers missing records.
   await removeCheckpoint(store, userId);
+  await removeKeysWithPrefix(store, buildUserKey(userId, "values", "cache/"));
   const repository = new RecordRepository(store, userId);
   await repository.writeBatch((batch) => {
     for (const entry of repository.listEntries()) {
@@ -21,14 +22,18 @@ export async function removeSyncedData(
   });
 }
 
-export async function removeAllUserData(
+export function removeAllUserData(
   store: KeyValueStore,
   userId: string,
 ): Promise<void> {
+  return removeKeysWithPrefix(store, getUserKeyPrefix(userId));
+}
+
+async function removeKeysWithPrefix(
+  store: KeyValueStore,
+  prefix: string,
+): Promise<void> {
   const allKeys = await wrapStorageError("read", store.getAllKeys());
-  const userKeys = allKeys.filter((key) =>
-    key.startsWith(getUserKeyPrefix(userId)),
-  );
-  if (userKeys.length > 0)
-    await wrapStorageError("write", store.multiRemove(userKeys));
+  const keys = allKeys.filter((key) => key.startsWith(prefix));
+  if (keys.length > 0) await wrapStorageError("write", store.multiRemove(keys));
 }

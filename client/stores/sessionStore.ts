@@ -102,7 +102,10 @@ export async function refreshAccount(): Promise<void> {
 /** Removes synced data from the device. Unsynced changes stay for this account's return. */
 export async function signOut(): Promise<void> {
   const services = getServices();
-  const tokens = await readTokens(services, getAccountRuntime().userId);
+  // An unreadable keychain must not keep the user signed in.
+  const tokens = await readTokens(services, getAccountRuntime().userId).catch(
+    () => null,
+  );
   await endSession(removeSyncedData);
   // Signing out has to work offline. The server expires a session that is never used again.
   if (tokens)
@@ -161,6 +164,7 @@ async function endSession(
   const { userId } = getAccountRuntime();
   await runWithAccountClosed(async () => {
     await removeUserData(services.keyValueStore, userId);
+    services.deleteCachedFiles();
     await removeTokens(services);
     await removeAccount(services);
   });

@@ -1,4 +1,7 @@
-/** Per-account values that never sync, such as drafts. Operations apply in the order of the calls. */
+/**
+ * Per-account values that never sync, such as drafts. Operations apply in the order of the calls.
+ * Signing out removes the values whose name starts with "cache/", and keeps the others.
+ */
 import type { ZodType } from "zod";
 
 import type { KeyValueStore } from "@/services/types";

@@ -156,6 +156,26 @@ describe("signing out", () => {
     expect(listCardIds()).toEqual([]);
   });
 
+  it("removes cached values and keeps drafts", async () => {
+    const { services } = await startStores();
+    await writeUserValue("cache/teammates", ["Kim"]);
+    await writeUserValue("draft", { notes: "Draft" });
+
+    await signOut();
+
+    expect([...services.keyValueStore.values.keys()]).toEqual([
+      `${TEST_USER_ID}/v1/values/draft`,
+    ]);
+  });
+
+  it("deletes exported and imported files", async () => {
+    const { services } = await startStores();
+
+    await signOut();
+
+    expect(services.deleteCachedFiles).toHaveBeenCalledTimes(1);
+  });
+
   it("keeps an unsynced milestone for the account's return", async () => {
     const syncedCase = buildCase();
     const milestone = buildMilestone({ caseId: syncedCase.id });
