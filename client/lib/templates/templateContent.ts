@@ -1,4 +1,4 @@
-import type { CardContent } from "@/lib/cards/cardSchema";
+import type { CardContent, CardItem } from "@/lib/cards/cardSchema";
 
 import type { PublicEntry } from "./templateDraft";
 import type { TemplateContent } from "./templateSchema";
@@ -27,8 +27,7 @@ export function buildTemplateContent(
       skinPreparation: getText("skinPreparation") || null,
       notes: getText("notes"),
       items: card.items.filter(isIncluded).map((item) => ({
-        ...item,
-        name: getText(item.id, "name"),
+        ...renameItem(item, getText(item.id, "name")),
         dose: getText(item.id, "dose") || null,
         note: getText(item.id, "note") || null,
       })),
@@ -37,4 +36,10 @@ export function buildTemplateContent(
         .map(({ id }, order) => ({ id, order, text: getText(id) })),
     },
   };
+}
+
+/** A new name drops the item's references, since a library id can spell out the old name. */
+function renameItem(item: CardItem, name: string): CardItem {
+  if (name === item.name) return item;
+  return { ...item, name, libraryItemId: null, labelSetId: null };
 }

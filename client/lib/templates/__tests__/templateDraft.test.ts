@@ -85,7 +85,14 @@ it("removes the name from every text when all matches are replaced", () => {
   ];
   const card = buildCardContent({
     ...Object.fromEntries(textFields.map((field) => [field, text])),
-    items: [buildCardItem({ name: text, dose: text, note: text })],
+    items: [
+      buildCardItem({
+        name: text,
+        dose: text,
+        note: text,
+        libraryItemId: "rivera-clamp",
+      }),
+    ],
     steps: buildSteps(text),
   });
 
