@@ -1,4 +1,4 @@
-import type { CardItem } from "@/lib/cards/cardSchema";
+import { type CardItem, ITEM_LIMIT_MESSAGE } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { LIMITS } from "@/lib/limits";
 
@@ -45,7 +45,7 @@ export function findLimitMessage(
     return `A card holds at most ${LIMITS.itemQuantity} of one item.`;
   }
   if (!cardItem && items.length >= LIMITS.itemsPerCard) {
-    return `A card holds at most ${LIMITS.itemsPerCard} items.`;
+    return ITEM_LIMIT_MESSAGE;
   }
   return null;
 }

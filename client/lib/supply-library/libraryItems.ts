@@ -34,6 +34,8 @@ export interface LibraryItem {
   /** A key of the theme's `packetColors`. */
   packetColor: string | null;
   aliases: readonly string[];
+  /** Other makers' brands. They find the item but are not the same product. */
+  counterparts: readonly string[];
 }
 
 /** The JSON format. A group's fields apply to each of its items. */
@@ -42,6 +44,7 @@ interface ItemGroup {
   material?: string;
   packetColor?: string;
   aliases?: string[];
+  counterparts?: string[];
   items: {
     id: string;
     name: string;
@@ -89,6 +92,7 @@ function expandGroup(
       needleCode: item.needleCode ?? null,
       needlePoint: needle?.point ?? null,
       packetColor: group.packetColor ?? null,
+      counterparts: group.counterparts ?? [],
       aliases: [group, item, needle].flatMap((source) => source?.aliases ?? []),
     };
   });

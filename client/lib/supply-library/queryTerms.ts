@@ -44,6 +44,13 @@ function alignWordBoundaries(words: readonly string[]): string[] {
   return [...terms, ...alignWordBoundaries(words.slice(count))];
 }
 
+/** Returns "5" for the "5x100" of a trocar, because the library lists most items without a length. */
+function removeUnlistedLength(word: string): string {
+  const isUnlisted =
+    isNumericTerm(word) && !getSearchIndex().postingsByTerm.has(word);
+  return isUnlisted ? word.replace(/x.*/, "") : word;
+}
+
 function sortLetters(word: string): string {
   return [...word].sort().join("");
 }
@@ -110,5 +117,7 @@ export function getQueryTerms(
   const words = alignWordBoundaries(
     getSearchTerms(query).slice(0, MAX_TERM_COUNT),
   );
-  return [...new Set(words)].map((word) => expandTerm(word, canMatchPrefix));
+  return [...new Set(words.map(removeUnlistedLength))].map((word) =>
+    expandTerm(word, canMatchPrefix),
+  );
 }

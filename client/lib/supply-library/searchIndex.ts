@@ -15,6 +15,7 @@ export interface IndexedItem {
   /** Without `sizeTerms`. */
   nameTerms: readonly string[];
   aliasTerms: readonly (readonly string[])[];
+  counterpartTerms: readonly string[];
 }
 
 /** Maps each item that contains a term to the weight of its best field. */
@@ -49,12 +50,14 @@ function indexText(text: string): string[] {
   return terms;
 }
 
-/** Returns "7.0" for "7" and the reverse. On a suture, "2.0" means 2-0 instead. */
+/** Returns "7.0" for "7" and the reverse, and "0.5" for "1/2". On a suture, "2.0" means 2-0 instead. */
 function getDecimalVariants({ item, sizeTerms }: IndexedItem): string[] {
   if (item.category === "suture") return [];
-  return sizeTerms
-    .filter((term) => /^\d(\.0)?$/.test(term))
-    .map((term) => (term.length === 1 ? `${term}.0` : term.charAt(0)));
+  return sizeTerms.flatMap((term) => [
+    term.replace(/^\d$/, "$&.0"),
+    term.replace(/\.0$/, ""),
+    term.replace(/1\/2/g, "0.5").replace(/1\/4/g, "0.25"),
+  ]);
 }
 
 function addPostings(
@@ -77,6 +80,7 @@ function indexItem(item: LibraryItem, libraryIndex: number): void {
     sizeTerms,
     nameTerms: fullNameTerms.filter((term) => !sizeTerms.includes(term)),
     aliasTerms: item.aliases.map(indexText),
+    counterpartTerms: item.counterparts.flatMap(indexText),
   };
   const contextTerms = [
     item.category,
@@ -88,6 +92,7 @@ function indexItem(item: LibraryItem, libraryIndex: number): void {
   addPostings(indexedItem, getDecimalVariants(indexedItem), NAME_WEIGHT);
   addPostings(indexedItem, indexedItem.aliasTerms.flat(), ALIAS_WEIGHT);
   addPostings(indexedItem, indexText(item.material ?? ""), ALIAS_WEIGHT);
+  addPostings(indexedItem, indexedItem.counterpartTerms, ALIAS_WEIGHT);
   addPostings(indexedItem, contextTerms, CONTEXT_WEIGHT);
 }
 

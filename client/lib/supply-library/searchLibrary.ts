@@ -15,6 +15,8 @@ const MIN_PARTIAL_SCORE_RATIO = 0.6;
 const PREFERRED_CATEGORY_BOOST = 0.2;
 const NAME_COVERAGE_BOOST = 0.3;
 const ALIAS_MATCH_BOOST = 0.4;
+/** "Blade 10 x2". "x1" is a needle code. */
+const TRAILING_COUNT_PATTERN = / [x×](?!1$)\d+$/;
 
 export interface LibraryMatch {
   item: LibraryItem;
@@ -28,6 +30,7 @@ export interface LibraryMatch {
   equalsAlias: boolean;
   /** The query contains the item's whole size, with or without its unit. */
   hasSize: boolean;
+  hasCounterpart: boolean;
 }
 
 export interface LibrarySearchResult {
@@ -84,6 +87,7 @@ function scoreItem(
     score: termScore * (1 + (nameCoverage === 1 && isComplete ? 1 : boost)),
     isComplete,
     hasWholeName: nameCoverage === 1,
+    hasCounterpart: indexedItem.counterpartTerms.some(isInQuery),
     equalsAlias,
     hasSize:
       sizeTerms.length > 0 &&
@@ -138,7 +142,9 @@ export function searchLibrary(
   text: string,
   preferredCategory?: LibraryCategory,
 ): LibrarySearchResult {
-  const query = convertSpokenNumbers(text.slice(0, LIMITS.itemNameLength));
+  const query = convertSpokenNumbers(
+    text.slice(0, LIMITS.itemNameLength),
+  ).replace(TRAILING_COUNT_PATTERN, "");
   const matches = [...new Set([query, assumeSutureSize(query)])].flatMap(
     (variant) => findLibraryMatches(variant, { canMatchPrefix: true }),
   );

@@ -81,14 +81,15 @@ function findCandidatesOfAllVariants(text: string): Candidate[] {
   ];
 }
 
-/** Rejects a suture of unspoken size, and a single word of conversation that occurs in an alias. */
+/** Rejects a suture of unspoken size or of another brand, and a single word of conversation that occurs in an alias. */
 function isSafeToAdd({
   item,
   query,
   hasSize,
+  hasCounterpart,
   equalsAlias,
 }: Candidate): boolean {
-  if (item.category === "suture") return hasSize;
+  if (item.category === "suture") return hasSize && !hasCounterpart;
   const terms = getSearchTerms(query);
   return (
     equalsAlias || terms.length > 1 || terms[0] === getSearchTerms(item.name)[0]

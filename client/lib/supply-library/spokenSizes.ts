@@ -47,7 +47,7 @@ function convertNumberWords(text: string): string {
       String(SMALL_NUMBER_WORDS.indexOf(word)),
     )
     .replace(
-      /\b(?:(\d) )?(hundred|thousand)\b/g,
+      /\b(?:(\d) |a )?(hundred|thousand)\b/g,
       (_match, digit = "1", scale: string) =>
         scale === "hundred" ? `${digit}00` : `${digit}000`,
     );

@@ -4,6 +4,7 @@ import {
   applyAddition,
   countAddedItems,
   createAddition,
+  findLimitMessage,
   revertAddition,
 } from "../itemAdditions";
 import { findLibraryItem } from "../libraryItems";
@@ -34,6 +35,17 @@ it("leaves the items unchanged past the quantity limit", () => {
   const items = [buildCardItem({ ...boneWax, quantity: 99 })];
 
   expect(applyAddition(items, boneWax, "new-id")).toBe(items);
+});
+
+it("names the limit for a new item on a full card, but not for an existing one", () => {
+  const items = Array.from({ length: 299 }, () => buildCardItem());
+
+  expect(findLimitMessage([...items, buildCardItem()], boneWax)).toBe(
+    "A card holds at most 300 items.",
+  );
+  expect(
+    findLimitMessage([...items, buildCardItem(boneWax)], boneWax),
+  ).toBeNull();
 });
 
 it("restores the previous items when an addition is reverted", () => {

@@ -121,6 +121,12 @@ describe("an ambiguous phrase", () => {
     );
   });
 
+  it("asks before adding the counterpart of another maker's suture", () => {
+    expect(getChoiceLabels("four oh biosyn P twelve")).toEqual([
+      "4-0 Monocryl, PS-2 ×1",
+    ]);
+  });
+
   it("shows five choices and counts the others", () => {
     const prompt = getPrompt("syringe");
 
