@@ -101,18 +101,12 @@ test("builds a card's items by voice alone", async ({ page, account }) => {
   ]);
 });
 
-test("scrolls to the end of a category, and back to the top for a search", async ({
-  page,
-}) => {
+test("jumps to a group, and back to the top for a search", async ({ page }) => {
   await clickButton(page, "Add items");
   await page.getByRole("radio", { name: "Drapes" }).click();
-  await getVisibleText(page, "OR towels").hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(getVisibleText(page, "Robotic column drape")).toBeInViewport({
-      timeout: 500,
-    });
-  }).toPass();
+  await clickButton(page, "Sheets and towels. Jump to a group");
+  await clickButton(page, "Equipment covers");
+  await expect(getVisibleText(page, "Mayo stand cover")).toBeInViewport();
 
   await page.getByRole("searchbox").fill("vicryl");
 

@@ -24,6 +24,8 @@ interface HandsFreeAdding {
   outcome: HandsFreeOutcome | null;
   /** Newest first. */
   history: readonly ItemAddition[];
+  /** Ambiguous phrases that the user spoke past. "Done" returns to each before it closes. */
+  unansweredPrompts: readonly ChoicePrompt[];
   runCommand: (command: VoiceCommand) => void;
 }
 
@@ -35,10 +37,20 @@ export function useHandsFreeAdding(
   const { haptics, screenWakeLock } = useServices();
   const [outcome, setOutcome] = useState<HandsFreeOutcome | null>(null);
   const [history, setHistory] = useState<readonly ItemAddition[]>([]);
+  const [unansweredPrompts, setUnansweredPrompts] = useState<ChoicePrompt[]>(
+    [],
+  );
 
   function showWarning(warning: HandsFreeOutcome): void {
     haptics.playWarning();
     setOutcome(warning);
+  }
+
+  function showPrompt(prompt: ChoicePrompt): void {
+    setUnansweredPrompts((current) =>
+      current.filter(({ phrase }) => phrase !== prompt.phrase),
+    );
+    showWarning({ type: "prompt", prompt });
   }
 
   function addItem(addition: ItemAddition): void {
@@ -65,21 +77,33 @@ export function useHandsFreeAdding(
       case "add":
         return addItem(command.addition);
       case "prompt":
-        return showWarning(command);
+        return showPrompt(command.prompt);
       case "undo":
         return undoLastAddition();
       case "skip":
         return setOutcome(null);
       case "done":
-        return onDone();
+        return unansweredPrompts[0]
+          ? showPrompt(unansweredPrompts[0])
+          : onDone();
     }
   }
 
-  const prompt = outcome?.type === "prompt" ? outcome.prompt : null;
+  function handlePhrase(phrase: string): void {
+    const command = parseVoiceCommand(
+      phrase,
+      outcome?.type === "prompt" ? outcome.prompt : null,
+    );
+    const { unansweredPrompt } = command;
+    if (unansweredPrompt)
+      setUnansweredPrompts((current) => [...current, unansweredPrompt]);
+    runCommand(command);
+  }
+
   const dictation = useDictation({
     isContinuous: true,
     silenceTimeoutMs: SILENCE_TIMEOUT_MS,
-    onPhrase: (phrase) => runCommand(parseVoiceCommand(phrase, prompt)),
+    onPhrase: handlePhrase,
   });
   const startListening = useEffectEvent(dictation.start);
   const isListening = dictation.status !== "idle";
@@ -90,5 +114,5 @@ export function useHandsFreeAdding(
     [isListening, screenWakeLock],
   );
 
-  return { dictation, outcome, history, runCommand };
+  return { dictation, outcome, history, unansweredPrompts, runCommand };
 }

@@ -16,9 +16,16 @@ const test = baseTest.extend({
 
 test("supply picker", async ({ page }) => {
   await clickButton(page, "Add items");
+  await page.getByRole("radio", { name: "Recent" }).click();
+  await capture(page, "picker-no-recents");
+  await page.getByRole("radio", { name: "Sutures" }).click();
   await clickButton(page, "Add 3-0 Vicryl, SH");
   await clickButton(page, "Add 3-0 Vicryl, SH");
   await capture(page, "picker", LARGE_TEXT);
+  await clickButton(page, /Jump to a group/);
+  await capture(page, "picker-groups");
+  await clickButton(page, "Non-absorbable · Silk");
+  await capture(page, "picker-after-jump");
   for (const [name, query] of [
     ["picker-search", "stirrups"],
     ["picker-closest", "acme bowel grasper"],
@@ -27,8 +34,6 @@ test("supply picker", async ({ page }) => {
     await page.getByRole("searchbox").fill(query);
     await capture(page, name);
   }
-  await page.getByRole("radio", { name: "Recent" }).click();
-  await capture(page, "picker-no-recents");
 });
 
 test("hands-free adding", async ({ page }) => {

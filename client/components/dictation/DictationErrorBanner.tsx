@@ -18,7 +18,7 @@ const ERROR_TEXTS: Record<
   unsupported: {
     title: "Dictation isn’t available",
     message:
-      "This phone can’t recognize speech without sending it away. You can still type.",
+      "This phone has no on-device speech recognition for its language. You can still type.",
   },
   "model-missing": {
     title: "Dictation needs a download",

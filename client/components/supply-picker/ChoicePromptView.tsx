@@ -5,9 +5,11 @@ import { View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
+import { QuantityBadge } from "@/components/cards/QuantityBadge";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { SectionTitle } from "@/components/SectionTitle";
+import { formatHold } from "@/lib/cards/cardItems";
 import { describeCounts } from "@/lib/supply-library/itemAdditions";
 import {
   type ChoicePrompt,
@@ -66,7 +68,8 @@ export function ChoicePromptView({
             key={index}
             aria-label={`Option ${index + 1}: ${addition.name}, ${describeCounts(addition)}`}
             title={addition.name}
-            subtitle={describeCounts(addition)}
+            subtitle={formatHold(addition)}
+            trailing={<QuantityBadge quantity={addition.quantity} />}
             leading={
               <View style={styles.number}>
                 <AppText variant="section" color="accentText" isCentered>
@@ -93,8 +96,8 @@ export function ChoicePromptView({
 const useStyles = createThemedStyles((colors) => ({
   heading: { gap: spacing.xs },
   number: {
-    minWidth: 44,
-    padding: spacing.sm,
+    minWidth: 36,
+    padding: spacing.xs,
     borderRadius: radii.field,
     backgroundColor: getTint(colors.accentFill),
   },

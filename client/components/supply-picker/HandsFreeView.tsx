@@ -7,6 +7,7 @@ import { StyleSheet, View } from "react-native";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
+import { ItemRow } from "@/components/cards/ItemRow";
 import { DictationFeedback } from "@/components/dictation/DictationFeedback";
 import { ListeningIndicator } from "@/components/dictation/ListeningIndicator";
 import { ListGroup } from "@/components/ListGroup";
@@ -15,11 +16,10 @@ import { Panel } from "@/components/Panel";
 import { SectionTitle } from "@/components/SectionTitle";
 import { useHandsFreeAdding } from "@/hooks/useHandsFreeAdding";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
-import { describeCounts } from "@/lib/supply-library/itemAdditions";
+import { toCardItem } from "@/lib/supply-library/itemAdditions";
 import { spacing, useColors } from "@/theme";
 
 import { HandsFreeOutcomeView } from "./HandsFreeOutcomeView";
-import { PacketColorBar } from "./PacketColorBar";
 
 interface HandsFreeViewProps {
   additions: ItemAdditions;
@@ -33,10 +33,8 @@ export function HandsFreeView({
   onDone,
 }: HandsFreeViewProps): ReactElement {
   const colors = useColors();
-  const { dictation, outcome, history, runCommand } = useHandsFreeAdding(
-    additions,
-    onDone,
-  );
+  const { dictation, outcome, history, unansweredPrompts, runCommand } =
+    useHandsFreeAdding(additions, onDone);
   return (
     <>
       <BottomSheetScrollView>
@@ -55,18 +53,30 @@ export function HandsFreeView({
             </Panel>
           )}
           <HandsFreeOutcomeView outcome={outcome} onCommand={runCommand} />
+          {unansweredPrompts.length > 0 && (
+            <>
+              <SectionTitle variant="overline" title="Not added yet" />
+              <ListGroup>
+                {unansweredPrompts.map((prompt) => (
+                  <ListRow
+                    key={prompt.phrase}
+                    title={`“${prompt.phrase}”`}
+                    subtitle="Needs a choice"
+                    hasChevron
+                    onPress={() => runCommand({ type: "prompt", prompt })}
+                  />
+                ))}
+              </ListGroup>
+            </>
+          )}
           {history.length > 0 && (
             <SectionTitle variant="overline" title="Added by voice" />
           )}
           <ListGroup>
             {history.map((addition, index) => (
-              <ListRow
+              <ItemRow
                 key={history.length - index}
-                title={addition.name}
-                subtitle={describeCounts(addition)}
-                leading={
-                  <PacketColorBar libraryItemId={addition.libraryItemId} />
-                }
+                item={toCardItem(addition, String(index))}
               />
             ))}
           </ListGroup>

@@ -20,7 +20,7 @@ import { spacing } from "@/theme";
 
 import { LibraryList } from "./LibraryList";
 
-const FILTER_OPTIONS: { value: PickerFilter | null; label: string }[] = [
+const FILTER_OPTIONS: { value: PickerFilter; label: string }[] = [
   { value: "recent", label: "Recent" },
   ...LIBRARY_CATEGORIES.map((value) => ({
     value,
@@ -30,7 +30,7 @@ const FILTER_OPTIONS: { value: PickerFilter | null; label: string }[] = [
 
 interface LibraryBrowserProps {
   initialKind: ItemKind | null;
-  initialRecentIds: readonly string[];
+  latestRecentIds: readonly string[];
   additions: ItemAdditions;
   onCustomItem: (name: string, kind: ItemKind) => void;
   onStartHandsFree: () => void;
@@ -38,13 +38,13 @@ interface LibraryBrowserProps {
 
 export function LibraryBrowser({
   initialKind,
-  initialRecentIds,
+  latestRecentIds,
   additions,
   onCustomItem,
   onStartHandsFree,
 }: LibraryBrowserProps): ReactElement {
-  // Rows must not move between two taps, so the order of recent items is fixed at mount.
-  const [recentIds] = useState(initialRecentIds);
+  // Rows must not move between two taps, so the order of recent items changes only with the filter.
+  const [recentIds, setRecentIds] = useState(latestRecentIds);
   const [selectedFilter, setSelectedFilter] = useState<PickerFilter | null>(
     initialKind === "medication" ? null : initialKind,
   );
@@ -60,7 +60,8 @@ export function LibraryBrowser({
       ? buildBrowseRows(filter, recentIds)
       : buildSearchRows(query, selectedCategory);
 
-  function selectFilter(nextFilter: PickerFilter | null): void {
+  function selectFilter(nextFilter: PickerFilter): void {
+    setRecentIds(latestRecentIds);
     setSelectedFilter(nextFilter);
     setSearchText("");
   }
@@ -74,12 +75,14 @@ export function LibraryBrowser({
           value={searchText}
           onChangeText={setSearchText}
         />
-        <ChipBar
-          label="Category"
-          options={FILTER_OPTIONS}
-          value={query === "" ? filter : null}
-          onChange={selectFilter}
-        />
+        {query === "" && (
+          <ChipBar
+            label="Category"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={selectFilter}
+          />
+        )}
       </View>
       <LibraryList
         rows={rows}
@@ -87,23 +90,24 @@ export function LibraryBrowser({
         filter={filter}
         additions={additions}
       />
-      <BottomBar
-        secondary={
+      <BottomBar>
+        <View style={styles.buttons}>
           <Button
             variant="secondary"
             icon={Plus}
             label="Custom item"
+            style={styles.button}
             onPress={() =>
               onCustomItem(searchText.trim(), selectedCategory ?? "supply")
             }
           />
-        }
-      >
-        <Button
-          icon={AudioLines}
-          label="Hands-free"
-          onPress={onStartHandsFree}
-        />
+          <Button
+            icon={AudioLines}
+            label="Hands-free"
+            style={styles.button}
+            onPress={onStartHandsFree}
+          />
+        </View>
       </BottomBar>
     </>
   );
@@ -115,4 +119,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

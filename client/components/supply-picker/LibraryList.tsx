@@ -14,9 +14,11 @@ import {
   type PickerFilter,
   type PickerRow,
 } from "@/lib/supply-library/pickerRows";
+import { showMenu } from "@/stores/overlayStore";
 import { spacing } from "@/theme";
 
 import { LibraryItemRow } from "./LibraryItemRow";
+import { SectionJumpHeader } from "./SectionJumpHeader";
 
 interface LibraryListProps {
   rows: readonly PickerRow[];
@@ -38,9 +40,25 @@ export function LibraryList({
     listRef.current?.scrollToTop({ animated: false });
   }, [query, filter]);
 
+  const sections = rows.flatMap((row, index) =>
+    row.type === "header" ? { title: row.title, index } : [],
+  );
+
+  function showSectionMenu(): void {
+    showMenu({
+      title: "Jump to",
+      actions: sections.map(({ title, index }) => ({
+        label: title,
+        onPress: () => listRef.current?.scrollToIndex({ index }),
+      })),
+    });
+  }
+
   function renderRow({ item: row }: { item: PickerRow }): ReactElement {
     if (row.type === "header") {
-      return (
+      return sections.length > 1 ? (
+        <SectionJumpHeader title={row.title} onPress={showSectionMenu} />
+      ) : (
         <View style={styles.header}>
           <SectionTitle variant="overline" title={row.title} />
         </View>

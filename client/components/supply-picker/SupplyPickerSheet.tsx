@@ -50,7 +50,7 @@ export function SupplyPickerSheet({
       {!isHandsFree && recentIds && (
         <LibraryBrowser
           initialKind={initialKind}
-          initialRecentIds={recentIds}
+          latestRecentIds={recentIds}
           additions={additions}
           onCustomItem={onCustomItem}
           onStartHandsFree={() => setIsHandsFree(true)}

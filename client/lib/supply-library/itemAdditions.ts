@@ -1,3 +1,4 @@
+import { formatHold } from "@/lib/cards/cardItems";
 import { type CardItem, ITEM_LIMIT_MESSAGE } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { LIMITS } from "@/lib/limits";
@@ -21,6 +22,10 @@ export function createAddition(
     quantity,
     holdQuantity,
   };
+}
+
+export function toCardItem(addition: ItemAddition, id: string): CardItem {
+  return { ...addition, id, dose: null, note: null, labelSetId: null };
 }
 
 /** Returns the first of `items` that `addition` would increase. */
@@ -59,10 +64,7 @@ export function applyAddition(
   if (findLimitMessage(items, addition)) return items;
   const cardItem = findCardItem(items, addition);
   if (!cardItem) {
-    return [
-      ...items,
-      { ...addition, id: newItemId, dose: null, note: null, labelSetId: null },
-    ];
+    return [...items, toCardItem(addition, newItemId)];
   }
   const quantity = cardItem.quantity + addition.quantity;
   const holdQuantity = cardItem.holdQuantity + addition.holdQuantity;
@@ -101,9 +103,7 @@ export function countAddedItems(
   ).length;
 }
 
-/** Returns "×2", "×1 · hold" or "×3 · 1 on hold". */
-export function describeCounts({ quantity, holdQuantity }: ItemCounts): string {
-  const holdText =
-    holdQuantity === quantity ? "hold" : `${holdQuantity} on hold`;
-  return joinDetails(`×${quantity}`, holdQuantity > 0 && holdText);
+/** Returns the quantity, then the hold if there is one. */
+export function describeCounts(counts: ItemCounts): string {
+  return joinDetails(`×${counts.quantity}`, formatHold(counts));
 }

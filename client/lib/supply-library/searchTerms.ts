@@ -19,7 +19,7 @@ const UNIT_PATTERNS = Object.entries(UNIT_SPELLINGS).map(
 const UNITS = new Set(Object.keys(UNIT_SPELLINGS));
 
 const STOP_WORDS = new Set(
-  "a an and or the of on in for with w x no number size each ea".split(" "),
+  "a an and or the of on in for with w x number size each ea".split(" "),
 );
 
 const SYNONYMS = new Map([
@@ -58,6 +58,7 @@ function normalizeSizes(text: string): string {
   const textWithSizes = text
     .replace(/(\d) ?["”″]/g, "$1 inch ")
     .replace(/°/g, " degree ")
+    .replace(/\bno\.? ?(?=\d)/g, "")
     .replace(/(?<![\d.])(\d) ?(?:l|lit(?:er|re)s?)\b(?![ -]hook)/g, "$1000 ml")
     .replace(/(^| )\.(?=\d)/g, "$10.")
     .replace(/(\d)[ -]1\/2\b/g, "$1.5")

@@ -114,9 +114,12 @@ function findExactCandidate(candidates: Candidate[]): Candidate | undefined {
 /** Finds the library items that `text` can mean. It must be the output of `convertSpokenNumbers`. */
 export function findSpokenItems(text: string): SpokenItemResult {
   const allCandidates = findCandidatesOfAllVariants(text);
-  const completeCandidates = allCandidates.filter(
-    ({ isComplete }) => isComplete,
-  );
+  const completeCandidates = allCandidates
+    .filter(({ isComplete }) => isComplete)
+    .sort(
+      (first, second) =>
+        Number(second.hasWholeName) - Number(first.hasWholeName),
+    );
   const toAddition = (candidate: Candidate): ItemAddition =>
     createAddition(candidate.item, candidate);
 

@@ -91,5 +91,5 @@ export function interpretQuantities(text: string): PhraseInterpretation[] {
   const [remainder, applyHoldClause] = splitHoldClause(joinNeedleCodes(text));
   return splitQuantity(remainder)
     .map(({ quantity, query }) => ({ ...applyHoldClause(quantity), query }))
-    .filter(({ quantity }) => quantity > 0);
+    .filter(({ quantity, query }) => quantity > 0 && /\p{L}/u.test(query));
 }

@@ -53,19 +53,33 @@ function convertNumberWords(text: string): string {
     );
 }
 
+/** Applied in order, after number words have become digits. */
+const IDIOMS: [pattern: RegExp, replacement: string][] = [
+  [/(\d) point oh?\b/g, "$1.0"],
+  [/(?:(\d) )?\bpoint (?=\d)/g, "$1."],
+  [/(\d)(?: and a half\b| ?½)/g, "$1.5"],
+  [/\bhalf(?: an)?[ -]inch/g, "0.5 inch"],
+  [/\bquarter[ -]inch/g, "0.25 inch"],
+  [/\bby fours\b/g, "by 4"],
+  [/\bby twos\b/g, "by 2"],
+  [/(\d ?(?:x|by) ?\d+)'?s\b/g, "$1"],
+  [/\ba couple(?: of)?\b/g, "2 of"],
+  [/\ba dozen\b/g, "12 of"],
+  [/\ba pair of /g, ""],
+  [/\bdouble (?:oh?|0)\b/g, "2-0"],
+  [/\btriple (?:oh?|0)\b/g, "3-0"],
+  [/\b(?:you are|your|you['’]re) (?=\d)/g, "ur-"],
+  [SPOKEN_SUTURE_SIZE_PATTERN, "$1-0"],
+  // A recognizer writes "two fifteen" as a time or as one number.
+  [/\b(\d{1,2}):(\d\d)\b/g, "$1 $2"],
+  [/\b([1-9])([12]\d)(?= blade)/g, "$1 $2"],
+];
+
 /** Returns `text` in lower case with its numbers as digits: "Two three oh" becomes "2 3-0". */
 export function convertSpokenNumbers(text: string): string {
-  return (
-    convertNumberWords(text.toLowerCase().replace(/\s+/g, " ").trim())
-      .replace(/(\d) point (?=\d)/g, "$1.")
-      .replace(/(\d) point oh?\b/g, "$1.0")
-      .replace(/(\d)(?: and a half\b| ?½)/g, "$1.5")
-      .replace(/\bhalf(?: an)?[ -]inch/g, "1/2 inch")
-      .replace(/\bquarter[ -]inch/g, "1/4 inch")
-      .replace(/\b(?:you are|your|you['’]re) (?=\d)/g, "ur-")
-      .replace(SPOKEN_SUTURE_SIZE_PATTERN, "$1-0")
-      // A recognizer writes "two fifteen" as a time.
-      .replace(/\b(\d{1,2}):(\d\d)\b/g, "$1 $2")
+  return IDIOMS.reduce(
+    (result, [pattern, replacement]) => result.replace(pattern, replacement),
+    convertNumberWords(text.toLowerCase().replace(/\s+/g, " ").trim()),
   );
 }
 

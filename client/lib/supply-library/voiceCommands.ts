@@ -1,7 +1,7 @@
 import { LIMITS } from "@/lib/limits";
 
 import type { ItemAddition } from "./itemAdditions";
-import { getSearchTerms, joinNeedleCodes } from "./searchTerms";
+import { getSearchTerms, isNumericTerm, joinNeedleCodes } from "./searchTerms";
 import { findSpokenItems } from "./spokenItems";
 import { interpretQuantities } from "./spokenQuantities";
 import { convertSpokenNumbers } from "./spokenSizes";
@@ -43,6 +43,11 @@ export type VoiceCommand =
   | { type: "add"; addition: ItemAddition }
   | { type: "prompt"; prompt: ChoicePrompt };
 
+type ParsedVoiceCommand = VoiceCommand & {
+  /** The prompt on screen, if the phrase moved on to something else. */
+  unansweredPrompt?: ChoicePrompt;
+};
+
 function normalizePhrase(phrase: string): string {
   const words = phrase
     .toLowerCase()
@@ -55,7 +60,7 @@ function normalizePhrase(phrase: string): string {
 /** Returns `phrase` as a custom supply, or null if it names nothing. */
 export function createCustomAddition(phrase: string): ItemAddition | null {
   const interpretation = interpretQuantities(normalizePhrase(phrase)).at(-1);
-  if (!interpretation?.query) return null;
+  if (!interpretation) return null;
   const { query, ...counts } = interpretation;
   const name =
     query.charAt(0).toUpperCase() + query.slice(1, LIMITS.itemNameLength);
@@ -63,8 +68,10 @@ export function createCustomAddition(phrase: string): ItemAddition | null {
 }
 
 function parseItemPhrase(phrase: string): VoiceCommand {
-  const { matchType, candidates } = findSpokenItems(normalizePhrase(phrase));
-  if (matchType === "exact" && candidates[0])
+  const text = normalizePhrase(phrase);
+  const { matchType, candidates } = findSpokenItems(text);
+  const isNegated = text.startsWith("no ");
+  if (matchType === "exact" && candidates[0] && !isNegated)
     return { type: "add", addition: candidates[0] };
 
   const choices = candidates.slice(0, MAX_CHOICE_COUNT);
@@ -135,11 +142,18 @@ function parseAnswer(text: string, prompt: ChoicePrompt): VoiceCommand | null {
   return parseChoice(text, prompt) ?? parseRefinement(text, prompt);
 }
 
+function isRestatement(text: string, prompt: ChoicePrompt): boolean {
+  const terms = getSearchTerms(text);
+  return getSearchTerms(normalizePhrase(prompt.phrase)).every(
+    (term) => isNumericTerm(term) || terms.includes(term),
+  );
+}
+
 /** Returns what a hands-free `phrase` asks for. `prompt` is the choice on screen, if any. */
 export function parseVoiceCommand(
   phrase: string,
   prompt: ChoicePrompt | null,
-): VoiceCommand {
+): ParsedVoiceCommand {
   const boundedPhrase = phrase.slice(0, LIMITS.itemNameLength);
   const text = normalizePhrase(boundedPhrase);
   const [keyword] =
@@ -147,7 +161,11 @@ export function parseVoiceCommand(
   // The phrase behind a prompt added nothing, so undoing it must not remove an earlier item.
   if (keyword === "undo" && prompt) return { type: "skip" };
   if (keyword) return { type: keyword };
-  return (
-    (prompt && parseAnswer(text, prompt)) ?? parseItemPhrase(boundedPhrase)
-  );
+  const answer = prompt && parseAnswer(text, prompt);
+  if (answer) return answer;
+
+  const command = parseItemPhrase(boundedPhrase);
+  return prompt && !prompt.isPartial && !isRestatement(text, prompt)
+    ? { ...command, unansweredPrompt: prompt }
+    : command;
 }

@@ -1,3 +1,4 @@
+import { LIBRARY_ITEMS } from "../libraryItems";
 import { parseVoiceCommand } from "../voiceCommands";
 
 function getPrompt(phrase, previousPrompt = null) {
@@ -58,6 +59,11 @@ describe("an unambiguous phrase", () => {
     ["two fifteen blades", "#15 blade", 2, 0],
     ["2:15 blades", "#15 blade", 2, 0],
     ["hold number eleven blade", "#11 blade", 1, 1],
+    ["215 blades", "#15 blade", 2, 0],
+    ["a dozen laps", "Lap sponge, 18x18", 12, 0],
+    ["a couple of peanuts", "Peanut sponge", 2, 0],
+    ["double oh silk ties", "2-0 Silk ties", 1, 0],
+    ["two half inch steri strips", "Steri-Strips, 1/2 in", 2, 0],
     ["ten laps", "Lap sponge, 18x18", 10, 0],
     ["twenty lap sponges", "Lap sponge, 18x18", 20, 0],
     ["three five millimeter trocars", "Trocar, 5 mm", 3, 0],
@@ -104,6 +110,7 @@ describe("an ambiguous phrase", () => {
     "monocryl on a TF",
     "Foley catheter",
     "two trocars",
+    "two four by fours",
     "Ioban",
     "ten blades",
     "five millimeter laparoscope",
@@ -143,6 +150,8 @@ describe("an ambiguous phrase", () => {
 
   it.each([
     "thank you",
+    "no bone wax",
+    "no three oh silk ties",
     "yes",
     "what time is lunch",
     "shower",
@@ -180,6 +189,17 @@ describe("an answer to a prompt", () => {
     });
   });
 
+  it.each([
+    ["bone wax", true],
+    ["two three oh vicryl SH", false],
+  ])("after %s, leaves the prompt unanswered: %s", (phrase, isUnanswered) => {
+    const prompt = getPrompt("three oh vicryl");
+
+    expect(parseVoiceCommand(phrase, prompt).unansweredPrompt === prompt).toBe(
+      isUnanswered,
+    );
+  });
+
   it("asks again when the number is also the size of another choice", () => {
     expect(getPrompt("four", getPrompt("ace wrap")).ambiguousNumber).toBe(4);
   });
@@ -215,3 +235,21 @@ it.each([
 ])("parses %j as the keyword %s", (phrase, type) => {
   expect(parseVoiceCommand(phrase, null)).toEqual({ type });
 });
+
+it.each([
+  ["", 1],
+  ["two ", 2],
+  ["ten ", 10],
+])(
+  "adds no other item or quantity for any library name after %j",
+  (prefix, quantity) => {
+    const mismatches = LIBRARY_ITEMS.flatMap(({ name }) => {
+      const { addition } = parseVoiceCommand(prefix + name, null);
+      const isCorrect =
+        !addition || (addition.name === name && addition.quantity === quantity);
+      return isCorrect ? [] : `${name}: ${addition.name} ×${addition.quantity}`;
+    });
+
+    expect(mismatches).toEqual([]);
+  },
+);
