@@ -86,3 +86,11 @@ def test_retried_download_counts_once(premium_client):
 
     assert download_template(premium_client, template, card["id"]).json == card
     assert premium_client.get(f"/templates/{template['id']}").json["downloads"] == 1
+
+
+def test_only_the_author_withdraws_a_template(client, premium_client):
+    path = f"/templates/{publish_template(premium_client)['id']}"
+
+    responses = [client.delete(path), premium_client.delete(path), client.get(path)]
+
+    assert [response.status_code for response in responses] == [403, 204, 404]

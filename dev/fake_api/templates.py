@@ -4,7 +4,7 @@ from flask import Blueprint
 
 from dev.fake_api.senders import get_user, require_paid_sender
 from dev.fake_api.store import StoredTemplate, get_store
-from scrubset.api import api_operation
+from scrubset.api import NO_CONTENT, NoContent, api_operation
 from scrubset.card_templates.card_copy import build_card_record, build_downloaded_card
 from scrubset.card_templates.queries import TemplateNotFoundError
 from scrubset.card_templates.schemas import (
@@ -65,6 +65,15 @@ def publish_template(json: PublishTemplateRequest) -> TemplateResponse:
 @api_operation({200: TemplateResponse})
 def get_template(template_id: UUID) -> TemplateResponse:
     return _build_response(_require_template(template_id))
+
+
+@blueprint.delete("/<uuid:template_id>")
+@api_operation({204: None})
+def withdraw_template(template_id: UUID) -> NoContent:
+    if _require_template(template_id).author_id != get_user().id:
+        raise ApiError(403, "not_template_author", f"Only the author may withdraw {template_id}")
+    del get_store().templates[template_id]
+    return NO_CONTENT
 
 
 @blueprint.post("/<uuid:template_id>/download")
