@@ -2,7 +2,7 @@ import { getSearchWords } from "@/lib/searchText";
 
 const MAX_ALIAS_LENGTH = 40;
 
-export interface AliasMatch<Value> {
+interface AliasMatch<Value> {
   value: Value;
   /** The alias's index in its list. A lower rank is a more specific name. */
   rank: number;

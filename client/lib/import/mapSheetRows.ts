@@ -38,49 +38,56 @@ export function* mapSheetRows(
     ? sheet.rows[sheet.headerIndex]?.cells
     : undefined;
   let inheritedValues: RowValues = {};
-  let labelledValues: RowValues = {};
-  let pendingLabelledValues = readTitleRows(sheet, layout);
+  // A heading is a run of label rows. It applies to the rows below it, up to the next heading.
+  let headingValues = readTitleRows(sheet, layout);
+  let isInHeading = true;
 
   for (const { rowNumber, cells } of getDataRows(sheet, layout)) {
     if (isRepeatedHeader(cells, headers) || isTotalRow(cells)) continue;
-    const labelRowValues = readLabelRow(cells);
-    if (labelRowValues) {
-      pendingLabelledValues = { ...pendingLabelledValues, ...labelRowValues };
+    const labelledValues = readLabelRow(cells);
+    if (labelledValues && (isInHeading || isCardStart(labelledValues))) {
+      headingValues = {
+        ...(isInHeading ? headingValues : {}),
+        ...labelledValues,
+      };
+      isInHeading = true;
       continue;
     }
-    // A block of label rows applies to the rows below it, up to the next block.
-    if (pendingLabelledValues) {
-      labelledValues = pendingLabelledValues;
-      inheritedValues = inheritValues(inheritedValues, labelledValues);
-      pendingLabelledValues = null;
-    }
-    const sectionTitle = readSectionTitle(cells);
-    const ownValues = sectionTitle
-      ? { kind: sectionTitle }
-      : mapCells(cells, layout);
+    if (isInHeading)
+      inheritedValues = inheritValues(inheritedValues, headingValues);
+    isInHeading = false;
+
+    const sectionValues = readSectionRow(cells);
+    const ownValues =
+      labelledValues ?? sectionValues ?? mapCells(cells, layout);
     inheritedValues = inheritValues(inheritedValues, ownValues);
-    if (sectionTitle || Object.keys(ownValues).length === 0) continue;
+    if (sectionValues || Object.keys(ownValues).length === 0) continue;
     yield {
       rowNumber,
-      values: { ...labelledValues, ...ownValues, ...inheritedValues },
-      overflowCells: cells.filter(
-        (cell, index) =>
-          cell !== "" &&
-          index >= (headers ?? cells).length &&
-          !layout.fields[index],
-      ),
+      values: { ...headingValues, ...ownValues, ...inheritedValues },
+      overflowCells:
+        headers && !labelledValues
+          ? getOverflowCells(cells, headers, layout)
+          : [],
     };
   }
+}
 
-  // Label rows below the table belong to its last card.
-  const lastRow = sheet.rows.at(-1);
-  if (pendingLabelledValues && lastRow) {
-    const values = {
-      ...inheritedValues,
-      ...pendingLabelledValues,
-    };
-    yield { rowNumber: lastRow.rowNumber, values, overflowCells: [] };
-  }
+function isCardStart(values: RowValues): boolean {
+  return (
+    "surgeonName" in values || "procedure" in values || "cardNumber" in values
+  );
+}
+
+function getOverflowCells(
+  cells: readonly string[],
+  headers: readonly string[],
+  layout: ColumnLayout,
+): string[] {
+  return cells.filter(
+    (cell, index) =>
+      cell !== "" && index >= headers.length && !layout.fields[index],
+  );
 }
 
 function mapCells(cells: readonly string[], layout: ColumnLayout): RowValues {
@@ -118,18 +125,14 @@ function getInheritedFields(
     : FIELDS_INHERITED_WITHIN_CARD;
 }
 
-function readTitleRows(
-  sheet: PlannedSheet,
-  layout: ColumnLayout,
-): RowValues | null {
+function readTitleRows(sheet: PlannedSheet, layout: ColumnLayout): RowValues {
   const titleRows = layout.hasHeader
     ? sheet.rows.slice(0, sheet.headerIndex)
     : [];
-  const values = titleRows.reduce<RowValues>(
-    (result, row) => ({ ...result, ...readLabelledValues(row.cells).values }),
+  return titleRows.reduce<RowValues>(
+    (values, row) => ({ ...values, ...readLabelledValues(row.cells).values }),
     {},
   );
-  return Object.keys(values).length > 0 ? values : null;
 }
 
 function readLabelRow(cells: readonly string[]): RowValues | null {
@@ -139,9 +142,9 @@ function readLabelRow(cells: readonly string[]): RowValues | null {
   return isComplete ? values : null;
 }
 
-function readSectionTitle(cells: readonly string[]): string | null {
+function readSectionRow(cells: readonly string[]): RowValues | null {
   const [text, otherText] = cells.filter(Boolean);
-  return text && !otherText && findRowKind(text) ? text : null;
+  return text && !otherText && findRowKind(text) ? { kind: text } : null;
 }
 
 function isTotalRow(cells: readonly string[]): boolean {

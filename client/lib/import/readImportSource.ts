@@ -13,7 +13,7 @@ const WORKBOOK_NAME_PATTERN = /\.xls[xm]$/i;
 const UNSUPPORTED_NAME_PATTERN = /\.(xlsb?|ods|numbers|docx?|rtf|pdf|zip)$/i;
 const DECODE_CHUNK_BYTE_COUNT = 64 * 1024;
 
-export interface ImportFile {
+interface ImportFile {
   name: string;
   byteCount: number;
   readBytes(): Promise<Uint8Array>;

@@ -43,19 +43,26 @@ it("splits cards that are stacked on one sheet, without mixing their fields", as
     "Alert: Latex-free",
     "Item,Qty",
     "Mesh,1",
-    "Gloves: 8",
+    "Notes: Call first",
     "Procedure: Lap chole",
+    "Gloves: 8",
     "Item,Qty",
     "Trocar,3",
   );
 
   expect(cards).toMatchObject([
-    { procedure: "Hernia", alertText: "Latex-free", gloveSize: null },
+    {
+      procedure: "Hernia",
+      alertText: "Latex-free",
+      gloveSize: null,
+      notes: "Call first",
+    },
     {
       procedure: "Lap chole",
       surgeonName: "Dr. Rivera",
       alertText: null,
       gloveSize: "8",
+      notes: "",
     },
   ]);
 });
