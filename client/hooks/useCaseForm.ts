@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type RefObject, useEffect, useRef } from "react";
-import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import {
   type Control,
   type FieldErrors,
@@ -8,6 +7,7 @@ import {
   type UseFormReturn,
   useFormState,
 } from "react-hook-form";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 
 import {
   type CaseDraft,

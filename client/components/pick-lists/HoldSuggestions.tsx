@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
-import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { useHoldSuggestions } from "@/hooks/useHoldSuggestions";
+import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { showUndoToast } from "@/stores/overlayStore";
 import { setHoldQuantity } from "@/stores/pickActions";
 

@@ -13,8 +13,8 @@ import {
   buildMilestone,
   buildRoomMilestones,
 } from "@test/factories/cases";
-import { pickDateTime } from "@test/pickDateTime";
 import { fillField, pressButton } from "@test/interactions";
+import { pickDateTime } from "@test/pickDateTime";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");

@@ -5,8 +5,8 @@ import { getStoredCases, renderCaseDetail } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCompletedCase } from "@test/factories/cases";
-import { renderApp } from "@test/renderApp";
 import { pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");

@@ -16,8 +16,8 @@ import {
 import { setUpClock } from "@test/clock";
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCase } from "@test/factories/cases";
-import { renderApp } from "@test/renderApp";
 import { pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");

@@ -16,11 +16,11 @@ import {
   buildCompletedCase,
   buildRoomMilestones,
 } from "@test/factories/cases";
+import { buildMembership, buildTeam } from "@test/factories/teams";
+import { fillField, pressButton } from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { setServerTeams } from "@test/renderAccount";
 import { restartApp } from "@test/renderApp";
-import { buildMembership, buildTeam } from "@test/factories/teams";
-import { fillField, pressButton } from "@test/interactions";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");

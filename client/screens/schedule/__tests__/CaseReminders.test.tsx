@@ -11,9 +11,9 @@ import {
 import { setUpClock } from "@test/clock";
 import { buildCase } from "@test/factories/cases";
 import type { FakeServices } from "@test/fakes/fakeServices";
+import { pressButton } from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { renderApp } from "@test/renderApp";
-import { pressButton } from "@test/interactions";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");

@@ -8,8 +8,8 @@ import {
 } from "@test/caseScreens";
 import { setClock, setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { pickDateTime } from "@test/pickDateTime";
 import { pressButton } from "@test/interactions";
+import { pickDateTime } from "@test/pickDateTime";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
 setUpTimeZone("UTC");

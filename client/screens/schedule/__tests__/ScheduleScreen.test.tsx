@@ -3,9 +3,9 @@ import { screen } from "@testing-library/react-native";
 import { findButton, renderSchedule, selectOption } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { renderApp } from "@test/renderApp";
 import { createFakeApi } from "@test/fakes/fakeApi";
 import { pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
 describe.each(["Pacific/Auckland", "Pacific/Honolulu"])("in %s", (timeZone) => {
