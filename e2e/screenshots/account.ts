@@ -79,6 +79,8 @@ test("upgrade", async ({ account, openDevice }) => {
     await capture(page, `upgrade-${result}`);
   }
 
+  // Otherwise a live update delivers the plan before the restore does.
+  await page.route("**/sync/pull*", (route) => route.abort());
   await setPlan(account, "premium");
   await clickButton(page, "Restore purchases");
   await page.getByText("Your plan is restored").waitFor();
