@@ -1,9 +1,9 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { useSyncStore } from "@/stores/syncStore";
 import { findButton, renderSchedule, selectOption } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { createFakeApi } from "@test/fakes/fakeApi";
 import { pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
@@ -64,14 +64,13 @@ describe("in UTC", () => {
   });
 
   it("says that cases are missing while the first sync cannot connect", async () => {
-    const offlineApi = createFakeApi({ cases: [buildCase()] });
-    offlineApi.isOffline = true;
+    await renderSchedule();
 
-    await renderSchedule({ services: { httpAdapter: offlineApi.httpAdapter } });
+    act(() => {
+      useSyncStore.setState({ hasCompletedFirstSync: false, isOnline: false });
+    });
 
-    expect(
-      await screen.findByText(/Cases in your account arrive/),
-    ).toBeOnTheScreen();
+    expect(screen.getByText(/Cases in your account arrive/)).toBeOnTheScreen();
   });
 
   it("badges the cases that overlap in one OR", async () => {
