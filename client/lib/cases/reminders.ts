@@ -6,6 +6,7 @@ import type { DateFormat } from "@/lib/dateFormat";
 import { formatDuration } from "@/lib/formatDuration";
 import { joinDetails } from "@/lib/joinDetails";
 
+import { getCaseInterval } from "./caseInterval";
 import type { Case, CaseDetails, CaseRecords } from "./caseSchema";
 import { formatOperatingRoom } from "./operatingRoom";
 import { findActiveCases } from "./upcomingCases";
@@ -51,19 +52,25 @@ function buildReminder(
   };
 }
 
-/** Returns the soonest reminders after `now` of the cases that have not started. */
+/**
+ * Returns the soonest reminders of the unstarted cases that start after `now`. An overdue
+ * one stays listed, because an inexact Android alarm can still be pending after `fireAt`.
+ */
 export function planReminders(
   records: CaseRecords,
   now: Date,
   dateFormat: DateFormat,
 ): Reminder[] {
-  return findActiveCases(records, "scheduled")
+  const candidates = findActiveCases(records, "scheduled")
+    .filter((candidate) => getCaseInterval(candidate).start > now.getTime())
     .flatMap((surgicalCase) => {
       const fireAt = getReminderTime(surgicalCase);
-      return fireAt && fireAt > now ? [{ surgicalCase, fireAt }] : [];
+      return fireAt ? [{ surgicalCase, fireAt }] : [];
     })
-    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime())
-    .slice(0, MAX_REMINDER_COUNT)
+    .sort((first, second) => first.fireAt.getTime() - second.fireAt.getTime());
+  const overdueCount = candidates.filter(({ fireAt }) => fireAt <= now).length;
+  return candidates
+    .slice(0, overdueCount + MAX_REMINDER_COUNT)
     .map(({ surgicalCase, fireAt }) =>
       buildReminder(surgicalCase, fireAt, dateFormat),
     );

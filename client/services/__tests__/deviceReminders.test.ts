@@ -96,6 +96,20 @@ describe("replaceAll", () => {
     expect(getScheduledCaseIds()).toEqual(["future"]);
   });
 
+  it("keeps a pending notification whose time has passed", async () => {
+    const reminders = createDeviceReminders();
+    const reminder = buildReminder("delayed");
+    await reminders.replaceAll([reminder]);
+    const nowSpy = jest
+      .spyOn(Date, "now")
+      .mockReturnValue(reminder.fireAt.getTime() + 1);
+
+    await reminders.replaceAll([reminder]);
+    nowSpy.mockRestore();
+
+    expect(getScheduledCaseIds()).toEqual(["delayed"]);
+  });
+
   it("applies the last of two overlapping calls", async () => {
     const reminders = createDeviceReminders();
 

@@ -49,9 +49,17 @@ it.each([
   ["is cancelled", { status: "cancelled" }],
   ["is completed", { status: "completed" }],
   ["is deleted", { deletedAt: NOW.toISOString() }],
-  ["is past its reminder time", { startAt: "2027-01-11T06:15:00.000Z" }],
+  ["is past its start", { startAt: "2027-01-11T05:59:00.000Z" }],
 ] as const)("skips a case that %s", (_name, overrides) => {
   expect(planFor([buildCase({ reminderMin: 30, ...overrides })])).toEqual([]);
+});
+
+it("keeps an overdue reminder, whose alarm can still be pending", () => {
+  const startAt = "2027-01-11T06:15:00.000Z";
+
+  expect(planFor([buildCase({ reminderMin: 30, startAt })])).toMatchObject([
+    { fireAt: new Date("2027-01-11T05:45:00.000Z") },
+  ]);
 });
 
 it("skips a case that started early", () => {
