@@ -1,11 +1,14 @@
-import { millisecondsInHour } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
+
+import { isLoggedCase } from "@/lib/case-log/logEntries";
 
 import { compareStartAscending, getCaseInterval } from "./caseInterval";
 import type { Case, CaseRecords } from "./caseSchema";
 import { getCaseStatus, isActiveStatus } from "./caseStatus";
 import { isWithinMilestoneWindow } from "./milestoneTime";
+import { getTimeline } from "./timeline";
 
-/** How long after its planned end an unstarted case still counts as delayed, not skipped. */
+/** An unstarted case counts as delayed, not skipped, for this long after its planned end or an earlier case's last milestone. */
 const MAX_DELAY_MS = 2 * millisecondsInHour;
 
 /** Returns the non-deleted cases with `status`, earliest first. */
@@ -24,15 +27,36 @@ export function findActiveCases(
     .sort(compareStartAscending);
 }
 
+/** Returns the latest planned start of the completed cases with a milestone after `cutoffTime`. */
+function findLastCompletedStart(
+  { cases, milestonesByCaseId }: CaseRecords,
+  cutoffTime: number,
+): number | undefined {
+  return Array.from(cases.values())
+    .filter(
+      (candidate) =>
+        getCaseInterval(candidate).end > cutoffTime - millisecondsInDay &&
+        isLoggedCase(candidate) &&
+        getTimeline(milestonesByCaseId.get(candidate.id)).some(
+          ({ at }) => Date.parse(at) > cutoffTime,
+        ),
+    )
+    .sort(compareStartAscending)
+    .map((match) => getCaseInterval(match).start)
+    .at(-1);
+}
+
 /** Returns the earliest unstarted case that is upcoming or delayed at `now`. */
 function findNextScheduledCase(
   records: CaseRecords,
   now: Date,
 ): Case | undefined {
-  return findActiveCases(records, "scheduled").find(
-    (candidate) =>
-      getCaseInterval(candidate).end + MAX_DELAY_MS > now.getTime(),
-  );
+  const cutoffTime = now.getTime() - MAX_DELAY_MS;
+  const lastStart = findLastCompletedStart(records, cutoffTime) ?? Infinity;
+  return findActiveCases(records, "scheduled").find((candidate) => {
+    const { start, end } = getCaseInterval(candidate);
+    return end > cutoffTime || start >= lastStart;
+  });
 }
 
 /** Returns the running case, else the next scheduled one, else one left running past its window. */

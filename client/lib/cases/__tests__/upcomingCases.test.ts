@@ -4,6 +4,7 @@ import {
   buildCaseRecords,
   buildCompletedCase,
   buildMilestone,
+  buildRoomMilestones,
 } from "@test/factories/cases";
 
 const NOW = new Date("2027-01-12T10:00:00.000Z");
@@ -33,6 +34,28 @@ it("skips an unstarted case 2 h after its planned end", () => {
   expect(
     findUpNextCase(buildCaseRecords([skippedCase, afternoonCase]), NOW),
   ).toBe(afternoonCase);
+});
+
+describe("after an earlier case overran", () => {
+  const overrunCase = buildCompletedCase({
+    startAt: "2027-01-12T04:00:00.000Z",
+  });
+  const delayedCase = buildCase({ startAt: "2027-01-12T05:30:00.000Z" });
+
+  function buildOverrunRecords(actualMin: number) {
+    return buildCaseRecords(
+      [overrunCase, delayedCase, afternoonCase],
+      buildRoomMilestones(overrunCase, actualMin),
+    );
+  }
+
+  it("returns the case that it delayed by hours", () => {
+    expect(findUpNextCase(buildOverrunRecords(350), NOW)).toBe(delayedCase);
+  });
+
+  it("skips the delayed case 2 h after the earlier one ended", () => {
+    expect(findUpNextCase(buildOverrunRecords(240), NOW)).toBe(afternoonCase);
+  });
 });
 
 it("returns a case left running last week only when nothing is scheduled", () => {
