@@ -56,13 +56,17 @@ function buildPickLine(
   pickStatuses: PickStatuses,
 ): PickLine {
   const key = getStatusKey(item, section);
-  const fallbackKey = getFallbackKey(item) ?? key;
+  const fallbackStatus = pickStatuses[getFallbackKey(item) ?? key] ?? null;
   return {
     key,
     section,
     item,
     quantity: getSectionQuantity(item, section),
-    status: pickStatuses[key] ?? pickStatuses[fallbackKey] ?? null,
+    // When a card edit merges two lines, a missing part makes the result missing.
+    status:
+      fallbackStatus === "missing"
+        ? fallbackStatus
+        : (pickStatuses[key] ?? fallbackStatus),
   };
 }
 

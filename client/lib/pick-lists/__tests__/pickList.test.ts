@@ -68,3 +68,12 @@ it("clears a status that was set before the item moved", () => {
     applyPickStatus(pickedTray, { item: heldTray, section: "hold" }, null),
   ).toEqual({});
 });
+
+it("stays missing when a missing Open line merges into a picked Hold line", () => {
+  const lines = buildPickList([{ ...trocar, holdQuantity: trocar.quantity }], {
+    [`${trocar.id}:open`]: "missing",
+    [`${trocar.id}:hold`]: "picked",
+  });
+
+  expect(lines).toMatchObject([{ quantity: 3, status: "missing" }]);
+});
