@@ -1,3 +1,4 @@
+import { max } from "date-fns/max";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { setHours } from "date-fns/setHours";
 import { subMinutes } from "date-fns/subMinutes";
@@ -7,7 +8,8 @@ import type { Card } from "@/lib/cards/cardSchema";
 
 import { parseDayKey, toDayKey } from "./calendarDays";
 import { DEFAULT_DURATION_MIN } from "./caseHistory";
-import { type CaseDetails, caseDetailsSchema } from "./caseSchema";
+import { getCaseInterval } from "./caseInterval";
+import { type Case, type CaseDetails, caseDetailsSchema } from "./caseSchema";
 import { getLinkedCardFields } from "./linkedCard";
 import { UNASSIGNED_OR_NAME } from "./operatingRoom";
 
@@ -79,14 +81,25 @@ interface NewCaseOptions {
   ownerRole?: string;
   dayKey?: string;
   isPastCase?: boolean;
+  /** The cases already on `dayKey`. */
+  dayCases?: readonly Case[];
+}
+
+/** Returns the planned end of the last of `dayCases`, or 08:00 if none ends later on `dayKey`. */
+function getNextStartOnDay(dayKey: string, dayCases: readonly Case[]): Date {
+  const endTimes = dayCases
+    .filter(({ status }) => status !== "cancelled")
+    .map((dayCase) => getCaseInterval(dayCase).end)
+    .filter((endTime) => toDayKey(endTime) === dayKey);
+  return max([setHours(parseDayKey(dayKey), FIRST_CASE_HOUR), ...endTimes]);
 }
 
 function getDefaultStart(
-  { dayKey, isPastCase }: NewCaseOptions,
+  { dayKey, isPastCase, dayCases = [] }: NewCaseOptions,
   now: Date,
 ): Date {
   if (dayKey && dayKey !== toDayKey(now))
-    return setHours(parseDayKey(dayKey), FIRST_CASE_HOUR);
+    return getNextStartOnDay(dayKey, dayCases);
   const start = isPastCase ? subMinutes(now, DEFAULT_DURATION_MIN) : now;
   return roundToNearestMinutes(start, {
     nearestTo: START_STEP_MIN,
@@ -94,7 +107,7 @@ function getDefaultStart(
   });
 }
 
-/** A case starts at the next quarter hour today, at 08:00 on another day, or an hour ago if it is past. */
+/** A case starts at the next quarter hour today, after the last case on another day, or an hour ago if it is past. */
 export function buildNewCaseValues(
   options: NewCaseOptions,
   now: Date,

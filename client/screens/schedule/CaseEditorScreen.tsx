@@ -7,7 +7,7 @@ import { useCard } from "@/hooks/useCard";
 import { useCase } from "@/hooks/useCaseRecords";
 import { useStoredDraft } from "@/hooks/useDraft";
 import { getSelectionIncluding } from "@/lib/case-log/logSelection";
-import { toDayKey } from "@/lib/cases/calendarDays";
+import { findCasesOnDay, toDayKey } from "@/lib/cases/calendarDays";
 import {
   buildNewCaseValues,
   type CaseDraft,
@@ -58,10 +58,12 @@ function CaseEditor({
   const cases = useRecordStore((state) => state.cases);
   const recentValues = getRecentValues(cases.values());
   const [draft] = useState(() => {
+    const dayCases = dayKey ? findCasesOnDay(cases.values(), dayKey) : [];
+    const [ownerRole] = recentValues.ownerRole;
     const values = surgicalCase
       ? toCaseFormValues(surgicalCase)
       : buildNewCaseValues(
-          { card, dayKey, isPastCase, ownerRole: recentValues.ownerRole[0] },
+          { card, dayKey, isPastCase, dayCases, ownerRole },
           new Date(),
         );
     return restoredDraft ?? { initialValues: values, values };

@@ -6,7 +6,7 @@ import {
   toCaseFormValues,
 } from "@/lib/cases/caseForm";
 import { UNASSIGNED_OR_NAME } from "@/lib/cases/operatingRoom";
-import { buildCaseDetails } from "@test/factories/cases";
+import { buildCase, buildCaseDetails } from "@test/factories/cases";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
 const validValues = toCaseFormValues(buildCaseDetails());
@@ -57,6 +57,27 @@ it.each([
 
   expect(startAt).toBe(toTimestamp(expected));
 });
+
+it.each([
+  ["scheduled", "08:00", "09:30"],
+  ["cancelled", "08:00", "08:00"],
+  ["scheduled", "23:00", "08:00"],
+] as const)(
+  "after a %s 90-minute case at %s, starts a new case on that day at %s",
+  (status, time, expectedTime) => {
+    const dayKey = "2027-01-20";
+    const dayCases = [
+      buildCase({ status, startAt: toTimestamp(`${dayKey}T${time}`) }),
+    ];
+
+    const { startAt } = buildNewCaseValues(
+      { dayKey, dayCases },
+      new Date("2027-01-12T09:05"),
+    );
+
+    expect(startAt).toBe(toTimestamp(`${dayKey}T${expectedTime}`));
+  },
+);
 
 it("shows an unassigned OR as an empty field", () => {
   expect(
