@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -35,6 +35,12 @@ export function PickerFrame({
       onRequestClose={onCancel}
     >
       <View style={styles.scrim} onAccessibilityEscape={onCancel}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          style={StyleSheet.absoluteFill}
+          onPress={onCancel}
+        />
         <ScrollView
           testID="date-time-picker"
           alwaysBounceVertical={false}
