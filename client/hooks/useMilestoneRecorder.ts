@@ -23,25 +23,40 @@ import { useAsyncAction } from "./useAsyncAction";
 import { useDateFormat } from "./useDateFormat";
 import { useServices } from "./useServices";
 
+type WindowChoice = "move" | "enter";
+
+const WINDOW_CHOICE_LABELS: Record<WindowChoice, string> = {
+  move: "Move case to now",
+  enter: "Enter an earlier time",
+};
+
+/** Returns the recommended choice first. Moving a started case would count the time since its entries as duration. */
+function listWindowChoices(
+  isPastCase: boolean,
+  hasEntries: boolean,
+): WindowChoice[] {
+  if (!isPastCase) return ["move"];
+  return hasEntries ? ["enter", "move"] : ["move", "enter"];
+}
+
 function promptForWindow(
   { startAt }: Case,
+  hasEntries: boolean,
   now: Date,
   { formatDateTime }: DateFormat,
-): Promise<"move" | "enter" | null> {
-  const move = {
-    label: "Move case to now",
-    value: "move",
-    variant: "primary",
-  } as const;
-  const enter = {
-    label: "Enter an earlier time",
-    value: "enter",
-    variant: "secondary",
-  } as const;
-  return showDialog<"move" | "enter">({
+): Promise<WindowChoice | null> {
+  return showDialog<WindowChoice>({
     title: `This case is set for ${formatDateTime(startAt)}`,
-    message: MILESTONE_WINDOW_MESSAGE,
-    choices: new Date(startAt) < now ? [move, enter] : [move],
+    message: hasEntries
+      ? `${MILESTONE_WINDOW_MESSAGE} Moving the case leaves its logged times as they are.`
+      : MILESTONE_WINDOW_MESSAGE,
+    choices: listWindowChoices(new Date(startAt) < now, hasEntries).map(
+      (value, index) => ({
+        value,
+        label: WINDOW_CHOICE_LABELS[value],
+        variant: index === 0 ? "primary" : "secondary",
+      }),
+    ),
   });
 }
 
@@ -104,7 +119,12 @@ export function useMilestoneRecorder({
     const now = new Date();
     const windowChoice = isWithinMilestoneWindow(now, startAt)
       ? "keep"
-      : await promptForWindow(surgicalCase, now, dateFormat);
+      : await promptForWindow(
+          surgicalCase,
+          timeline.length > 0,
+          now,
+          dateFormat,
+        );
     if (windowChoice === null) return;
 
     const duplicate =
@@ -114,10 +134,15 @@ export function useMilestoneRecorder({
       : "add";
     if (duplicateChoice === null) return;
 
-    const id = duplicateChoice === "replace" ? duplicate?.id : undefined;
-    const draft = { id, type, label: null, at: now.toISOString() };
+    const replaced = duplicateChoice === "replace" ? duplicate : undefined;
+    const draft = {
+      id: replaced?.id,
+      type,
+      label: null,
+      at: now.toISOString(),
+    };
     if (windowChoice === "enter")
-      onEdit({ ...draft, at: timeline.at(-1)?.at ?? startAt });
+      onEdit({ ...draft, at: (replaced ?? timeline.at(-1))?.at ?? startAt });
     else await storeMilestone(draft, windowChoice === "move");
   }
 

@@ -12,6 +12,8 @@ export function useStartCaseNow(card: Card): {
 } {
   const navigation = useNavigation();
   return useAsyncAction(async () => {
+    // The second tap of a double tap can arrive before the native transition blocks touches.
+    if (!navigation.isFocused()) return;
     navigation.navigate("CaseDetail", { caseId: await startCaseNow(card) });
   });
 }

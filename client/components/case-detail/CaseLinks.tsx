@@ -9,6 +9,8 @@ import { IconTile } from "@/components/IconTile";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { useCard } from "@/hooks/useCard";
+import { getSelectionIncluding } from "@/lib/case-log/logSelection";
+import { toDayKey } from "@/lib/cases/calendarDays";
 import type { Case } from "@/lib/cases/caseSchema";
 import { UNASSIGNED_OR_NAME } from "@/lib/cases/operatingRoom";
 import { formatCount } from "@/lib/formatCount";
@@ -34,6 +36,13 @@ export function CaseLinks({
   const lines = buildPickList(useCard(cardId)?.items ?? [], pickStatuses);
   const isCompleted = status === "completed";
   const hasRoom = orName !== UNASSIGNED_OR_NAME;
+
+  function openCaseLog(): void {
+    const todayKey = toDayKey(new Date());
+    const selection = getSelectionIncluding(surgicalCase.startAt, todayKey);
+    navigate("CaseLog", { selection }, { pop: true });
+  }
+
   if (hasRoom && !isCompleted && lines.length === 0) return null;
   return (
     <ListGroup>
@@ -70,7 +79,7 @@ export function CaseLinks({
           subtitle="This case is in your log."
           leading={<IconTile icon={NotebookText} />}
           hasChevron
-          onPress={() => navigate("CaseLog", undefined, { pop: true })}
+          onPress={openCaseLog}
         />
       )}
     </ListGroup>

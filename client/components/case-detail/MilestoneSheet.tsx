@@ -10,6 +10,7 @@ import { Sheet } from "@/components/Sheet";
 import { WrappingRow } from "@/components/WrappingRow";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { confirmDiscard } from "@/hooks/useLeaveGuard";
+import { useServices } from "@/hooks/useServices";
 import { getMilestoneLabel } from "@/lib/cases/caseLabels";
 import {
   type Case,
@@ -75,12 +76,14 @@ function MilestoneForm({
   onChange,
   onClose,
 }: MilestoneSheetProps & { onChange: () => void }): ReactElement {
+  const { haptics } = useServices();
   const { id: caseId, startAt } = surgicalCase;
   const [changes, setChanges] = useState<{ at?: string; label?: string }>({});
   const { id, type, at, label } = { ...draft, ...changes };
   const parsedLabel = milestoneLabelSchema.safeParse(label);
   const isTimeValid =
-    at === draft.at || isWithinMilestoneWindow(new Date(at), startAt);
+    (id !== undefined && at === draft.at) ||
+    isWithinMilestoneWindow(new Date(at), startAt);
 
   function applyChange(change: typeof changes): void {
     setChanges((current) => ({ ...current, ...change }));
@@ -89,9 +92,14 @@ function MilestoneForm({
 
   const save = useAsyncAction(async () => {
     if (!parsedLabel.success || !isTimeValid) return;
-    const values = { at, label: parsedLabel.data };
-    if (id) await editMilestone(id, values);
-    else await addMilestone({ ...values, caseId, type });
+    // Only edited fields are written, so a field that synced meanwhile keeps its value.
+    const edits =
+      changes.label === undefined
+        ? changes
+        : { ...changes, label: parsedLabel.data };
+    if (id) await editMilestone(id, edits);
+    else await addMilestone({ caseId, type, at, label: parsedLabel.data });
+    haptics.playSuccess();
     onClose();
   });
 

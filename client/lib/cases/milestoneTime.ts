@@ -7,6 +7,8 @@ import { combineDateAndTime } from "./calendarDays";
 
 const WINDOW_HOURS_BEFORE_START = 12;
 const WINDOW_HOURS_AFTER_START = 36;
+/** A time read from the OR's wall clock can be ahead of the device's. */
+const CLOCK_SKEW_TOLERANCE_HOURS = 1;
 
 export const MILESTONE_WINDOW_MESSAGE = `Times must fall between ${WINDOW_HOURS_BEFORE_START} h before the case starts and ${WINDOW_HOURS_AFTER_START} h after.`;
 
@@ -37,7 +39,8 @@ export function resolveMilestoneTime(
   const validTimes = [-1, 0, 1]
     .flatMap((dayOffset) => listOccurrences(addDays(current, dayOffset), time))
     .filter((occurrence) => isWithinMilestoneWindow(occurrence, startAt));
-  const pastTimes = validTimes.filter((occurrence) => occurrence <= now);
+  const latestTime = addHours(now, CLOCK_SKEW_TOLERANCE_HOURS);
+  const pastTimes = validTimes.filter((occurrence) => occurrence <= latestTime);
   return (
     closestTo(current, pastTimes) ??
     closestTo(current, validTimes) ??

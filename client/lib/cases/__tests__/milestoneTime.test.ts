@@ -65,6 +65,12 @@ describe("resolveMilestoneTime", () => {
     ).toEqual(new Date("2027-01-12T08:00"));
   });
 
+  it("keeps the day for a time just ahead of the device's clock", () => {
+    expect(
+      resolveTime("21:02", "2027-01-12T21:00", { startAt: "2027-01-12T08:00" }),
+    ).toEqual(new Date("2027-01-12T21:02"));
+  });
+
   it("stays in the second occurrence of the repeated DST hour", () => {
     expect(resolveTime("01:25", "2027-11-07T01:30-05:00")).toEqual(
       new Date("2027-11-07T01:25-05:00"),

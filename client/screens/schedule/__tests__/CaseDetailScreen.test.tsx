@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
   findButton,
@@ -14,6 +14,7 @@ import {
   buildRoomMilestones,
 } from "@test/factories/cases";
 import { pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");
@@ -21,6 +22,18 @@ setUpClock("2027-01-12T10:20");
 
 const runningCase = buildCase({ status: "in_progress" });
 const milestones = buildRoomMilestones(runningCase, 135);
+
+it("creates one case for a double tap on Start now", async () => {
+  await renderApp({ cards: [buildCard()] });
+  await pressButton(/cholecystectomy/);
+  const startButton = await findButton("Start now");
+  fireEvent.press(startButton);
+  await findButton("Case actions");
+
+  await act(async () => fireEvent.press(startButton));
+
+  expect(getStoredCases()).toHaveLength(1);
+});
 
 it("disables Complete case before the first milestone", async () => {
   await renderCaseDetail(buildCase());

@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import type { MilestoneType } from "@/lib/cases/caseSchema";
+import { syncNow } from "@/stores/syncStore";
 import {
   findButton,
   getStoredCases,
@@ -124,6 +125,18 @@ describe("outside the time window", () => {
     expect(await findButton("Edit Time Out at 08:05")).toBeOnTheScreen();
   });
 
+  it("recommends an earlier time for a case that has entries", async () => {
+    await renderTimeline({ in_room: "08:02" });
+    setClock("2027-01-15T14:00");
+
+    await pressButton("Patient out");
+
+    const [firstChoice] = await screen.findAllByRole("button", {
+      name: /Enter an earlier time|Move case to now/,
+    });
+    expect(firstChoice).toHaveTextContent("Enter an earlier time");
+  });
+
   it("records nothing on Cancel", async () => {
     await tapTimeOutDaysLater();
 
@@ -183,6 +196,26 @@ describe("editing", () => {
 
     await pressButton("Undo");
     expect(await findButton("Edit Patient in room at 08:02")).toBeOnTheScreen();
+  });
+
+  it("keeps a time that synced while the label was being edited", async () => {
+    const surgicalCase = buildCase();
+    const entry = buildMilestone({ caseId: surgicalCase.id, type: "custom" });
+    const { api } = await renderCaseDetail(surgicalCase, {
+      milestones: [entry],
+    });
+    await pressButton("Edit Custom at 08:15");
+    api.feed.putRecords({
+      milestones: [
+        { ...entry, at: toTimestamp("2027-01-12T08:05"), version: 2 },
+      ],
+    });
+    await act(syncNow);
+
+    await pressButton("Tourniquet up");
+    await pressButton("Save entry");
+
+    expect(await findButton("Edit Tourniquet up at 08:05")).toBeOnTheScreen();
   });
 
   it("asks before discarding an edited time", async () => {
