@@ -1,10 +1,19 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  renderHook,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
 import { AppState } from "react-native";
 
+import { useDictation } from "@/hooks/useDictation";
+import { ServicesContext } from "@/hooks/useServices";
 import {
   createFixedTextDictation,
   createPermissionDeniedDictation,
 } from "@test/fakes/fakeDictation";
+import { createFakeServices } from "@test/fakes/fakeServices";
 import { fillField, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
@@ -80,21 +89,27 @@ it("stops when the app moves to the background", async () => {
   expect(dictation.getSessionOptions()).toBeNull();
 });
 
-it("stops with a message after 8 seconds of silence", async () => {
-  const { dictation } = await renderEditor();
-  const microphone = await screen.findByRole("button", {
-    name: "Dictate General notes",
-  });
+// Renders only the hook: fake timers would also run every frame of the indicator's endless animation.
+it("stops after 8 seconds of silence", () => {
   jest.useFakeTimers();
+  const services = createFakeServices();
+  const { result } = renderHook(() => useDictation({ onPhrase: jest.fn() }), {
+    wrapper: ({ children }) => (
+      <ServicesContext value={services}>{children}</ServicesContext>
+    ),
+  });
 
-  fireEvent.press(microphone);
+  act(() => result.current.start());
   act(() => jest.advanceTimersByTime(8000));
 
-  expect(screen.getByText("Didn’t hear anything")).toBeOnTheScreen();
-  expect(dictation.getSessionOptions()).toBeNull();
+  expect(result.current).toMatchObject({
+    status: "idle",
+    errorReason: "no-speech",
+  });
 });
 
 it.each([
+  ["no-speech", "Didn’t hear anything"],
   ["unsupported", "Dictation isn’t available"],
   ["interrupted", "Dictation was interrupted"],
   ["failed", "Dictation stopped working"],
