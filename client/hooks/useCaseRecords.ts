@@ -45,7 +45,10 @@ export function useCaseStatus(surgicalCase: Case): CaseStatus {
 export function useIsLoadingCases(): boolean {
   const isInFirstSync = useSyncStore(
     (state) =>
-      state.isSyncing && !state.hasCompletedFirstSync && !state.hasFailed,
+      state.isSyncing &&
+      state.isOnline &&
+      !state.hasCompletedFirstSync &&
+      !state.hasFailed,
   );
   return useRecordStore(
     (state) =>

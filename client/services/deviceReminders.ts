@@ -1,12 +1,9 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type {
-  Reminder,
-  ReminderPermission,
-  Reminders,
-  Unsubscribe,
-} from "./types";
+import type { Reminder } from "@/lib/cases/reminders";
+
+import type { ReminderPermission, Reminders, Unsubscribe } from "./types";
 
 const CHANNEL_ID = "case-reminders";
 

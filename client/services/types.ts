@@ -2,6 +2,7 @@ import type { AxiosAdapter } from "axios";
 import type { ComponentType } from "react";
 
 import type { PaidPlanId, PlanStatus } from "@/lib/account/plans";
+import type { Reminder } from "@/lib/cases/reminders";
 
 import type { Dictation } from "./dictation/types";
 
@@ -63,13 +64,6 @@ export interface DateTimePickerProps {
   /** Receives `value` with only its day or only its time replaced. */
   onConfirm(value: Date): void;
   onCancel(): void;
-}
-
-export interface Reminder {
-  caseId: string;
-  fireAt: Date;
-  title: string;
-  body: string;
 }
 
 export type ReminderPermission = "granted" | "denied" | "undetermined";

@@ -1,8 +1,8 @@
 import { capture } from "../support/capture";
-import { getRow } from "../support/cases";
+import { getRow, recordMilestone } from "../support/cases";
 import { test } from "../support/caseScenario";
-import { clickButton, fillField } from "../support/controls";
-import { openTab } from "../support/devices";
+import { clickButton, fillField, getVisibleText } from "../support/controls";
+import { openTab, signInOnDevice } from "../support/devices";
 
 test("calendar", async ({ page }) => {
   await getRow(page, "Up next").waitFor();
@@ -24,6 +24,9 @@ test("editor", async ({ page }) => {
   await getRow(page, "hernia").waitFor();
   await clickButton(page, "New case");
   await capture(page, "editor-new", { hasLargeTextVariant: true });
+  await clickButton(page, /^Date,/);
+  await capture(page, "date-picker", { hasLargeTextVariant: true });
+  await clickButton(page, "Done");
   await fillField(page, "Duration in minutes", "2");
   await clickButton(page, "Save");
   await capture(page, "editor-errors");
@@ -39,4 +42,52 @@ test("editor", async ({ page }) => {
   await getRow(page, "Add Ana Silva").click();
   await getRow(page, "Save case").scrollIntoViewIfNeeded();
   await capture(page, "editor-reminder-denied", { hasLargeTextVariant: true });
+});
+
+test("first sync", async ({ account, openSignedOutDevice }) => {
+  const page = await openSignedOutDevice();
+  // The first pull never answers.
+  await page.route("**/sync/pull*", () => {});
+  await signInOnDevice(page, account.email);
+  await openTab(page, "Schedule");
+  await page.getByRole("progressbar", { name: "Loading cases" }).waitFor();
+  await capture(page, "loading");
+  await clickButton(page, "Case log");
+  await capture(page, "log-loading");
+
+  await page.context().setOffline(true);
+  await getRow(page, "Log a past case").waitFor();
+  await capture(page, "log-first-sync-offline");
+  await clickButton(page, "Back");
+  await getVisibleText(page, "No cases scheduled").waitFor();
+  await capture(page, "first-sync-offline");
+});
+
+/** Runs in the page. expo-localization reads the 12/24-hour setting from these options. */
+function emulateTwelveHourClock(): void {
+  const { resolvedOptions } = Intl.DateTimeFormat.prototype;
+  Intl.DateTimeFormat.prototype.resolvedOptions = function () {
+    return { hourCycle: "h12", ...resolvedOptions.call(this) };
+  };
+}
+
+test("12-hour clock", async ({ page }) => {
+  await getRow(page, "Up next").waitFor();
+  await page.addInitScript(emulateTwelveHourClock);
+  await page.reload();
+  await getRow(page, "8:00 AM").waitFor();
+  await capture(page, "12-hour-up-next");
+  await openTab(page, "Schedule");
+  await capture(page, "12-hour-day", { hasLargeTextVariant: true });
+
+  await getRow(page, "hernia").click();
+  await page.clock.setSystemTime("2027-01-12T09:02:00Z");
+  await recordMilestone(page, "Patient in room");
+  await page.clock.setSystemTime("2027-01-12T10:48:00Z");
+  await recordMilestone(page, "Patient out");
+  await page.clock.fastForward("01:00");
+  await getRow(page, "Edit Patient out").scrollIntoViewIfNeeded();
+  await capture(page, "12-hour-timeline", { hasLargeTextVariant: true });
+  await getRow(page, "Edit Patient out").click();
+  await capture(page, "12-hour-entry");
 });

@@ -1,4 +1,5 @@
-import type { Reminder, ReminderPermission, Reminders } from "@/services/types";
+import type { Reminder } from "@/lib/cases/reminders";
+import type { ReminderPermission, Reminders } from "@/services/types";
 
 interface FakeReminders extends Reminders {
   permission: ReminderPermission;

@@ -9,6 +9,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { SectionTitle } from "@/components/SectionTitle";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useTimeColumnWidth } from "@/hooks/useTimeColumnWidth";
 import { toDayKey } from "@/lib/cases/calendarDays";
 import { getCaseDuration, getMinutesBetween } from "@/lib/cases/caseDuration";
 import { getMilestoneLabel } from "@/lib/cases/caseLabels";
@@ -74,6 +75,7 @@ function TimelineRow({
   onEdit,
 }: TimelineRowProps): ReactElement {
   const { formatTime, formatShortDay } = useDateFormat();
+  const timeWidth = useTimeColumnWidth();
   const label = getMilestoneLabel(milestone);
   const time = formatTime(milestone.at);
   const day = isOnStartDay ? null : formatShortDay(milestone.at);
@@ -88,7 +90,12 @@ function TimelineRow({
       title={label}
       subtitle={day}
       leading={
-        <AppText variant="bodyStrong" color="accentText" isTabular>
+        <AppText
+          variant="bodyStrong"
+          color="accentText"
+          isTabular
+          style={{ minWidth: timeWidth }}
+        >
           {time}
         </AppText>
       }

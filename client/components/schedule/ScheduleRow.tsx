@@ -10,6 +10,7 @@ import { Panel } from "@/components/Panel";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { useCaseStatus } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useTimeColumnWidth } from "@/hooks/useTimeColumnWidth";
 import { toDayKey } from "@/lib/cases/calendarDays";
 import { getCaseInterval } from "@/lib/cases/caseInterval";
 import type { Case } from "@/lib/cases/caseSchema";
@@ -34,6 +35,7 @@ export function ScheduleRow({
   const navigation = useNavigation();
   const colors = useColors();
   const { formatTime, formatShortDate } = useDateFormat();
+  const timeWidth = useTimeColumnWidth();
   const status = useCaseStatus(surgicalCase);
   const { id, procedure, orName, surgeonName, specialty } = surgicalCase;
   const { start, end } = getCaseInterval(surgicalCase);
@@ -44,7 +46,7 @@ export function ScheduleRow({
       onPress={() => navigation.navigate("CaseDetail", { caseId: id })}
       style={styles.row}
     >
-      <View>
+      <View style={{ minWidth: timeWidth }}>
         <AppText variant="bodyStrong" color={textColor} isTabular>
           {formatTime(start)}
         </AppText>
@@ -52,7 +54,7 @@ export function ScheduleRow({
           {formatTime(end)}
         </AppText>
       </View>
-      <View style={styles.body}>
+      <View style={[styles.body, timeWidth !== undefined && styles.narrowBody]}>
         <View style={[styles.stripe, { backgroundColor: stripeColor }]} />
         <AppText variant="bodyStrong" color={textColor}>
           {procedure}
@@ -86,6 +88,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
   },
   body: { flexGrow: 1, flexBasis: "70%", gap: 2, paddingLeft: spacing.lg },
+  narrowBody: { flexBasis: "62%" },
   stripe: {
     position: "absolute",
     top: 2,

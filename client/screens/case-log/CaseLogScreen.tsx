@@ -58,7 +58,6 @@ export function CaseLogScreen({
         <WrappingRow>
           <Button
             variant="secondary"
-
             label="Statistics"
             onPress={() => navigation.navigate("CaseStatistics", { selection })}
           />
