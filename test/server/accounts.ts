@@ -26,7 +26,7 @@ function createApi(apiUrl: string, accessToken?: string): AxiosInstance {
   });
 }
 
-export function createUniqueEmail(): string {
+function createUniqueEmail(): string {
   return `user-${randomUUID().slice(0, 8)}@example.com`;
 }
 
@@ -42,7 +42,7 @@ export async function readSignInCode(
 }
 
 /** Starts a session through the development route, which has no code and no rate limit. */
-export async function signIn(
+async function signIn(
   apiUrl: string,
   email: string,
 ): Promise<TestAccount> {
