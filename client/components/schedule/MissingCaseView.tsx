@@ -1,9 +1,8 @@
-import { useNavigation } from "@react-navigation/native";
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
+import { GoBackButton } from "@/components/GoBackButton";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -12,7 +11,6 @@ import { useIsLoadingCases } from "@/hooks/useCaseRecords";
 
 /** The whole screen for a route whose case is still loading or no longer exists. */
 export function MissingCaseView(): ReactElement {
-  const navigation = useNavigation();
   const isLoading = useIsLoadingCases();
   return (
     <Screen>
@@ -26,11 +24,7 @@ export function MissingCaseView(): ReactElement {
             title="Case deleted"
             message="This case is no longer in your schedule or log."
           >
-            <Button
-              variant="secondary"
-              label="Go back"
-              onPress={() => navigation.goBack()}
-            />
+            <GoBackButton />
           </EmptyView>
         )}
       </ScreenScrollView>

@@ -6,6 +6,7 @@ import { Badge } from "@/components/Badge";
 import { BadgeRow } from "@/components/BadgeRow";
 import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
+import { GoBackButton } from "@/components/GoBackButton";
 import { GroupedList } from "@/components/GroupedList";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
@@ -21,16 +22,13 @@ import {
 } from "@/lib/cards/deletedCards";
 import { formatCount } from "@/lib/formatCount";
 import { getCardPermissions } from "@/lib/teams/cardPermissions";
-import type { RootScreenProps } from "@/navigation/types";
 import { restoreCard } from "@/stores/cardActions";
 import { runAndReportError, showToast } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
 
 const WARNING_DAYS = 3;
 
-export function RecentlyDeletedScreen({
-  navigation,
-}: RootScreenProps<"RecentlyDeleted">): ReactElement {
+export function RecentlyDeletedScreen(): ReactElement {
   const access = useCardAccess();
   const now = useNow();
   const cards = useRecordStore((state) => state.cards);
@@ -48,11 +46,7 @@ export function RecentlyDeletedScreen({
             title="Nothing deleted"
             message={`A card that you delete waits here for ${RETENTION_DAYS} days.`}
           >
-            <Button
-              variant="secondary"
-              label="Go back"
-              onPress={() => navigation.goBack()}
-            />
+            <GoBackButton />
           </EmptyView>
         </ScreenScrollView>
       ) : (

@@ -1,8 +1,8 @@
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
-import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
+import { GoBackButton } from "@/components/GoBackButton";
 import { RequestErrorView } from "@/components/RequestErrorView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -14,7 +14,6 @@ import type { RootScreenProps } from "@/navigation/types";
 import { useSessionStore } from "@/stores/sessionStore";
 
 export function TeamDetailScreen({
-  navigation,
   route,
 }: RootScreenProps<"TeamDetail">): ReactElement {
   const userId = useSessionStore((state) => state.user?.id);
@@ -46,11 +45,7 @@ export function TeamDetailScreen({
             title="You’re no longer in this team"
             message="Any cards you shared with it are private again."
           >
-            <Button
-              variant="secondary"
-              label="Go back"
-              onPress={() => navigation.goBack()}
-            />
+            <GoBackButton />
           </EmptyView>
         )}
       </ScreenScrollView>
