@@ -8,6 +8,7 @@ import { EditorHeader } from "@/components/ScreenHeader";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
 import { type CaseFormOptions, useCaseForm } from "@/hooks/useCaseForm";
+import { useCase } from "@/hooks/useCaseRecords";
 import { COMMON_CASE_ROLES } from "@/lib/cases/caseForm";
 import type { RecentValues } from "@/lib/cases/caseHistory";
 import { listDistinctLabels } from "@/lib/distinctLabels";
@@ -33,6 +34,8 @@ export function CaseForm({
   const { caseId, isPastCase, draft } = options;
   const { form, scrollViewRef, saveCase } = useCaseForm(options);
   const { control } = form;
+  const status = useCase(caseId)?.status ?? "scheduled";
+  const canHaveReminder = !isPastCase && status === "scheduled";
   const specialties = listDistinctLabels([
     ...recentValues.specialty,
     ...COMMON_SPECIALTIES,
@@ -89,7 +92,7 @@ export function CaseForm({
           label="My role"
           suggestions={roles}
         />
-        {!isPastCase && <ReminderField control={control} />}
+        {canHaveReminder && <ReminderField control={control} />}
         <MemberFields control={control} recentMembers={recentValues.members} />
         <Button label="Save case" onPress={saveCase} />
       </FormScrollView>

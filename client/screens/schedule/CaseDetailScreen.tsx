@@ -23,6 +23,8 @@ import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
 import { useServices } from "@/hooks/useServices";
+import { useTodayKey } from "@/hooks/useTodayKey";
+import { toDayKey } from "@/lib/cases/calendarDays";
 import { formatRoomAndTime } from "@/lib/cases/caseLabels";
 import type { Case, MilestoneDraft } from "@/lib/cases/caseSchema";
 import { canApplyStatusAction, isActiveStatus } from "@/lib/cases/caseStatus";
@@ -77,7 +79,7 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
         )}
         {status === "completed" && (
           <>
-            <UpNextCard />
+            <NextCaseOffer completedAt={surgicalCase.completedAt} />
             <CaseLinks surgicalCase={surgicalCase} />
           </>
         )}
@@ -106,6 +108,16 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
       )}
     </Screen>
   );
+}
+
+/** Renders nothing on an older entry of the log. */
+function NextCaseOffer({
+  completedAt,
+}: Pick<Case, "completedAt">): ReactElement | null {
+  const todayKey = useTodayKey();
+  const isCompletedToday =
+    completedAt !== null && toDayKey(completedAt) === todayKey;
+  return isCompletedToday ? <UpNextCard /> : null;
 }
 
 interface CaseActionBarProps {

@@ -65,6 +65,17 @@ it("offers the next case after completion", async () => {
   ).toBeOnTheScreen();
 });
 
+it("offers no next case on a case completed on an earlier day", async () => {
+  await renderCaseDetail(
+    buildCompletedCase({ completedAt: "2027-01-11T10:00:00.000Z" }),
+    { cases: [buildCase({ procedure: "Appendectomy" })] },
+  );
+
+  expect(
+    screen.queryByRole("button", { name: /Up next/ }),
+  ).not.toBeOnTheScreen();
+});
+
 it("keeps the screen awake only while the case is running", async () => {
   const { services } = await renderCaseDetail(runningCase, { milestones });
   expect(services.screenWakeLock.isHeld).toBe(true);

@@ -157,6 +157,15 @@ it("names the overlapping case until the warning is dismissed", async () => {
   expect(screen.queryByText(/Overlap in/)).not.toBeOnTheScreen();
 });
 
+it("offers no reminder for a completed case", async () => {
+  await renderCaseDetail(buildCompletedCase());
+
+  await selectCaseAction("Edit case");
+  await screen.findByLabelText("Procedure");
+
+  expect(screen.queryByText("Reminder")).not.toBeOnTheScreen();
+});
+
 it("asks before discarding changes", async () => {
   await renderNewCase();
   await fillRequiredFields();
