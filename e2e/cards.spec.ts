@@ -2,7 +2,12 @@ import { buildCard, buildCardItem } from "@test/factories/cards";
 import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
-import { chooseCardAction, editCardField, openCard } from "./support/cards";
+import {
+  chooseCardAction,
+  editCardField,
+  editTeamCard,
+  openCard,
+} from "./support/cards";
 import { clickButton, fillField, getVisibleText } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 

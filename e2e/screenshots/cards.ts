@@ -4,7 +4,7 @@ import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
 import { capture } from "../support/capture";
-import { editCardField, openCard } from "../support/cards";
+import { editCardField, editTeamCard, openCard } from "../support/cards";
 import { clickButton, fillField, getVisibleText } from "../support/controls";
 import { test } from "../support/fixtures";
 import {
