@@ -36,6 +36,8 @@ export function FormScrollView({
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_OFFSET}
+      // By default, hiding the keyboard scrolls back to where the input was focused.
+      disableScrollOnKeyboardHide
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[

@@ -3,14 +3,20 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
   BottomSheetModal,
-  BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useId,
+  useRef,
+} from "react";
 import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
-import { registerOpenSheet } from "@/stores/overlayStore";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { registerOpenSheet, useIsSheetCovered } from "@/stores/overlayStore";
 import {
   createThemedStyles,
   radii,
@@ -22,6 +28,7 @@ import {
 import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IsInSheetContext } from "./sheetContext";
+import { SheetScrollView } from "./SheetScrollView";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
@@ -53,12 +60,17 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const sheetId = useId();
   useAndroidBack(onClose);
+  useAnnouncement(title);
+  useEffect(() => registerOpenSheet(sheetId), [sheetId]);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
-    return registerOpenSheet();
+    modal?.present();
+    // Without this, a modal that unmounts before it starts to slide in stays in its portal.
+    return () => modal?.dismiss();
   }, []);
 
   function handleDismiss(): void {
@@ -77,6 +89,8 @@ export function Sheet({
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
       enableDynamicSizing={!isFullHeight}
+      enableContentPanningGesture={canSwipeToClose}
+      enableHandlePanningGesture={canSwipeToClose}
       enablePanDownToClose={canSwipeToClose}
       snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       keyboardBlurBehavior="restore"
@@ -85,7 +99,12 @@ export function Sheet({
       onDismiss={handleDismiss}
     >
       <IsInSheetContext value>
-        <SheetBody label={title} isFullHeight={isFullHeight}>
+        <SheetBody
+          sheetId={sheetId}
+          label={title}
+          isFullHeight={isFullHeight}
+          onClose={onClose}
+        >
           <View style={[styles.header, isFullHeight && styles.gutter]}>
             <AppText role="heading" variant="section" style={styles.fill}>
               {title}
@@ -105,22 +124,31 @@ export function Sheet({
 }
 
 interface SheetBodyProps {
+  sheetId: string;
   label: string;
   isFullHeight: boolean;
+  onClose: () => void;
   children: ReactNode;
 }
 
 function SheetBody({
+  sheetId,
   label,
   isFullHeight,
+  onClose,
   children,
 }: SheetBodyProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCovered = useIsSheetCovered(sheetId);
   const dialogProps = {
     role: "dialog",
     "aria-modal": true,
     "aria-label": label,
+    "aria-hidden": isCovered,
+    // A flattened view is not the native parent of its children, and would miss their escape gesture.
+    collapsable: false,
+    onAccessibilityEscape: onClose,
   } as const;
   if (isFullHeight) {
     return (
@@ -130,7 +158,7 @@ function SheetBody({
     );
   }
   return (
-    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+    <SheetScrollView>
       <View
         {...dialogProps}
         style={[
@@ -142,7 +170,7 @@ function SheetBody({
       >
         {children}
       </View>
-    </BottomSheetScrollView>
+    </SheetScrollView>
   );
 }
 

@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { announceMessage } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useServices";
 
 import { AppText } from "./AppText";
@@ -29,6 +30,7 @@ export function Stepper({
 
   function handleStep(step: 1 | -1): void {
     haptics.playSelection();
+    announceMessage(`${label} ${value + step}`);
     onStep(step);
   }
 
@@ -40,13 +42,7 @@ export function Stepper({
         isDisabled={value <= minimum}
         onPress={() => handleStep(-1)}
       />
-      <AppText
-        aria-live="polite"
-        variant="heading"
-        isCentered
-        isTabular
-        style={styles.value}
-      >
+      <AppText variant="heading" isCentered isTabular style={styles.value}>
         {value}
       </AppText>
       <IconButton

@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent } from "react";
-import { AppState, type AppStateStatus } from "react-native";
+
+import { useServices } from "./useServices";
 
 /** Calls `onChange` when the app moves to the foreground or the background. */
 export function useAppStateChange(
-  onChange: (status: AppStateStatus) => void,
+  onChange: (isForeground: boolean) => void,
 ): void {
+  const { appState } = useServices();
   const handleChange = useEffectEvent(onChange);
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener("change", (status) =>
-      handleChange(status),
-    );
-    return () => subscription.remove();
-  }, []);
+  useEffect(
+    () => appState.subscribe((isForeground) => handleChange(isForeground)),
+    [appState],
+  );
 }

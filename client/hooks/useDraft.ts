@@ -49,8 +49,8 @@ export function useDraftAutosave(name: string): DraftAutosave {
     AUTOSAVE_OPTIONS,
   );
 
-  useAppStateChange((status) => {
-    if (status !== "active") saveDraft.flush();
+  useAppStateChange((isForeground) => {
+    if (!isForeground) saveDraft.flush();
   });
 
   function clearDraft(): Promise<void> {

@@ -11,8 +11,8 @@ export function useNow(intervalMs = 30_000): Date {
     return () => clearInterval(timer);
   }, [intervalMs]);
 
-  useAppStateChange((status) => {
-    if (status === "active") setNow(new Date());
+  useAppStateChange((isForeground) => {
+    if (isForeground) setNow(new Date());
   });
 
   return now;

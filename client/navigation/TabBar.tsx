@@ -4,7 +4,7 @@ import CircleUserRound from "lucide-react-native/icons/circle-user-round";
 import Layers from "lucide-react-native/icons/layers";
 import LibraryBig from "lucide-react-native/icons/library-big";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Platform, View, type ViewProps } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
@@ -23,6 +23,12 @@ const TAB_ICONS = {
 // Four labels share one line. iOS shows a label at full size on a long press.
 const MAX_LABEL_SCALE = 1.3;
 
+// iOS has no trait for "tab" or "tablist": VoiceOver finds tabs by their parent's "tabbar" trait.
+const BAR_ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: "tabbar" },
+  default: { role: "tablist" },
+});
+
 export function TabBar({
   state,
   navigation,
@@ -30,7 +36,11 @@ export function TabBar({
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? "accentText" : "textMuted";

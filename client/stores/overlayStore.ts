@@ -41,14 +41,15 @@ interface OverlayState {
   toast: Toast | null;
   dialog: Dialog | null;
   menu: Menu | null;
-  openSheetCount: number;
+  /** The topmost sheet is last. */
+  openSheetIds: readonly string[];
 }
 
 export const useOverlayStore = create<OverlayState>()(() => ({
   toast: null,
   dialog: null,
   menu: null,
-  openSheetCount: 0,
+  openSheetIds: [],
 }));
 
 export function showToast(toast: Toast): void {
@@ -135,15 +136,22 @@ export function closeMenu(): boolean {
   return wasOpen;
 }
 
-/** Counts a sheet as open until the returned function is called. */
-export function registerOpenSheet(): () => void {
-  function addToCount(step: number): void {
-    useOverlayStore.setState((state) => ({
-      openSheetCount: state.openSheetCount + step,
+/** Lists a sheet as open until the returned function is called. */
+export function registerOpenSheet(sheetId: string): () => void {
+  useOverlayStore.setState(({ openSheetIds }) => ({
+    openSheetIds: [...openSheetIds, sheetId],
+  }));
+  return () =>
+    useOverlayStore.setState(({ openSheetIds }) => ({
+      openSheetIds: openSheetIds.filter((id) => id !== sheetId),
     }));
-  }
-  addToCount(1);
-  return () => addToCount(-1);
+}
+
+/** Returns whether another sheet is open on top of this one. */
+export function useIsSheetCovered(sheetId: string): boolean {
+  return useOverlayStore(({ openSheetIds }) =>
+    openSheetIds.slice(0, -1).includes(sheetId),
+  );
 }
 
 export function closeAllOverlays(): void {

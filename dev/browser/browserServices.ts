@@ -1,6 +1,6 @@
 import "./preview.css";
 
-import { TextInput } from "react-native";
+import { AccessibilityInfo, TextInput } from "react-native";
 
 import { deviceAppState } from "@/services/deviceAppState";
 import { getDeviceLocaleSettings } from "@/services/deviceLocaleSettings";
@@ -22,9 +22,13 @@ import { readPreviewSetting, recordPreviewOutput } from "./previewSettings";
 function doNothing(): void {}
 
 export function createBrowserServices(): Services {
-  // BottomSheetTextInput calls this on blur, and react-native-web does not define it.
+  // react-native-web defines neither of these functions.
   Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => document.activeElement,
+    currentlyFocusedInput: () =>
+      document.querySelector("input:focus, textarea:focus"),
+  });
+  Object.assign(AccessibilityInfo, {
+    announceForAccessibilityWithOptions: doNothing,
   });
 
   return {

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { FormTextField } from "@/components/FormTextField";
 import { JumpBar } from "@/components/JumpBar";
@@ -51,7 +51,10 @@ export function CardFormSections({
       <JumpBar
         sectionTitles={SECTION_TITLES}
         activeTitle={activeKey}
-        onJump={jumpToSection}
+        onJump={(title) => {
+          Keyboard.dismiss();
+          jumpToSection(title);
+        }}
       />
       <FormScrollView
         ref={registerScrollView}

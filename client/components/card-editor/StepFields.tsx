@@ -9,6 +9,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/Button";
 import { FormTextField } from "@/components/FormTextField";
 import { IconButton } from "@/components/IconButton";
+import { announceMessage } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useServices";
 import { STEP_LIMIT_MESSAGE, type WorkflowStep } from "@/lib/cards/cardSchema";
 import { LIMITS } from "@/lib/limits";
@@ -38,6 +39,11 @@ export function StepFields({ form }: CardFormProps): ReactElement {
     insertStep(index, { id, order: index, text: "" });
   }
 
+  function moveStep(fromIndex: number, toIndex: number): void {
+    move(fromIndex, toIndex);
+    announceMessage(`Now step ${toIndex + 1}`);
+  }
+
   function removeStep(index: number): void {
     const step = { ...form.getValues(`steps.${index}`) };
     remove(index);
@@ -63,7 +69,7 @@ export function StepFields({ form }: CardFormProps): ReactElement {
             <StepButtons
               index={index}
               isLast={index === fields.length - 1}
-              onMove={move}
+              onMove={moveStep}
               onRemove={removeStep}
             />
           }

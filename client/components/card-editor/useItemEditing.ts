@@ -33,12 +33,17 @@ export function useItemEditing(form: CardForm): ItemEditing {
   );
   const [openedItem, setOpenedItem] = useState<CardItem>();
 
+  function showItemSheet(item: CardItem | undefined): void {
+    // A second tap before the sheet covers the list must not swap the item under its form.
+    setOpenedItem((current) => current ?? item);
+  }
+
   function openItem(itemId: string): void {
-    setOpenedItem(form.getValues("items").find(({ id }) => id === itemId));
+    showItemSheet(form.getValues("items").find(({ id }) => id === itemId));
   }
 
   function openNewItem(name: string, kind: ItemKind): void {
-    setOpenedItem(buildCustomItem({ id: createId(), kind, name }));
+    showItemSheet(buildCustomItem({ id: createId(), kind, name }));
   }
 
   return {

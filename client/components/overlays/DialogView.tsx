@@ -13,7 +13,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   useAndroidBack(dialog.onCancel);
-  useAnnouncement(dialog.title);
+  useAnnouncement(`${dialog.title} ${dialog.message}`);
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
@@ -21,6 +21,7 @@ export function DialogView({ dialog }: { dialog: Dialog }): ReactElement {
       role="alertdialog"
       aria-modal
       aria-label={dialog.title}
+      collapsable={false}
       onAccessibilityEscape={dialog.onCancel}
       style={[
         styles.scrim,

@@ -18,7 +18,7 @@ export function OverlayHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { toast, dialog, menu, openSheetCount } = useOverlayStore();
+  const { toast, dialog, menu, openSheetIds } = useOverlayStore();
   return (
     <>
       <View
@@ -29,7 +29,7 @@ export function OverlayHost({
         <BottomSheetModalProvider>
           <View
             role="main"
-            aria-hidden={openSheetCount > 0}
+            aria-hidden={openSheetIds.length > 0}
             collapsable={false}
             style={styles.layer}
           >

@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect } from "react";
 import { View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { announceMessage } from "@/hooks/useAnnouncement";
 import {
   dismissToast,
   runAndReportError,
@@ -21,9 +22,14 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action, isError } = toast;
-  useAnnouncement(message);
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottom = Math.max(
+    insets.bottom + BOTTOM_OFFSET,
+    keyboardHeight + spacing.sm,
+  );
 
   useEffect(() => {
+    announceMessage(toast.message);
     const isLong = toast.action !== undefined || toast.isError;
     const timer = setTimeout(
       dismissToast,
@@ -33,7 +39,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
   }, [toast]);
 
   return (
-    <View style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}>
+    <View style={[styles.container, { bottom }]}>
       <View
         role="status"
         style={[

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
 import { fillField, pressButton } from "@test/interactions";
@@ -26,7 +26,42 @@ function listDraftKeys(services) {
   );
 }
 
+it("re-renders only the field that is being typed in", async () => {
+  await openEditor({ steps: buildSteps("Prep") });
+  const labels = ["Procedure", "Gloves", "Music", "Step 1", "General notes"];
+  // The first change also arms the leave guard, which renders the screen.
+  await fillField("Music", "J");
+  const previousProps = labels.map(
+    (label) => screen.getByLabelText(label).props,
+  );
+
+  await act(async () =>
+    fireEvent.changeText(screen.getByLabelText("Music"), "Ja"),
+  );
+
+  const renderedLabels = labels.filter(
+    (label, index) =>
+      screen.getByLabelText(label).props !== previousProps[index],
+  );
+  expect(renderedLabels).toEqual(["Music"]);
+});
+
 describe("saving", () => {
+  it("saves once and stays on the detail when Save is double-tapped", async () => {
+    const { services } = await openEditor();
+    const playSuccess = jest.spyOn(services.haptics, "playSuccess");
+    await fillField("Procedure", "Appendectomy");
+    const saveButton = screen.getByRole("button", { name: "Save" });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    expect(
+      await screen.findByRole("heading", { name: "Appendectomy" }),
+    ).toBeOnTheScreen();
+    expect(playSuccess).toHaveBeenCalledTimes(1);
+  });
+
   it("opens the new card's detail", async () => {
     await openNewCard();
     await fillField("Procedure", "Appendectomy");
@@ -119,6 +154,21 @@ describe("steps and items", () => {
     expect(screen.getByText("Cefazolin")).toBeOnTheScreen();
   });
 
+  it("removes the shown item after two rows are tapped at once", async () => {
+    await openEditor({
+      items: [
+        buildCardItem({ name: "Trocar" }),
+        buildCardItem({ name: "Clip" }),
+      ],
+    });
+    const rows = screen.getAllByRole("button", { name: /quantity 1/ });
+    rows.forEach((row) => fireEvent.press(row));
+
+    await pressButton("Remove from card");
+
+    expect(await screen.findByText("Removed Trocar")).toBeOnTheScreen();
+  });
+
   it("lowers the hold with the quantity", async () => {
     await openEditor({
       items: [buildCardItem({ quantity: 2, holdQuantity: 2 })],
@@ -143,6 +193,19 @@ describe("drafts", () => {
     await restartApp(services);
     await pressButton("New card");
 
+    expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue(
+      "Appendectomy",
+    );
+  });
+
+  it("stores the draft without its delay when the app goes to the background", async () => {
+    const { services } = await openNewCard();
+    fireEvent.changeText(screen.getByLabelText("Procedure"), "Appendectomy");
+
+    services.appState.setIsForeground(false);
+    await restartApp(services);
+
+    await pressButton("New card");
     expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue(
       "Appendectomy",
     );
