@@ -9,6 +9,7 @@ import {
 import { LONG_PROCEDURE, test } from "../support/caseScenario";
 import { clickButton } from "../support/controls";
 import { openTab } from "../support/devices";
+import { waitForStableDom } from "../support/waitForStableDom";
 
 test("timeline", async ({ page }) => {
   await openCase(page, "cholecystectomy");
@@ -39,6 +40,9 @@ test("milestone editing", async ({ page }) => {
   await recordMilestone(page, "Patient in room");
   await recordMilestone(page, "Patient out");
   await clickButton(page, "Custom");
+  // A click during the opening animation would scroll the sheet's container.
+  await page.getByRole("dialog").waitFor();
+  await waitForStableDom(page);
   await clickButton(page, "Tourniquet up");
   await capture(page, "custom-entry", { hasLargeTextVariant: true });
   await pickDateTime(page, "Date", "2027-01-02");
@@ -48,6 +52,14 @@ test("milestone editing", async ({ page }) => {
   await editMilestoneTime(page, "Patient out", "07:00");
   await getRow(page, "Pick list").scrollIntoViewIfNeeded();
   await capture(page, "out-before-in", { hasLargeTextVariant: true });
+
+  await page.clock.setSystemTime("2027-01-15T07:00:00Z");
+  await clickButton(page, "Closure");
+  await capture(page, "earlier-time-or-move");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Case actions");
+  await clickButton(page, "Delete case");
+  await capture(page, "delete-confirmation");
 });
 
 test("other states", async ({ page }) => {

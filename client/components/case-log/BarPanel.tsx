@@ -45,7 +45,8 @@ interface BarProps {
   value: string;
   fraction: number;
   color?: ColorName;
-  detail?: string;
+  /** Shown under the bar; each wraps as a whole. */
+  details?: readonly string[];
 }
 
 export function Bar({
@@ -53,13 +54,13 @@ export function Bar({
   value,
   fraction,
   color,
-  detail,
+  details = [],
 }: BarProps): ReactElement {
   return (
     <View
       accessible
       role="img"
-      aria-label={joinDetails(`${label}: ${value}`, detail)}
+      aria-label={joinDetails(`${label}: ${value}`, ...details)}
       style={styles.bar}
     >
       <View style={styles.labels}>
@@ -67,10 +68,19 @@ export function Bar({
         <AppText variant="bodyStrong">{value}</AppText>
       </View>
       <ProgressBar label={label} fraction={fraction} color={color} />
-      {detail !== undefined && (
-        <AppText variant="detail" color="textMuted">
-          {detail}
-        </AppText>
+      {details.length > 0 && (
+        <View style={styles.details}>
+          {details.map((detail) => (
+            <AppText
+              key={detail}
+              variant="detail"
+              color="textMuted"
+              style={styles.detail}
+            >
+              {detail}
+            </AppText>
+          ))}
+        </View>
       )}
     </View>
   );
@@ -81,4 +91,6 @@ const styles = StyleSheet.create({
   bar: { gap: spacing.xs },
   labels: { flexDirection: "row", alignItems: "flex-end", gap: spacing.md },
   label: { flex: 1 },
+  details: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.md },
+  detail: { flexShrink: 1 },
 });

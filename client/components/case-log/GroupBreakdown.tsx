@@ -18,10 +18,13 @@ interface GroupBreakdownProps {
   entries: readonly LogEntry[];
 }
 
-function describeMedians(entries: readonly LogEntry[]): string | undefined {
+function describeMedians(entries: readonly LogEntry[]): string[] {
   const medians = getMedianDurations(entries);
-  if (!medians) return undefined;
-  return `Median ${formatDuration(medians.actualMin)} · planned ${formatDuration(medians.plannedMin)}`;
+  if (!medians) return [];
+  return [
+    `Median ${formatDuration(medians.actualMin)}`,
+    `Planned ${formatDuration(medians.plannedMin)}`,
+  ];
 }
 
 /** Charts the number of `entries` for each value of `field`, most frequent first. */
@@ -46,7 +49,7 @@ export function GroupBreakdown({
               ? getSpecialtyStyle(group.label).color
               : undefined
           }
-          detail={
+          details={
             field === "procedure" ? describeMedians(group.entries) : undefined
           }
         />

@@ -133,7 +133,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
-  title: { flexShrink: 1 },
+  title: { flexGrow: 1, flexBasis: "34%" },
   // The buttons keep their touch targets without making the title row taller.
   pager: {
     minHeight: sizes.touchTarget,

@@ -134,7 +134,7 @@ it("charts the cases by month, duration, Time Out, procedure, specialty and role
       "Actual: 2 h 15 min",
       "Planned: 1 h 30 min",
       "Time Out logged: 100%",
-      "Laparoscopic cholecystectomy: 1 · Median 2 h 15 min · planned 1 h 30 min",
+      "Laparoscopic cholecystectomy: 1 · Median 2 h 15 min · Planned 1 h 30 min",
       "Orthopedics: 1",
       "First scrub: 1",
     ]),
