@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import type { CardContent } from "@/lib/cards/cardSchema";
 import { createCheckpoint } from "@/lib/checkpoint";
 import { type ColumnLayout, detectLayouts } from "@/lib/import/columnLayouts";
-import { INITIAL_IMPORT_DEFAULTS } from "@/lib/import/importDefaults";
+import { createImportDefaults } from "@/lib/import/importDefaults";
 import {
   buildImportPreview,
   type ImportOptions,
@@ -46,7 +46,7 @@ export async function previewLayouts(
   const preview = await buildImportPreview(
     layouts,
     {
-      defaults: INITIAL_IMPORT_DEFAULTS,
+      defaults: createImportDefaults("cards.csv"),
       shouldRestoreSizes: false,
       existingCards: [],
       createId: randomUUID,
@@ -64,4 +64,10 @@ export async function previewFile(
   options?: Partial<ImportOptions>,
 ) {
   return previewLayouts(await readLayouts(content), options);
+}
+
+/** Returns the card that `lines` give below a line that names the procedure. */
+export async function previewCard(...lines: string[]) {
+  const csv = ["Procedure: Hernia", ...lines].join("\n");
+  return (await previewFile(csv)).contents[0];
 }

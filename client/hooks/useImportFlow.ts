@@ -4,8 +4,8 @@ import type { Checkpoint } from "@/lib/checkpoint";
 import { type CardSelection, selectNewCards } from "@/lib/import/cardSelection";
 import { type ColumnLayout, detectLayouts } from "@/lib/import/columnLayouts";
 import {
+  createImportDefaults,
   type ImportDefaults,
-  INITIAL_IMPORT_DEFAULTS,
 } from "@/lib/import/importDefaults";
 import {
   hasMissingValues,
@@ -116,7 +116,7 @@ async function readColumns(
     settings: {
       sourceName: name,
       layouts: await detectLayouts(sheets, () => checkpoint(1)),
-      defaults: INITIAL_IMPORT_DEFAULTS,
+      defaults: createImportDefaults(name),
       shouldRestoreSizes: false,
       selection: [],
     },

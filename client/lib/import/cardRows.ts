@@ -10,6 +10,7 @@ import { createAliasLookup } from "./aliasLookup";
 import {
   CARD_DETAIL_FIELDS,
   IMPORT_FIELD_LABELS,
+  type ImportField,
   ITEM_FIELDS,
   type RowValues,
 } from "./importFields";
@@ -30,7 +31,7 @@ interface RowContext {
   reportProblem: ProblemReporter;
 }
 
-/** Adds the card fields of a row to `card`. The first value of a field wins. */
+/** Adds the card fields of a row to `card`. Notes accumulate; of any other field, the first value wins. */
 export function addCardDetails(
   card: CardContent,
   values: RowValues,
@@ -40,7 +41,7 @@ export function addCardDetails(
     const text = values[field];
     if (text === undefined || text === card[field]) continue;
     const label = IMPORT_FIELD_LABELS[field];
-    const value = field === "hand" ? findHand(text)?.value : text;
+    const value = getDetailValue(card, field, text);
     const { error } = cardContentSchema.shape[field].safeParse(value);
     if (value === undefined) {
       reportProblem(
@@ -49,7 +50,7 @@ export function addCardDetails(
       );
     } else if (error) {
       reportProblem("error", `${label}: ${describeSchemaError(error)}`);
-    } else if (!card[field]) {
+    } else if (!card[field] || field === "notes") {
       Object.assign(card, { [field]: value });
     } else if (card[field].toLowerCase() !== value.toLowerCase()) {
       reportProblem(
@@ -58,6 +59,17 @@ export function addCardDetails(
       );
     }
   }
+}
+
+function getDetailValue(
+  { notes }: CardContent,
+  field: ImportField,
+  text: string,
+): string | undefined {
+  if (field === "hand") return findHand(text)?.value;
+  if (field !== "notes") return text;
+  const isRepeated = `\n${notes}\n`.includes(`\n${text}\n`);
+  return isRepeated ? notes : joinPresent([notes, text], "\n");
 }
 
 /** Adds the item or step of a row to `card`, if the row has one. */

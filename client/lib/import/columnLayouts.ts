@@ -28,11 +28,12 @@ export async function detectLayouts(
 ): Promise<ColumnLayout[]> {
   const layoutsByKey = new Map<string, ColumnLayout>();
   for (const [sheetIndex, sheet] of sheets.entries()) {
-    const { headerIndex, hasHeader, fields } = detectColumns(sheet.rows);
-    const headers = hasHeader ? sheet.rows[headerIndex]?.cells : null;
+    const rows = mergeSubheaderRow(sheet.rows);
+    const { headerIndex, hasHeader, fields } = detectColumns(rows);
+    const headers = hasHeader ? rows[headerIndex]?.cells : null;
     const key = JSON.stringify([fields, headers]).toLowerCase();
     const layout = layoutsByKey.get(key) ?? { fields, hasHeader, sheets: [] };
-    layout.sheets.push({ ...sheet, headerIndex });
+    layout.sheets.push({ ...sheet, rows, headerIndex });
     layoutsByKey.set(key, layout);
     await checkpoint(sheetIndex / sheets.length);
   }
@@ -76,10 +77,31 @@ export function getDataRows(
     : sheet.rows;
 }
 
+function getLeadingRows(rows: readonly SheetRow[]): string[][] {
+  return rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((row) => row.cells);
+}
+
+/** Joins a header of two rows, such as a merged "Quantity" above "Open" and "Hold". */
+function mergeSubheaderRow(rows: SheetRow[]): SheetRow[] {
+  const index = findHeaderIndex(getLeadingRows(rows)) ?? rows.length;
+  const [header, subheader] = rows.slice(index, index + 2);
+  if (!header || !subheader) return rows;
+  const fields = mapHeaders(subheader.cells.filter(Boolean));
+  const hasItemName = subheader.cells[mapHeaders(header.cells).indexOf("name")];
+  if (hasItemName || fields.length < 2 || fields.includes(null)) return rows;
+  const cells = Array.from(
+    { length: Math.max(header.cells.length, subheader.cells.length) },
+    (_, column) => subheader.cells[column] || (header.cells[column] ?? ""),
+  );
+  return [
+    ...rows.slice(0, index),
+    { ...header, cells },
+    ...rows.slice(index + 2),
+  ];
+}
+
 function detectColumns(rows: readonly SheetRow[]) {
-  const leadingRows = rows
-    .slice(0, HEADER_SEARCH_ROW_COUNT)
-    .map((row) => row.cells);
+  const leadingRows = getLeadingRows(rows);
   const recognizedIndex = findHeaderIndex(leadingRows);
   const headerIndex = recognizedIndex ?? findFirstRowAfterTitle(leadingRows);
   const headerFields = mapHeaders(leadingRows[headerIndex] ?? []);

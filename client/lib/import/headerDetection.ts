@@ -1,7 +1,11 @@
 import Papa from "papaparse";
 
-import { findFieldByHeader, type ImportField } from "./importFields";
-import { findRowKind } from "./rowKinds";
+import {
+  findFieldByHeader,
+  type ImportField,
+  isItemField,
+} from "./importFields";
+import { findRowKind, isSectionKind } from "./rowKinds";
 
 /** How many leading rows are searched for the header. */
 export const HEADER_SEARCH_ROW_COUNT = 40;
@@ -9,6 +13,9 @@ export const HEADER_SEARCH_ROW_COUNT = 40;
 const SAMPLE_LENGTH = 16 * 1024;
 // A tie goes to the tab, which leaves the commas in a single column of names alone.
 const DELIMITERS = ["\t", ",", ";", "|"];
+
+// These headers are also what a cell in a Hold column says.
+const STATUS_FIELDS: readonly ImportField[] = ["open", "hold", "prn"];
 
 type Rows = readonly (readonly string[])[];
 
@@ -18,13 +25,47 @@ export function mapHeaders(headers: readonly string[]): (ImportField | null)[] {
   const matches = headers.map((header) =>
     findFieldByHeader(header.replace(/#$/, " number")),
   );
-  return matches.map((match, index) => {
+  const fields = matches.map((match, index) => {
     if (!match || matches.indexOf(match) !== index) return null;
     const hasBetterMatch = matches.some(
       (other) => other?.value === match.value && other.rank < match.rank,
     );
     return hasBetterMatch ? null : match.value;
   });
+  if (fields.includes("name")) return fields;
+  const kindIndex = headers.findIndex(isSectionKind);
+  return fields.map((field, index) => (index === kindIndex ? "name" : field));
+}
+
+/**
+ * Returns whether `cells` can only be a header, such as "Sutures, Size, Qty": most of them name a
+ * field or repeat `knownHeaders`, and they describe items.
+ */
+export function isTableHeader(
+  cells: readonly string[],
+  knownHeaders: readonly string[],
+): boolean {
+  const texts = cells.filter(Boolean);
+  if (texts.length < 2 || texts.some((text) => /[\d:]/.test(text)))
+    return false;
+  const fields = mapHeaders(cells);
+  if (!fields.includes("name")) return false;
+  const isKnown = (index: number) =>
+    cells[index]?.toLowerCase() === knownHeaders[index]?.toLowerCase();
+  const recognizedCells = cells.filter(
+    (cell, index) => cell !== "" && (fields[index] !== null || isKnown(index)),
+  );
+  const statusCount = STATUS_FIELDS.filter((field) =>
+    fields.includes(field),
+  ).length;
+  const hasItemDetail = fields.some(
+    (field, index) =>
+      field !== null &&
+      field !== "name" &&
+      isItemField(field) &&
+      (statusCount > 1 || !STATUS_FIELDS.includes(field)),
+  );
+  return hasItemDetail && recognizedCells.length > texts.length / 2;
 }
 
 /** Returns the number of fields that `cells` name, or 0 if they are not a header. */
@@ -46,11 +87,19 @@ function scoreSplitHeader(cells: readonly string[]): number {
   return scoreHeader(cells) * Math.min(cells.length, 2);
 }
 
-/** Returns the index of the row that names the most fields, or null if no row is a header. */
+/**
+ * Returns the index of the row that names the most fields, or of the first table's header if that
+ * is above it. Returns null if no row is a header.
+ */
 export function findHeaderIndex(rows: Rows): number | null {
   const scores = rows.map(scoreHeader);
   const bestScore = Math.max(0, ...scores);
-  return bestScore === 0 ? null : scores.indexOf(bestScore);
+  const index = rows.findIndex(
+    (cells, rowIndex) =>
+      (bestScore > 0 && scores[rowIndex] === bestScore) ||
+      isTableHeader(cells, []),
+  );
+  return index < 0 ? null : index;
 }
 
 /**

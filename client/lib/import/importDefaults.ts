@@ -2,6 +2,8 @@ import { cardContentSchema } from "@/lib/cards/cardSchema";
 
 const DEFAULT_SHEET_NAME_PATTERN =
   /^(sheet|table|tabelle|feuil|hoja|foglio|blad|data|export)\s*\d*$/i;
+const SURGEON_FILE_NAME_PATTERN =
+  /\bdr\.? (?!pref|cards?\b)[^\d(]+?(?= (pref|cards?\b|[-(\d])|\.\w+$)/i;
 
 /** The user's answers for rows that name no surgeon or no procedure. */
 export interface ImportDefaults {
@@ -9,10 +11,11 @@ export interface ImportDefaults {
   proceduresBySheetName: ReadonlyMap<string | null, string>;
 }
 
-export const INITIAL_IMPORT_DEFAULTS: ImportDefaults = {
-  surgeonName: "",
-  proceduresBySheetName: new Map(),
-};
+/** Proposes the surgeon that a `sourceName` such as "Dr. Rivera preference cards.xlsx" names. */
+export function createImportDefaults(sourceName: string): ImportDefaults {
+  const match = SURGEON_FILE_NAME_PATTERN.exec(sourceName.replace(/_/g, " "));
+  return { surgeonName: match?.[0] ?? "", proceduresBySheetName: new Map() };
+}
 
 /** Returns the user's answer for the sheet, or else its name unless that is like "Sheet1". */
 export function getDefaultProcedure(

@@ -9,7 +9,7 @@ import {
   getDuplicateKey,
 } from "./cardDrafts";
 import { addCardDetails, addItemOrStep } from "./cardRows";
-import { type ColumnLayout, hasItemColumn } from "./columnLayouts";
+import { type ColumnLayout, getDataRows, hasItemColumn } from "./columnLayouts";
 import { getDefaultProcedure, type ImportDefaults } from "./importDefaults";
 import type { RowValues } from "./importFields";
 import type {
@@ -17,9 +17,10 @@ import type {
   ProblemReporter,
   RowLocation,
 } from "./importProblems";
+import { describeAmbiguousCounts } from "./itemCounts";
 import { checkMangledCells } from "./mangledCells";
-import { type MappedRow, mapSheetRows } from "./mapSheetRows";
 import { findRowKind, type RowKind } from "./rowKinds";
+import { RowMapper } from "./rowMapper";
 
 export interface PreviewCard {
   /** The id that the card is saved under, so that retrying a save cannot duplicate it. */
@@ -66,8 +67,14 @@ export async function buildImportPreview(
       builder.skipSheet(sheet.name);
       continue;
     }
-    for (const row of mapSheetRows(sheet, layout)) {
-      builder.addRow(sheet.name, row);
+    const sheetName = sheet.name;
+    const mapper = new RowMapper(sheet, layout, (rowNumber) =>
+      builder.createReporter({ sheetName, rowNumber }),
+    );
+    for (const row of getDataRows(sheet, layout)) {
+      const values = mapper.mapRow(row);
+      if (values)
+        builder.addRow(values, { sheetName, rowNumber: row.rowNumber });
       rowCount += 1;
       await checkpoint(rowCount / totalRowCount);
     }
@@ -84,6 +91,7 @@ export function hasMissingValues(preview: ImportPreview): boolean {
 class PreviewBuilder {
   private readonly draftsByKey = new Map<string, CardDraft>();
   private readonly kindsByText = new Map<string, RowKind | undefined>();
+  private hasReportedAmbiguousCounts = false;
   private readonly preview: ImportPreview = {
     cards: [],
     problems: [],
@@ -99,23 +107,17 @@ class PreviewBuilder {
     reportProblem("error", "This sheet has no Item column.");
   }
 
-  addRow(sheetName: string | null, row: MappedRow): void {
+  addRow(rowValues: RowValues, location: RowLocation): void {
     const { createId, shouldRestoreSizes } = this.options;
-    const location = { sheetName, rowNumber: row.rowNumber };
     const reportProblem = this.createReporter(location);
-    const draft = this.findOrCreateDraft(row.values, location);
+    const draft = this.findOrCreateDraft(rowValues, location);
     if (!draft) {
       reportProblem("error", "The row has no procedure.");
       return;
     }
-    if (row.overflowCells.length > 0) {
-      reportProblem(
-        "error",
-        `“${row.overflowCells.join(", ")}” is in a column with no header. Check that this row’s cells line up.`,
-      );
-    }
+    this.checkAmbiguousCounts(rowValues, reportProblem);
     const { values, mangledSizeCount } = checkMangledCells(
-      row.values,
+      rowValues,
       shouldRestoreSizes,
       reportProblem,
     );
@@ -151,10 +153,21 @@ class PreviewBuilder {
     return this.preview;
   }
 
-  private createReporter(location: RowLocation): ProblemReporter {
+  createReporter(location: RowLocation): ProblemReporter {
     return (severity, message) => {
       this.preview.problems.push({ ...location, severity, message });
     };
+  }
+
+  /** Reports only the first such row, since the cause is the column. */
+  private checkAmbiguousCounts(
+    values: RowValues,
+    reportProblem: ProblemReporter,
+  ): void {
+    if (this.hasReportedAmbiguousCounts) return;
+    const message = describeAmbiguousCounts(values);
+    if (message) reportProblem("warning", message);
+    this.hasReportedAmbiguousCounts = message !== null;
   }
 
   /** Reports each unknown kind once. */

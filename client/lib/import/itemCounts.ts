@@ -3,9 +3,9 @@ import { LIMITS } from "@/lib/limits";
 import { IMPORT_FIELD_LABELS, type RowValues } from "./importFields";
 
 const COUNT_FIELDS = ["quantity", "open", "hold", "prn"] as const;
-// At most two decimals, because "1.000" and "1,000" can mean a thousand.
+// Not three decimals, because "1.000" and "1,000" can mean a thousand.
 const COUNT_PATTERN =
-  /^[x×]?\s*(\d+)(?:[.,]0{1,2})?\s*(?:[x×]|ea\.?|each|pcs?\.?)?$/i;
+  /^[x×]?\s*(\d+)(?:[.,](?:00?|0{4,}))?\s*(?:[x×]|ea\.?|each|pcs?\.?)?$/i;
 const YES_PATTERN = /^(y|yes|true|x|✓|✔|☑)$/i;
 const NO_PATTERN = /^(n|no|false|☐)$/i;
 const HOLD_PATTERN = /^(h|hold|on hold|prn|(have )?available)$/i;
@@ -48,6 +48,17 @@ export function readItemCounts(values: RowValues): ItemCounts {
     holdQuantity: Math.min(holdQuantity, LIMITS.itemQuantity),
     problem: { reason, sourceText },
   };
+}
+
+/** Returns how a row is read if it has a held count but does not say whether Quantity includes it. */
+export function describeAmbiguousCounts(values: RowValues): string | null {
+  if (!values.quantity || values.open) return null;
+  const hasCount = (field: CountField) =>
+    getCount(readCountCell(field, values[field])) > 0;
+  if (!hasCount("quantity") || !(hasCount("hold") || hasCount("prn")))
+    return null;
+  const { quantity, holdQuantity } = readItemCounts(values);
+  return `Quantity is read as open and hold together, so this row has ${quantity - holdQuantity} to open and ${holdQuantity} on hold. If it counts only what is opened, go back and import that column as Open. If a 1 under Hold means all of them, change it to “yes”.`;
 }
 
 /** In the Quantity column, "yes" stands for a word such as "PRN". */

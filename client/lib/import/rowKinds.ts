@@ -21,16 +21,22 @@ export const findRowKind = createAliasLookup<RowKind>([
     "instrument",
     "instrument, instruments, instrumentation, tray, trays, instrument trays, instrument sets",
   ],
-  ["drape", "drape, drapes, draping"],
+  ["drape", "drape, drapes, draping, drapes packs, drapes and packs"],
   [
     "supply",
     "supply, supplies, disposable, disposables, soft goods, consumables",
   ],
-  ["suture", "suture, sutures"],
+  ["suture", "suture, sutures, sutures needles, sutures and needles"],
   ["implant", "implant, implants"],
   ["medication", "medication, medications, med, meds, drug, drugs, pharmacy"],
   ["dressing", "dressing, dressings"],
 ]);
+
+/** Returns whether `text` names a kind of item, or the steps. */
+export function isSectionKind(text: string): boolean {
+  const kind = findRowKind(text)?.value;
+  return kind !== undefined && kind !== "card";
+}
 
 let libraryKindsByName: Map<string, ItemKind> | undefined;
 

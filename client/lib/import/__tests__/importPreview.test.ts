@@ -213,6 +213,19 @@ describe("problems", () => {
     expect(problems).toMatchObject([{ rowNumber: 2, severity: "warning" }]);
   });
 
+  it("reports once that Quantity may or may not include the held count", async () => {
+    const { problems } = await previewFile(
+      "Procedure,Item,Qty,Hold\nHernia,Mesh,1,0\nHernia,Gauze,10,1\nHernia,Tape,2,1",
+    );
+
+    expect(problems).toMatchObject([
+      {
+        rowNumber: 3,
+        message: expect.stringContaining("9 to open and 1 on hold"),
+      },
+    ]);
+  });
+
   it("reports an unknown kind once", async () => {
     const { problems } = await previewFile(
       "Procedure,Item,Category\nHernia,Gauze,Misc\nHernia,Tape,Misc",
