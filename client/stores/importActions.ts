@@ -9,8 +9,8 @@ import {
   type PreviewCard,
 } from "@/lib/import/importPreview";
 
-import { type RecordWrite, useRecordStore, writeRecords } from "./recordStore";
-import { getServices } from "./runtime";
+import { type RecordWrite, useRecordStore } from "./recordStore";
+import { getAccountRuntime, getServices } from "./runtime";
 
 const SAVE_BATCH_SIZE = 25;
 
@@ -42,8 +42,14 @@ export async function saveImportedCards(
       id,
       create: buildCardData(content),
     }));
-  for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
-    await checkpoint(start / writes.length);
-    await writeRecords(writes.slice(start, start + SAVE_BATCH_SIZE));
+  const { engine, scheduler } = getAccountRuntime();
+  try {
+    for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
+      await checkpoint(start / writes.length);
+      await engine.writeRecords(writes.slice(start, start + SAVE_BATCH_SIZE));
+    }
+  } finally {
+    // A sync rewrites each card three times, which the remaining batches would wait behind.
+    void scheduler.requestSync();
   }
 }
