@@ -9,3 +9,12 @@ textarea {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout on a phone. In the browser React Navigation gives it
+ * `display: none`, where FlashList measures every row as 0 high and so renders them all.
+ */
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  content-visibility: hidden;
+}
