@@ -1,5 +1,7 @@
 import { io } from "socket.io-client";
 
+import type { AuthenticatedClient } from "./authenticatedClient";
+
 const MAX_RECONNECTION_DELAY_MS = 10_000;
 
 export interface ChangeSocket {
@@ -13,7 +15,7 @@ export interface ChangeSocket {
 
 export function createChangeSocket(
   apiUrl: string,
-  getAccessToken: () => string | null,
+  client: Pick<AuthenticatedClient, "http" | "getAccessToken">,
 ): ChangeSocket {
   const socket = io(apiUrl, {
     transports: ["websocket"],
@@ -21,7 +23,12 @@ export function createChangeSocket(
     // A cached manager would be shared between accounts.
     forceNew: true,
     reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
-    auth: (provideAuth) => provideAuth({ token: getAccessToken() }),
+    auth: (provideAuth) => provideAuth({ token: client.getAccessToken() }),
+  });
+  // The server does not notify the socket that a push names, because its device pulls anyway.
+  client.http.interceptors.request.use((request) => {
+    request.headers.set("X-Socket-Id", socket.id);
+    return request;
   });
   return {
     connect() {

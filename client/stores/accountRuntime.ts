@@ -58,9 +58,7 @@ export function startAccountRuntime(
   const scheduler = new SyncScheduler({
     engine,
     // A WebSocket cannot pass through a custom HTTP transport.
-    socket: httpAdapter
-      ? null
-      : createChangeSocket(apiUrl, () => client.getAccessToken()),
+    socket: httpAdapter ? null : createChangeSocket(apiUrl, client),
     onStatusChanged: (status) => useSyncStore.setState(status),
   });
   const stopScheduler = startScheduler(services, scheduler);

@@ -236,7 +236,10 @@ it("pushes and pulls more records than one request holds", async () => {
 
 it("notifies a connected device of another device's push", async () => {
   const { account, phone, tablet, cardId } = await createDevicePair(server.url);
-  const socket = createChangeSocket(server.url, () => account.accessToken);
+  const socket = createChangeSocket(server.url, {
+    http: account.api,
+    getAccessToken: () => account.accessToken,
+  });
   const waitForEvent = () =>
     new Promise<void>((resolve) => socket.addListener(resolve));
   socket.connect();
