@@ -10,7 +10,7 @@ import { createDeviceConnectivity } from "./deviceConnectivity";
 import { deviceFilePicker } from "./deviceFilePicker";
 import { deviceHaptics } from "./deviceHaptics";
 import { deviceKeyValueStore } from "./deviceKeyValueStore";
-import { getDeviceLocaleSettings } from "./deviceLocaleSettings";
+import { createCachedLocaleReader } from "./deviceLocaleSettings";
 import { devicePrinter } from "./devicePrinter";
 import { createDeviceReminders } from "./deviceReminders";
 import { createDeviceScreenWakeLock } from "./deviceScreenWakeLock";
@@ -47,7 +47,7 @@ export function createDeviceServices({
       Platform.OS === "ios" ? IosDateTimePicker : AndroidDateTimePicker,
     createId: randomUUID,
     deleteCachedFiles,
-    getLocaleSettings: getDeviceLocaleSettings,
+    getLocaleSettings: createCachedLocaleReader(deviceAppState),
     setNativeAppearance: (appearance) =>
       Appearance.setColorScheme(
         appearance === "system" ? "unspecified" : appearance,

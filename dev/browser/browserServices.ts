@@ -3,7 +3,7 @@ import "./preview.css";
 import { AccessibilityInfo, TextInput } from "react-native";
 
 import { deviceAppState } from "@/services/deviceAppState";
-import { getDeviceLocaleSettings } from "@/services/deviceLocaleSettings";
+import { createCachedLocaleReader } from "@/services/deviceLocaleSettings";
 import type { Services } from "@/services/types";
 
 import { getDevApiUrl } from "../apiUrl";
@@ -56,7 +56,7 @@ export function createBrowserServices(): Services {
     DateTimePicker: BrowserDateTimePicker,
     createId: () => crypto.randomUUID(),
     deleteCachedFiles: doNothing,
-    getLocaleSettings: getDeviceLocaleSettings,
+    getLocaleSettings: createCachedLocaleReader(deviceAppState),
     setNativeAppearance(appearance) {
       document.documentElement.style.colorScheme =
         appearance === "system" ? "light dark" : appearance;

@@ -1,4 +1,9 @@
-import { getDeviceLocaleSettings } from "../deviceLocaleSettings";
+import { createFakeAppState } from "@test/fakes/fakeAppState";
+
+import {
+  createCachedLocaleReader,
+  getDeviceLocaleSettings,
+} from "../deviceLocaleSettings";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-NZ", regionCode: "NZ" }],
@@ -17,4 +22,15 @@ it("reports the device's locale, with Monday as weekday 1", () => {
     uses24HourClock: false,
     firstWeekday: 1,
   });
+});
+
+it("caches the settings until the app changes state", () => {
+  const appState = createFakeAppState();
+  const readSettings = createCachedLocaleReader(appState);
+  const settings = readSettings();
+  expect(readSettings()).toBe(settings);
+
+  appState.setIsForeground(false);
+
+  expect(readSettings()).not.toBe(settings);
 });
