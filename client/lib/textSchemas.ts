@@ -1,9 +1,14 @@
 import { z } from "zod";
 
-/** Trimmed text of at most `maxLength` characters. */
+// Matches NUL and lone surrogates, which pasted text can hold. Group 1 is a valid surrogate pair.
+const UNSTORABLE_CODE_UNIT_PATTERN =
+  /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
+
+/** Trimmed text of at most `maxLength` characters, without the code units that the server rejects. */
 export function createTextSchema(maxLength: number): z.ZodString {
   return z
     .string()
+    .overwrite((text) => text.replace(UNSTORABLE_CODE_UNIT_PATTERN, "$1"))
     .trim()
     .max(maxLength, `Use at most ${maxLength} characters.`);
 }

@@ -26,8 +26,8 @@ interface TypedRecordEntry<Type extends RecordType> {
   sentChange?: SentChange<Type>;
   /** The fields that were edited after `sentChange`, or after the last sync. */
   queuedFields?: string[];
-  /** Why the server refused `queuedFields`. They are not sent again until the next edit. */
-  rejectionMessage?: string;
+  /** The paths that a 422 named, possibly none. While it is set, `queuedFields` are not sent. */
+  invalidPaths?: string[];
 }
 
 /** A record with its unsynced changes. They are always written together, under one key. */

@@ -29,7 +29,7 @@ export function queueEdit<Entry extends RecordEntry>(
       ...entry.sentChange,
     },
     queuedFields: mergeFields(entry.queuedFields, changedFields),
-    rejectionMessage: undefined,
+    invalidPaths: undefined,
   };
 }
 
@@ -99,9 +99,9 @@ export function applyPushResult<Entry extends RecordEntry>(
       sentChange: undefined,
       queuedFields: mergeFields(change.changedFields, entry.queuedFields),
       // An edit made during the request may already have corrected the record.
-      rejectionMessage: entry.queuedFields?.some(isContentField)
+      invalidPaths: entry.queuedFields?.some(isContentField)
         ? undefined
-        : (result.error?.message ?? ""),
+        : Object.keys(result.error?.fields ?? {}),
     };
   }
   // A save from a stale editor sets its own base, which has to stay stale.

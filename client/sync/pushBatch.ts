@@ -19,8 +19,7 @@ export function preparePush(
   const changes: PushChange[] = [];
   let characterCount = 0;
   for (const entry of entries) {
-    if (entry.rejectionMessage !== undefined || !batch.canWrite(entry))
-      continue;
+    if (entry.invalidPaths !== undefined || !batch.canWrite(entry)) continue;
     const sentEntry = markAsSent(entry, createId);
     const change = buildPushChange(sentEntry);
     characterCount += JSON.stringify(change).length;

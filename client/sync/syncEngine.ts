@@ -131,10 +131,8 @@ export class SyncEngine {
 
   private publishQueueStatus(): void {
     const entries = this.repository.listUnsyncedEntries();
-    const rejections = entries.flatMap(({ type, record, rejectionMessage }) =>
-      rejectionMessage === undefined
-        ? []
-        : [{ type, id: record.id, message: rejectionMessage }],
+    const rejections = entries.flatMap(({ type, record, invalidPaths }) =>
+      invalidPaths === undefined ? [] : [{ type, id: record.id, invalidPaths }],
     );
     this.listeners.onStatusChanged?.({
       pendingCount: entries.length - rejections.length,

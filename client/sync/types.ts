@@ -11,7 +11,8 @@ import type { AnsweredChange } from "./pushBatch";
 export interface Rejection {
   type: RecordType;
   id: string;
-  message: string;
+  /** Such as "data.items.3.note". Empty if the server named no field. */
+  invalidPaths: readonly string[];
 }
 
 export interface EngineStatus {

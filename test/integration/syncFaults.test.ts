@@ -110,7 +110,7 @@ describe("rejected changes", () => {
     await syncDevices(phone, tablet);
 
     expect(phone.status.rejections).toEqual([
-      { type: "card", id: cardId, message: expect.stringContaining("notes") },
+      { type: "card", id: cardId, invalidPaths: ["data.notes"] },
     ]);
     expect(listCardNotes(tablet).originals).toEqual(["Original", "Valid"]);
   });

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
+import { getRejectionMessage } from "@/lib/account/rejectionMessage";
 import type { Milestone } from "@/lib/cases/caseSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { useRecordStore } from "@/stores/recordStore";
@@ -15,13 +16,17 @@ export function RejectionRow({
 }: {
   rejection: Rejection;
 }): ReactElement {
-  const { type, id, message } = rejection;
+  const { type, id, invalidPaths } = rejection;
   const navigation = useNavigation();
   const record = useRecordStore(({ cards, cases, milestonesByCaseId }) => {
     if (type === "card") return cards.get(id);
     const caseId = type === "case" ? id : findCaseId(milestonesByCaseId, id);
     return caseId === undefined ? undefined : cases.get(caseId);
   });
+  const message = getRejectionMessage(
+    invalidPaths,
+    record && "items" in record ? record.items : [],
+  );
 
   function openRecord(recordId: string): void {
     if (type === "card")

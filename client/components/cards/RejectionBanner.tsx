@@ -2,6 +2,8 @@ import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
+import { getRejectionMessage } from "@/lib/account/rejectionMessage";
+import { useRecordStore } from "@/stores/recordStore";
 import { useSyncStore } from "@/stores/syncStore";
 
 /** Explains why the server refused a record's last change. */
@@ -13,13 +15,14 @@ export function RejectionBanner({
   const rejection = useSyncStore((state) =>
     state.rejections.find(({ id }) => id === recordId),
   );
+  const items = useRecordStore((state) => state.cards.get(recordId)?.items);
   if (!rejection) return null;
   return (
     <Banner
       tone="danger"
       icon={CloudAlert}
       title="Not synced"
-      message={rejection.message}
+      message={getRejectionMessage(rejection.invalidPaths, items)}
     />
   );
 }

@@ -55,6 +55,7 @@ export function SyncStatusScreen({
             message="Nothing has been overwritten. Restart the app to read them again."
           />
         )}
+        <RejectionList />
         <ListGroup>
           <ListRow
             title="Last synced"
@@ -81,7 +82,6 @@ export function SyncStatusScreen({
           Every change is saved on this phone first, and is sent on its own
           whenever there’s a signal.
         </AppText>
-        <RejectionList />
       </ScreenScrollView>
       <BottomBar>
         {isSessionExpired ? (

@@ -96,7 +96,7 @@ it("isolates a change that makes the server refuse the whole request", async () 
 
   expect(useSyncStore.getState()).toMatchObject({
     pendingCount: 0,
-    rejections: [{ id: card.id, message: "too_large" }],
+    rejections: [{ id: card.id, invalidPaths: [] }],
   });
 });
 

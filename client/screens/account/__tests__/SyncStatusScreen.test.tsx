@@ -18,7 +18,8 @@ async function editCard() {
   });
 }
 
-function rejectPushes(api: FakeApi, message: string) {
+function rejectPushes(api: FakeApi, invalidPath: string) {
+  const message = "String should have at most 120 characters";
   api.setRoute("POST /sync/push", ({ body }) => ({
     status: 422,
     data: {
@@ -26,7 +27,11 @@ function rejectPushes(api: FakeApi, message: string) {
         {
           mutationId: body.changes[0].mutationId,
           status: 422,
-          error: { code: "invalid_change", message },
+          error: {
+            code: "validation_failed",
+            message,
+            fields: { [invalidPath]: message },
+          },
         },
       ],
     },
@@ -61,11 +66,11 @@ it("sends a waiting change on Sync now", async () => {
 
 it("opens a rejected card from the row that gives the reason", async () => {
   const { api } = await renderAccount({ cards: [card] });
-  rejectPushes(api, "Music is too long.");
+  rejectPushes(api, "data.music");
   await editCard();
 
   await pressButton(/^Not synced/);
-  await pressButton(/Music is too long/);
+  await pressButton(/Check “Music”/);
 
   expect(
     await screen.findByRole("heading", { name: card.procedure }),
