@@ -51,8 +51,9 @@ export function useCardActions(card: Card): CardActions {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteCard(card.id);
+    // Leaving first keeps `MissingCardScreen` out of the closing transition.
     navigation.goBack();
+    await deleteCard(card.id);
     showUndoToast("Card deleted", () => restoreCard(card.id));
   });
 

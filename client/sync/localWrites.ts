@@ -153,9 +153,11 @@ function editEntry<Entry extends RecordEntry>(
   };
   const changedFields = listChangedFields(entry.record, record);
   if (changedFields.length === 0) return entry;
+  // Until the next pull, the previous author's name would be shown beside this edit's time.
+  const author = entry.type === "card" ? { updatedByName: null } : {};
   return queueEdit(
     entry,
-    { ...record, updatedAt: now.toISOString() },
+    { ...record, ...author, updatedAt: now.toISOString() },
     changedFields,
   );
 }

@@ -1,10 +1,17 @@
 import { randomUUID } from "node:crypto";
 
+import { expect } from "@playwright/test";
+
 import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
 import { capture } from "../support/capture";
-import { editCardField, editTeamCard, openCard } from "../support/cards";
+import {
+  chooseCardAction,
+  editCardField,
+  editTeamCard,
+  openCard,
+} from "../support/cards";
 import { clickButton, fillField, getVisibleText } from "../support/controls";
 import { test } from "../support/fixtures";
 import {
@@ -16,8 +23,9 @@ import {
 const ALL_VARIANTS = { hasLargeTextVariant: true, hasTabletVariant: true };
 const { procedure } = buildSampleCard();
 
-function jumpToSection(page, name) {
-  return page.getByRole("radio", { name }).click();
+async function jumpToSection(page, name) {
+  await page.getByRole("radio", { name }).click();
+  await expect(page.getByRole("heading", { name }).first()).toBeInViewport();
 }
 
 test("empty account", async ({ account, openDevice }) => {
@@ -46,6 +54,11 @@ test("list and detail", async ({ account, openDevice }) => {
   await clickButton(page, "Replace this item on other cards");
   await fillField(page, "Replace with", "5-0 mono");
   await capture(page, "replace-item");
+  await clickButton(page, "Back");
+  await clickButton(page, "Discard changes");
+  await clickButton(page, /^Bupivacaine/);
+  await clickButton(page, "Replace this item on other cards");
+  await capture(page, "replace-medication");
   await clickButton(page, "Back");
 
   await clickButton(page, "Card actions");
@@ -88,6 +101,30 @@ test("editor", async ({ account, openDevice }) => {
 
   await editCardField(page, "Gloves", "8");
   await capture(page, "profile-dialog");
+});
+
+test("restored draft", async ({ account, openDevice }) => {
+  const page = await openDevice(account);
+  await clickButton(page, "New card");
+  await fillField(page, "Procedure", "x".repeat(121));
+  await clickButton(page, "Save");
+  await capture(page, "editor-over-limit");
+  await page.reload();
+  await clickButton(page, "New card");
+  await getVisibleText(page, "Draft restored").waitFor();
+  await capture(page, "editor-draft");
+});
+
+test("card deleted on another device", async ({ account, openDevice }) => {
+  await pushRecords(account, { cards: [buildSampleCard()] });
+  const otherPage = await openDevice(account);
+  const page = await openDevice(account);
+  await openCard(page, procedure);
+  await openCard(otherPage, procedure);
+  await chooseCardAction(otherPage, "Delete");
+  await clickButton(otherPage, "Delete card");
+  await getVisibleText(page, "This card is gone").waitFor();
+  await capture(page, "detail-gone");
 });
 
 test("long text", async ({ account, openDevice }) => {

@@ -6,6 +6,7 @@ import {
   type CardField,
   formatCardField,
   ITEM_KIND_LABELS,
+  NO_DOSE_LABEL,
 } from "./cardLabels";
 import type { CardContent, CardItem, WorkflowStep } from "./cardSchema";
 
@@ -109,7 +110,7 @@ function describeItem(item: CardItem, counterpart: CardItem): string {
   return joinDetails(
     item.name !== counterpart.name && item.name,
     item.kind !== counterpart.kind && ITEM_KIND_LABELS[item.kind].singular,
-    item.dose,
+    item.dose ?? (item.kind === "medication" && NO_DOSE_LABEL),
     isQuantityShown(item) && `×${item.quantity}`,
     formatHold(item),
     item.note,

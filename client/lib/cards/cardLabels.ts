@@ -41,6 +41,7 @@ export const CARD_FIELD_LABELS: Record<CardField, string> = {
 };
 
 export const NO_SURGEON_LABEL = "No surgeon yet";
+export const NO_DOSE_LABEL = "No dose";
 
 /** Returns the field as the user reads it, or null when it is empty. */
 export function formatCardField(

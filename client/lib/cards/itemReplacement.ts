@@ -2,9 +2,21 @@ import { z } from "zod";
 
 import { LIBRARY_ITEMS } from "@/lib/supply-library/libraryItems";
 
-import { type Card, type CardItem, cardItemSchema } from "./cardSchema";
+import { NO_DOSE_LABEL } from "./cardLabels";
+import {
+  type Card,
+  type CardItem,
+  cardItemSchema,
+  type ItemKind,
+} from "./cardSchema";
 
-type Replacement = Pick<CardItem, "name" | "libraryItemId" | "dose">;
+interface Replacement extends Pick<
+  CardItem,
+  "name" | "libraryItemId" | "dose"
+> {
+  /** Absent when each item keeps its own kind. */
+  kind?: ItemKind;
+}
 
 /** Returns whether both are the same library item, or have the same name in any letter case. */
 function isSameProduct(item: CardItem, target: CardItem): boolean {
@@ -26,6 +38,13 @@ export function findCardsWithItem(
   return cards.filter((card) =>
     card.items.some((item) => isSameProduct(item, target)),
   );
+}
+
+/** Returns the doses on `card` that replacing the medication `target` overwrites. */
+export function listReplacedDoses(card: Card, target: CardItem): string[] {
+  return card.items
+    .filter((item) => item.kind === "medication" && isSameProduct(item, target))
+    .map((item) => item.dose ?? NO_DOSE_LABEL);
 }
 
 /**
@@ -52,8 +71,18 @@ export const replacementFormSchema = z.object({
 
 export type ReplacementForm = z.infer<typeof replacementFormSchema>;
 
-/** Links the replacement to the library item that has exactly its name, if there is one. */
-export function buildReplacement({ name, dose }: ReplacementForm): Replacement {
+/** Gives a supply's replacement the link and kind of the library item that has exactly its name. */
+export function buildReplacement(
+  target: CardItem,
+  { name, dose }: ReplacementForm,
+): Replacement {
   const libraryItem = LIBRARY_ITEMS.find((item) => item.name === name);
-  return { name, dose, libraryItemId: libraryItem?.id ?? null };
+  if (!libraryItem || target.kind === "medication")
+    return { name, dose, libraryItemId: null };
+  return {
+    name,
+    dose,
+    libraryItemId: libraryItem.id,
+    kind: libraryItem.category,
+  };
 }

@@ -92,10 +92,11 @@ function ResolutionBar({ original, copy }: ConflictProps): ReactElement {
   const { canEdit } = useCardPermissions(original);
   const { run: resolveConflict } = useAsyncAction(
     async (action: () => Promise<void>, message: string) => {
-      await action();
+      // Leaving first keeps `MissingCardScreen` out of the closing transition.
       navigation.dispatch(
         StackActions.popTo("CardDetail", { cardId: original.id }),
       );
+      await action();
       showToast({ message });
     },
   );

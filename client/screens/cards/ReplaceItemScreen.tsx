@@ -1,7 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useState } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 
+import { AppText } from "@/components/AppText";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { ReplacementFields } from "@/components/cards/ReplacementFields";
@@ -12,27 +13,33 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCardAccess } from "@/hooks/useCardPermissions";
+import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useServices } from "@/hooks/useServices";
+import { useTeamName } from "@/hooks/useTeamName";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import { listActiveCards } from "@/lib/cards/cardList";
+import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import {
   buildReplacement,
   findCardsWithItem,
+  listReplacedDoses,
   replaceItem,
   replacementFormSchema,
 } from "@/lib/cards/itemReplacement";
 import { formatCount } from "@/lib/formatCount";
+import { joinDetails } from "@/lib/joinDetails";
 import { getCardPermissions } from "@/lib/teams/cardPermissions";
 import type { RootScreenProps } from "@/navigation/types";
 import { updateCards } from "@/stores/cardActions";
 import { showUndoToast } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
-import { getServices } from "@/stores/runtime";
 
 export function ReplaceItemScreen({
   navigation,
   route,
 }: RootScreenProps<"ReplaceItem">): ReactElement {
   const { item } = route.params;
+  const { createId } = useServices();
   const access = useCardAccess();
   const allCards = useRecordStore((state) => state.cards);
   const cards = findCardsWithItem(listActiveCards(allCards), item).filter(
@@ -48,18 +55,19 @@ export function ReplaceItemScreen({
     resolver: zodResolver(replacementFormSchema),
     defaultValues: { name: "", dose: null },
   });
+  const { isDirty } = useFormState({ control: form.control });
+  const allowLeave = useLeaveGuard({
+    hasChanges: isDirty,
+    message: "The replacement that you entered will be lost.",
+  });
 
   const submit = useAsyncAction(
     form.handleSubmit(async (values) => {
-      const replacement = buildReplacement(values);
+      const replacement = buildReplacement(item, values);
       const undo = await updateCards(selectedIds, (card) => ({
-        items: replaceItem(
-          card.items,
-          item,
-          replacement,
-          getServices().createId,
-        ),
+        items: replaceItem(card.items, item, replacement, createId),
       }));
+      allowLeave();
       navigation.goBack();
       showUndoToast(
         `Replaced on ${formatCount(selectedIds.length, "card")}`,
@@ -86,9 +94,9 @@ export function ReplaceItemScreen({
         titleVariant="overline"
         getKey={(card) => card.id}
         renderItem={(card) => (
-          <CheckRow
-            title={card.procedure}
-            subtitle={card.surgeonName ?? NO_SURGEON_LABEL}
+          <AffectedCardRow
+            card={card}
+            item={item}
             isChecked={!excludedIds.has(card.id)}
             onToggle={() => toggleCard(card.id)}
           />
@@ -114,5 +122,33 @@ export function ReplaceItemScreen({
         />
       </BottomBar>
     </Screen>
+  );
+}
+
+interface AffectedCardRowProps {
+  card: Card;
+  item: CardItem;
+  isChecked: boolean;
+  onToggle: () => void;
+}
+
+function AffectedCardRow({
+  card,
+  item,
+  ...checkRowProps
+}: AffectedCardRowProps): ReactElement {
+  const teamName = useTeamName(card.teamId);
+  return (
+    <CheckRow
+      title={card.procedure}
+      subtitle={joinDetails(card.surgeonName ?? NO_SURGEON_LABEL, teamName)}
+      {...checkRowProps}
+    >
+      {listReplacedDoses(card, item).map((dose, index) => (
+        <AppText key={index} variant="detail">
+          Now: {dose}
+        </AppText>
+      ))}
+    </CheckRow>
   );
 }

@@ -100,6 +100,19 @@ it("queues nothing for an update that changes no value", async () => {
   expect(useSyncStore.getState().pendingCount).toBe(0);
 });
 
+it("does not attribute an unsynced edit to the card's previous author", async () => {
+  const { api } = await startStores({
+    cards: [{ ...card, updatedByName: "Sam Lee" }],
+  });
+  api.isOffline = true;
+
+  await writeRecords([
+    { type: "card", id: card.id, update: () => ({ music: "Opera" }) },
+  ]);
+
+  expect(useRecordStore.getState().cards.get(card.id).updatedByName).toBeNull();
+});
+
 it("stores none of the writes when one names an unknown record", async () => {
   await startStores();
 

@@ -59,6 +59,14 @@ it("shows both doses as typed", () => {
   ]);
 });
 
+it("describes an added medication that has no dose", () => {
+  const items = [buildCardItem({ kind: "medication" })];
+
+  expect(listDifferences({}, { items })).toMatchObject([
+    { first: null, second: "No dose" },
+  ]);
+});
+
 it("shows both names of a renamed item", () => {
   const item = buildCardItem({ name: "2-0 silk" });
 

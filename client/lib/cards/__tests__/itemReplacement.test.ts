@@ -3,6 +3,7 @@ import { buildCard, buildCardItem } from "@test/factories/cards";
 import {
   buildReplacement,
   findCardsWithItem,
+  listReplacedDoses,
   replaceItem,
 } from "../itemReplacement";
 
@@ -10,7 +11,7 @@ function replaceWithName(item, name) {
   return replaceItem(
     [item],
     item,
-    buildReplacement({ name, dose: null }),
+    buildReplacement(item, { name, dose: null }),
     () => "new-id",
   )[0];
 }
@@ -52,6 +53,25 @@ it("does not carry a dose or a label over to another drug", () => {
     dose: null,
     labelSetId: null,
   });
+});
+
+it("files a library item under its own kind", () => {
+  const item = buildCardItem({ kind: "supply", name: "Skin stapler" });
+
+  expect(replaceWithName(item, "4-0 Monocryl, PS-2").kind).toBe("suture");
+});
+
+it("lists each dose that a replacement overwrites", () => {
+  const target = buildCardItem({ kind: "medication", name: "Heparin" });
+  const card = buildCard({
+    items: [
+      target,
+      { ...target, dose: "5,000 units" },
+      { ...target, name: "Cefazolin", dose: "2 g" },
+    ],
+  });
+
+  expect(listReplacedDoses(card, target)).toEqual(["No dose", "5,000 units"]);
 });
 
 it("gives the replacement a new id, so that it does not count as picked", () => {

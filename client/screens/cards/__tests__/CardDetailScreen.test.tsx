@@ -67,7 +67,7 @@ describe("a conflict", () => {
     await openDetail(original, { cards: [copy] });
     await pressButton("Compare versions");
     await pressButton(buttonName);
-    await screen.findByRole("button", { name: "Card actions" });
+    await screen.findByText(/is in Recently deleted|Both are in your cards/);
   }
 
   it("is resolved for the current card by deleting the copy", async () => {
