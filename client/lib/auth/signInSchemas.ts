@@ -10,8 +10,16 @@ export const emailFormSchema = z.object({
 
 const FULL_CODE_PATTERN = /\b\d{4}[\s-]?\d{4}\b/;
 
-/** Returns the code's digits from typed or pasted `text`, which may be a whole sentence. */
-export function extractCode(text: string): string {
-  const code = FULL_CODE_PATTERN.exec(text)?.[0] ?? text;
+/**
+ * Returns the code's digits from typed or pasted `text`, which may be a whole sentence.
+ * A full code that was pasted after `previousCode` replaces it.
+ */
+export function extractCode(text: string, previousCode = ""): string {
+  const appendedText = text.startsWith(previousCode)
+    ? text.slice(previousCode.length)
+    : text;
+  const match =
+    FULL_CODE_PATTERN.exec(appendedText) ?? FULL_CODE_PATTERN.exec(text);
+  const code = match?.[0] ?? text;
   return code.replace(/\D/g, "").slice(0, CODE_LENGTH);
 }

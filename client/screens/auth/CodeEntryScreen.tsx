@@ -38,7 +38,7 @@ export function CodeEntryScreen({
   }, showError);
 
   function handleChangeText(text: string): void {
-    const nextCode = extractCode(text);
+    const nextCode = extractCode(text, code);
     // A ninth digit must not spend another of the limited guesses.
     if (nextCode === code) return;
     setCode(nextCode);
