@@ -38,5 +38,5 @@ ignoreConsoleOutput("warn", /^Couldn't find the scrollable node handle id/);
 // These library components update themselves from timers that a test cannot wrap.
 ignoreConsoleOutput(
   "error",
-  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView) inside a test/,
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView|BottomSheetBackdropComponent) inside a test/,
 );

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import {
   type ColorName,
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   textStyles,
   type TextVariant,
   useColors,
@@ -28,7 +28,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         variantStyles[variant],
         { color: colors[color] },

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { createThemedStyles, spacing } from "@/theme";
+import { createThemedStyles, sizes, spacing } from "@/theme";
 
 interface BottomBarProps {
   /** A button of its own width before the main one. */
@@ -18,8 +18,16 @@ export function BottomBar({
 }: BottomBarProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  // On a tablet the background spans the window, and the buttons align with the content.
+  const contentMargin = Math.max(0, (width - sizes.maxContentWidth) / 2);
+  const spacingStyle = {
+    marginHorizontal: -contentMargin,
+    paddingHorizontal: contentMargin + spacing.lg,
+    paddingBottom: insets.bottom + spacing.md,
+  };
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom + spacing.md }]}>
+    <View style={[styles.bar, spacingStyle]}>
       {secondary}
       <View style={styles.main}>{children}</View>
     </View>
@@ -30,7 +38,6 @@ const useStyles = createThemedStyles((colors) => ({
   bar: {
     flexDirection: "row",
     gap: 10,
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.border,

@@ -101,6 +101,7 @@ const styles = StyleSheet.create({
   trailing: {
     minWidth: sizes.touchTarget,
     flexDirection: "row",
+    alignItems: "center",
     justifyContent: "flex-end",
     gap: spacing.sm,
   },

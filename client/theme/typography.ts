@@ -17,6 +17,8 @@ const semibold = { fontFamily: "Inter_600SemiBold" };
 const bold = { fontFamily: "Inter_700Bold" };
 
 export const MAX_FONT_SCALE = 2;
+// Above this size a word like "cholecystectomy" no longer fits on a phone's line.
+const MAX_SCALED_FONT_SIZE = 40;
 
 export const textStyles = {
   clock: { ...bold, fontSize: 44, lineHeight: 52, letterSpacing: -0.5 },
@@ -38,7 +40,13 @@ export const textStyles = {
     letterSpacing: 0.6,
     textTransform: "uppercase",
   },
-  code: { ...semibold, fontSize: 28, lineHeight: 34, letterSpacing: 6 },
+  code: { ...semibold, fontSize: 28, letterSpacing: 6 },
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Returns the largest factor by which the phone's text size setting may scale `variant`. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / textStyles[variant].fontSize;
+  return Math.max(1, Math.min(scale, MAX_FONT_SCALE));
+}

@@ -53,11 +53,12 @@ async function saveVariant(page: Page, fileStem: string): Promise<void> {
  */
 function enlargeText(): () => void {
   function buildKeyframe(element: Element) {
-    // Mirrors the `maxFontSizeMultiplier` of the tab bar, which the DOM does not show.
-    const scale = element.closest("[role=tab]") ? 1.3 : 2;
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    // Mirrors `getMaxFontScale` and the tab bar's limit, which the DOM does not show.
+    const maxScale = element.closest("[role=tab]") ? 1.3 : 2;
+    const scale = Math.max(1, Math.min(40 / parseFloat(fontSize), maxScale));
     const scaleLength = (length: string) =>
       length.endsWith("px") ? `${parseFloat(length) * scale}px` : length;
-    const { fontSize, lineHeight } = getComputedStyle(element);
     return {
       fontSize: scaleLength(fontSize),
       lineHeight: scaleLength(lineHeight),

@@ -3,6 +3,7 @@ import Mic from "lucide-react-native/icons/mic";
 import Share2 from "lucide-react-native/icons/share-2";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
@@ -27,12 +28,14 @@ export function PrivacyNoticeScreen(): ReactElement {
   return (
     <Screen>
       {hasAcknowledged && <ScreenHeader title="Privacy" />}
-      <ScreenScrollView tabIndex={0}>
-        <EmptyView
-          icon={ShieldCheck}
-          title="No patient information"
-          message="Scrubset is for setups and times. Never type or dictate a patient’s name, birth date or record number."
-        />
+      <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
+        <View>
+          <EmptyView
+            icon={ShieldCheck}
+            title="No patient information"
+            message="Scrubset is for setups and times. Never type or dictate a patient’s name, birth date or record number."
+          />
+        </View>
         <ListGroup>
           <ListRow
             leading={<IconTile icon={EyeOff} />}
@@ -62,3 +65,5 @@ export function PrivacyNoticeScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ content: { justifyContent: "center" } });
