@@ -16,6 +16,7 @@ import {
   toCaseFormValues,
 } from "@/lib/cases/caseForm";
 import { getRecentValues } from "@/lib/cases/caseHistory";
+import { findOverlappingCases } from "@/lib/cases/caseOverlap";
 import type { CaseDetails } from "@/lib/cases/caseSchema";
 import type { RootScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/overlayStore";
@@ -69,9 +70,17 @@ function CaseEditor({
     return restoredDraft ?? { initialValues: values, values };
   });
 
-  function showSavedCase(savedId: string, { startAt }: CaseDetails): void {
+  // The keyboard can cover the form's warning, and only Schedule has a badge for it.
+  function reportOverlap(id: string, details: CaseDetails): void {
+    const [other] = findOverlappingCases({ ...details, id }, cases.values());
+    if (other) showToast({ message: `Saved. Overlaps ${other.procedure}.` });
+  }
+
+  function showSavedCase(savedId: string, details: CaseDetails): void {
+    const { startAt } = details;
     if (caseId) {
       navigation.goBack();
+      if (surgicalCase?.status === "scheduled") reportOverlap(caseId, details);
     } else if (isPastCase) {
       navigation.popTo("CaseLog", {
         selection: getSelectionIncluding(startAt, toDayKey(new Date())),
@@ -79,6 +88,7 @@ function CaseEditor({
       showToast({ message: "Added to your log" });
     } else if (cardId) {
       navigation.replace("CaseDetail", { caseId: savedId });
+      reportOverlap(savedId, details);
     } else {
       navigation.popTo("Tabs", {
         screen: "Schedule",

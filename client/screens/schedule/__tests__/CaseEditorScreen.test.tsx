@@ -157,6 +157,20 @@ it("names the overlapping case until the warning is dismissed", async () => {
   expect(screen.queryByText(/Overlap in/)).not.toBeOnTheScreen();
 });
 
+it("names the overlapping case after an edit is saved", async () => {
+  await renderCaseDetail(buildCase({ orName: "OR 5" }), {
+    cases: [buildCase({ procedure: "Appendectomy" })],
+  });
+  await selectCaseAction("Edit case");
+  await fillField("OR", "OR 3");
+
+  await pressButton("Save");
+
+  expect(
+    await screen.findByText("Saved. Overlaps Appendectomy."),
+  ).toBeOnTheScreen();
+});
+
 it("offers no reminder for a completed case", async () => {
   await renderCaseDetail(buildCompletedCase());
 
