@@ -24,6 +24,8 @@ export interface DateFormat {
   formatDay: Formatter;
   /** "January 2027" */
   formatMonth: Formatter;
+  /** "Jan 2027" */
+  formatShortMonthYear: Formatter;
   /** "Jan" */
   formatShortMonth: Formatter;
   /** "T" */
@@ -70,6 +72,10 @@ function createDateFormat(settings: DateFormatSettings): DateFormat {
     formatShortDay: createFormatter(languageTag, shortDay),
     formatDay: createFormatter(languageTag, day),
     formatMonth: createFormatter(languageTag, month),
+    formatShortMonthYear: createFormatter(languageTag, {
+      ...month,
+      month: "short",
+    }),
     formatShortMonth: createFormatter(languageTag, { month: "short" }),
     formatWeekdayInitial: createFormatter(languageTag, { weekday: "narrow" }),
   };

@@ -19,6 +19,7 @@ import {
   describePickProgress,
   getPickProgress,
 } from "@/lib/pick-lists/pickList";
+import { dismissToast } from "@/stores/overlayStore";
 
 function describeReview({ reviewedAt, unusedItemIds }: Case): string {
   if (reviewedAt === null) return "Optional. Keeps the card right.";
@@ -36,6 +37,12 @@ export function CaseLinks({
   const lines = buildPickList(useCard(cardId)?.items ?? [], pickStatuses);
   const isCompleted = status === "completed";
   const hasRoom = orName !== UNASSIGNED_OR_NAME;
+
+  function openReview(): void {
+    // The Undo of "Complete case" would cover the review's rows.
+    dismissToast();
+    navigate("CaseReview", { caseId });
+  }
 
   function openCaseLog(): void {
     const todayKey = toDayKey(new Date());
@@ -61,7 +68,7 @@ export function CaseLinks({
           subtitle={describeReview(surgicalCase)}
           leading={<IconTile icon={PackageOpen} />}
           hasChevron
-          onPress={() => navigate("CaseReview", { caseId })}
+          onPress={openReview}
         />
       )}
       {lines.length > 0 && (

@@ -57,7 +57,7 @@ export function DayAgenda({ dayKey }: { dayKey: string }): ReactElement {
         <EmptyView
           icon={CalendarDays}
           title="No cases scheduled"
-          message="Tap + to add a case on this day."
+          message="Tap + to add one."
         />
       )}
     </>

@@ -3,7 +3,7 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
 import { AppText } from "@/components/AppText";
@@ -26,6 +26,8 @@ import { sizes, spacing } from "@/theme";
 import { CalendarGrid, type DaySelectionProps } from "./CalendarGrid";
 
 const SWIPE_DISTANCE = 24;
+/** In a narrower window, "September 2027" does not fit beside the buttons. */
+const MIN_WIDTH_FOR_LONG_MONTH = 360;
 
 /** Shows the month or the week of `selectedDayKey`. A short screen starts on the week, to leave room for the cases. */
 export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
@@ -92,16 +94,18 @@ interface UnitToggleProps {
 }
 
 function UnitToggle({ dayKey, unit, onChange }: UnitToggleProps): ReactElement {
-  const monthLabel = useDateFormat().formatMonth(parseDayKey(dayKey));
+  const { formatMonth, formatShortMonthYear } = useDateFormat();
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_LONG_MONTH;
+  const day = parseDayKey(dayKey);
   const otherUnit = unit === "month" ? "week" : "month";
   return (
     <Touchable
-      aria-label={`${monthLabel}, show ${otherUnit}`}
+      aria-label={`${formatMonth(day)}, show ${otherUnit}`}
       onPress={() => onChange(otherUnit)}
       style={styles.toggle}
     >
       <AppText variant="heading" style={styles.month}>
-        {monthLabel}
+        {isNarrow ? formatShortMonthYear(day) : formatMonth(day)}
       </AppText>
       <Icon
         icon={unit === "month" ? ChevronUp : ChevronDown}
