@@ -22,6 +22,8 @@ export type HandsFreeOutcome =
 interface HandsFreeAdding {
   dictation: DictationControls;
   outcome: HandsFreeOutcome | null;
+  /** The last phrase, if it was conversation. It leaves `outcome` unchanged. */
+  ignoredPhrase: string | null;
   /** Newest first. */
   history: readonly ItemAddition[];
   /** Ambiguous phrases that the user spoke past. "Done" returns to each before it closes. */
@@ -36,6 +38,7 @@ export function useHandsFreeAdding(
 ): HandsFreeAdding {
   const { haptics, screenWakeLock } = useServices();
   const [outcome, setOutcome] = useState<HandsFreeOutcome | null>(null);
+  const [ignoredPhrase, setIgnoredPhrase] = useState<string | null>(null);
   const [history, setHistory] = useState<readonly ItemAddition[]>([]);
   const [unansweredPrompts, setUnansweredPrompts] = useState<ChoicePrompt[]>(
     [],
@@ -73,7 +76,10 @@ export function useHandsFreeAdding(
   }
 
   function runCommand(command: VoiceCommand): void {
+    setIgnoredPhrase(null);
     switch (command.type) {
+      case "ignore":
+        return setIgnoredPhrase(command.phrase);
       case "add":
         return addItem(command.addition);
       case "prompt":
@@ -114,5 +120,12 @@ export function useHandsFreeAdding(
     [isListening, screenWakeLock],
   );
 
-  return { dictation, outcome, history, unansweredPrompts, runCommand };
+  return {
+    dictation,
+    outcome,
+    ignoredPhrase,
+    history,
+    unansweredPrompts,
+    runCommand,
+  };
 }

@@ -29,7 +29,8 @@ function getInstruction({
   isPartial,
 }: ChoicePrompt): string {
   if (choices.length === 0) return "Say it again, or say “add custom”.";
-  if (isPartial) return "Say a number, say it again, or say “add custom”.";
+  if (isPartial)
+    return "Say “option” and a number, say it again, or say “add custom”.";
   if (hiddenChoiceCount > 0)
     return `Say a number, or a size or detail to see the other ${hiddenChoiceCount}.`;
   return "Say or tap a number, or say “skip”.";

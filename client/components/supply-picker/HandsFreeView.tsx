@@ -5,6 +5,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { AppText } from "@/components/AppText";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { ItemRow } from "@/components/cards/ItemRow";
@@ -33,8 +34,14 @@ export function HandsFreeView({
   onDone,
 }: HandsFreeViewProps): ReactElement {
   const colors = useColors();
-  const { dictation, outcome, history, unansweredPrompts, runCommand } =
-    useHandsFreeAdding(additions, onDone);
+  const {
+    dictation,
+    outcome,
+    ignoredPhrase,
+    history,
+    unansweredPrompts,
+    runCommand,
+  } = useHandsFreeAdding(additions, onDone);
   return (
     <>
       <BottomSheetScrollView>
@@ -53,6 +60,11 @@ export function HandsFreeView({
             </Panel>
           )}
           <HandsFreeOutcomeView outcome={outcome} onCommand={runCommand} />
+          {ignoredPhrase !== null && (
+            <AppText variant="detail" color="textMuted">
+              Ignored “{ignoredPhrase}”
+            </AppText>
+          )}
           {unansweredPrompts.length > 0 && (
             <>
               <SectionTitle variant="overline" title="Not added yet" />

@@ -1,3 +1,5 @@
+import { LIMITS } from "@/lib/limits";
+
 import { createAddition, type ItemAddition } from "./itemAdditions";
 import { findLibraryMatches, type LibraryMatch } from "./searchLibrary";
 import { getSearchTerms } from "./searchTerms";
@@ -40,6 +42,11 @@ function hasNumbersInName({ item, query, isComplete }: Candidate): boolean {
   );
 }
 
+/** The 1010 of "1010 drape" is a product number. */
+function hasValidQuantity({ quantity, isComplete }: Candidate): boolean {
+  return isComplete && quantity <= LIMITS.itemQuantity;
+}
+
 function findCandidates(text: string): Candidate[] {
   const candidates = interpretQuantities(text).flatMap((interpretation) =>
     findLibraryMatches(interpretation.query, { canMatchPrefix: false }).map(
@@ -49,9 +56,9 @@ function findCandidates(text: string): Candidate[] {
       }),
     ),
   );
-  return preferCandidates(
-    preferCandidates(candidates, hasNumbersInName),
-    startsWithNamedNumber,
+  return [hasValidQuantity, hasNumbersInName, startsWithNamedNumber].reduce(
+    preferCandidates,
+    candidates,
   );
 }
 
@@ -81,15 +88,20 @@ function findCandidatesOfAllVariants(text: string): Candidate[] {
   ];
 }
 
-/** Rejects a suture of unspoken size or of another brand, and a single word of conversation that occurs in an alias. */
+/**
+ * Rejects a suture of unspoken size or of another brand, a quantity that can be a size,
+ * and a single word of conversation that occurs in an alias.
+ */
 function isSafeToAdd({
   item,
   query,
   hasSize,
   hasCounterpart,
   equalsAlias,
+  canQuantityBeSize,
 }: Candidate): boolean {
   if (item.category === "suture") return hasSize && !hasCounterpart;
+  if (canQuantityBeSize && !hasSize) return false;
   const terms = getSearchTerms(query);
   return (
     equalsAlias || terms.length > 1 || terms[0] === getSearchTerms(item.name)[0]

@@ -4,7 +4,12 @@ import { getSearchTerms, isUnitTerm, joinNeedleCodes } from "./searchTerms";
 export interface PhraseInterpretation extends ItemCounts {
   /** The words that describe the item. */
   query: string;
+  /** The number can be a size that the library does not list, as in "36 bougie". */
+  canQuantityBeSize?: boolean;
 }
+
+/** A smaller number before a singular noun is usually a count, as in "2 Surgicel". */
+const MIN_UNLISTED_SIZE = 4;
 
 const LEADING_HOLD_PATTERN = /^(?:(?:on )?hold|have available) /;
 const TRAILING_HOLD_PATTERN =
@@ -21,7 +26,9 @@ const LEADING_NUMBER_PATTERN =
   /^([1-9]\d*)( ?x| times| more| (?:packs?|packets?|box(?:es)?|pairs?|rolls?) of| of)? (.+)/;
 
 /** Returns each way to split `text` into a quantity and an item. "2 Vicryl" has two. */
-function splitQuantity(text: string): { quantity: number; query: string }[] {
+function splitQuantity(
+  text: string,
+): Omit<PhraseInterpretation, "holdQuantity">[] {
   const trailingMatch = TRAILING_QUANTITY_PATTERN.exec(text);
   if (trailingMatch) {
     return [
@@ -40,8 +47,10 @@ function splitQuantity(text: string): { quantity: number; query: string }[] {
   if (query === undefined || firstTerm !== digits || isUnitTerm(secondTerm))
     return [withoutQuantity];
 
-  const withQuantity = { quantity: Number(digits), query };
-  return quantityMarker ? [withQuantity] : [withoutQuantity, withQuantity];
+  const quantity = Number(digits);
+  if (quantityMarker) return [{ quantity, query }];
+  const canQuantityBeSize = quantity >= MIN_UNLISTED_SIZE && !/s\b/.test(query);
+  return [withoutQuantity, { quantity, query, canQuantityBeSize }];
 }
 
 /** Splits `text` into its other words and a function that applies its hold clause to a quantity. */
@@ -90,6 +99,6 @@ export function interpretQuantities(text: string): PhraseInterpretation[] {
   // The 1 of "CT 1 on hold" belongs to the needle.
   const [remainder, applyHoldClause] = splitHoldClause(joinNeedleCodes(text));
   return splitQuantity(remainder)
-    .map(({ quantity, query }) => ({ ...applyHoldClause(quantity), query }))
+    .map((split) => ({ ...split, ...applyHoldClause(split.quantity) }))
     .filter(({ quantity, query }) => quantity > 0 && /\p{L}/u.test(query));
 }

@@ -12,12 +12,12 @@ const HOMOPHONES = new Map([
   ["ate", "eight"],
 ]);
 
-const OH = "(?:oh|o|ought|aught|o['’]clock)(?![\\w'’-])";
+const OH = "(?:oh|o|owe|ought|aught|o['’]clock)(?![\\w'’-])";
 const HOMOPHONE = `(?:${[...HOMOPHONES.keys()].join("|")})\\b`;
 
 /** A homophone is a number only where a quantity, a size or a needle number can stand. */
 const HOMOPHONE_PATTERN = new RegExp(
-  `(?<=^|\\b(?:add|hold|open|times|option|number|ps|fs|ct|rb) )${HOMOPHONE}|\\b${HOMOPHONE}(?= ${OH})`,
+  `(?<=^|\\b(?:add|hold|open|times|option|number|ps|fs|ct|rb) )${HOMOPHONE}(?! (?:the|an?) )|\\b${HOMOPHONE}(?= ${OH})`,
   "g",
 );
 /** In "twenty three oh", "three" belongs to the suture size. */
@@ -69,6 +69,7 @@ const IDIOMS: [pattern: RegExp, replacement: string][] = [
   [/\bdouble (?:oh?|0)\b/g, "2-0"],
   [/\btriple (?:oh?|0)\b/g, "3-0"],
   [/\b(?:you are|your|you['’]re) (?=\d)/g, "ur-"],
+  [new RegExp(`\\b[ft]ree(?= ${OH})`, "g"), "3"],
   [SPOKEN_SUTURE_SIZE_PATTERN, "$1-0"],
   // A recognizer writes "two fifteen" as a time or as one number.
   [/\b(\d{1,2}):(\d\d)\b/g, "$1 $2"],
@@ -83,6 +84,20 @@ export function convertSpokenNumbers(text: string): string {
   );
 }
 
+/** Returns the second meaning of a `phrase` whose numbers can be grouped in two ways, or `phrase`. */
+export function regroupNumbers(phrase: string): string {
+  return (
+    phrase
+      .replace(/\b(ct|ps|fs) too? hold\b/i, "$1 on hold")
+      .replace(/\b(?:three|3)[ -]quarter[ -]inch/i, "3/4 inch")
+      // A recognizer writes "two ten cc syringes" as "210 cc syringes".
+      .replace(
+        /^((?:add |hold )?[2-9])([1-9]\d?[ -]?(?:cc|ml|mm|gauge|french|inch)\b.*s\.?)$/i,
+        "$1 $2",
+      )
+  );
+}
+
 /**
  * Rewrites the numbers of `text` that could be a suture size. "30", "3.0" and "3 0" are
  * 3-0 before "Vicryl", but not before "mL", so callers try `text` in both forms.
@@ -91,7 +106,7 @@ export function assumeSutureSize(text: string): string {
   return (
     text
       // A recognizer writes "two three oh" as "230" or "23-0".
-      .replace(/\b([1-9])([2-9])-?0\b/, "$1 $2-0")
+      .replace(/\b([1-9]\d?)([2-9])-?0\b/, "$1 $2-0")
       .replace(
         /(?<![\w.#-])([2-9]|1[01])[ .]?0(?![\w.-]| \d0\b|.*\d-0\b)/,
         "$1-0",

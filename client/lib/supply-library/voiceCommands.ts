@@ -2,15 +2,16 @@ import { LIMITS } from "@/lib/limits";
 
 import type { ItemAddition } from "./itemAdditions";
 import { getSearchTerms, isNumericTerm, joinNeedleCodes } from "./searchTerms";
-import { findSpokenItems } from "./spokenItems";
+import { canBeConversation, isConversation } from "./spokenConversation";
+import { findSpokenItems, type SpokenItemResult } from "./spokenItems";
 import { interpretQuantities } from "./spokenQuantities";
-import { convertSpokenNumbers } from "./spokenSizes";
+import { convertSpokenNumbers, regroupNumbers } from "./spokenSizes";
 
 const MAX_CHOICE_COUNT = 5;
 
 const FILLER_PATTERN =
-  /^(?:(?:ok|okay|um|uh|and|also|then|next|please|add|open(?= \d| an? )|(?:i|we) need) )+| please$/g;
-const CHOICE_PATTERN = /^(option |choice |number |#)?([1-9])$/;
+  /^(?:(?:ok|okay|um|uh|and|also|then|next|please|(?:can you )?add|open(?= \d| an? )|(?:i|we) need) )+| please$/g;
+const CHOICE_PATTERN = /^(?:option |choice |number |#)?([1-9])$/;
 const ORDINAL_PATTERN = /^(?:the )?(\w+)(?: 1)?$/;
 const ORDINALS = ["first", "second", "third", "fourth", "fifth"];
 
@@ -40,6 +41,7 @@ export interface ChoicePrompt {
 
 export type VoiceCommand =
   | { type: "undo" | "done" | "skip" }
+  | { type: "ignore"; phrase: string }
   | { type: "add"; addition: ItemAddition }
   | { type: "prompt"; prompt: ChoicePrompt };
 
@@ -61,21 +63,45 @@ function normalizePhrase(phrase: string): string {
 export function createCustomAddition(phrase: string): ItemAddition | null {
   const interpretation = interpretQuantities(normalizePhrase(phrase)).at(-1);
   if (!interpretation) return null;
-  const { query, ...counts } = interpretation;
+  const { query, quantity, holdQuantity } = interpretation;
   const name =
     query.charAt(0).toUpperCase() + query.slice(1, LIMITS.itemNameLength);
-  return { kind: "supply", libraryItemId: null, name, ...counts };
+  return { kind: "supply", libraryItemId: null, name, quantity, holdQuantity };
+}
+
+function removeDuplicateChoices(choices: ItemAddition[]): ItemAddition[] {
+  const choicesByKey = new Map(
+    choices.map((choice) => [`${choice.name} ${choice.quantity}`, choice]),
+  );
+  return [...choicesByKey.values()];
+}
+
+function findItemsOfAllMeanings(phrase: string): SpokenItemResult {
+  const result = findSpokenItems(normalizePhrase(phrase));
+  const regroupedPhrase = regroupNumbers(phrase);
+  if (regroupedPhrase === phrase) return result;
+
+  const regroupedResult = findSpokenItems(normalizePhrase(regroupedPhrase));
+  if (regroupedResult.matchType === "partial") return result;
+  return {
+    matchType: "ambiguous",
+    candidates: [result, regroupedResult]
+      .filter(({ matchType }) => matchType !== "partial")
+      .flatMap(({ candidates }) => candidates),
+  };
 }
 
 function parseItemPhrase(phrase: string): VoiceCommand {
-  const text = normalizePhrase(phrase);
-  const { matchType, candidates } = findSpokenItems(text);
-  const isNegated = text.startsWith("no ");
-  if (matchType === "exact" && candidates[0] && !isNegated)
+  const { matchType, candidates: allCandidates } =
+    findItemsOfAllMeanings(phrase);
+  const candidates = removeDuplicateChoices(allCandidates);
+  const isPartial = matchType === "partial";
+  if (isConversation(normalizePhrase(phrase), !isPartial))
+    return { type: "ignore", phrase };
+  if (matchType === "exact" && candidates[0] && !canBeConversation(phrase))
     return { type: "add", addition: candidates[0] };
 
   const choices = candidates.slice(0, MAX_CHOICE_COUNT);
-  const isPartial = matchType === "partial";
   const hiddenChoiceCount = isPartial ? 0 : candidates.length - choices.length;
   return {
     type: "prompt",
@@ -90,11 +116,15 @@ function parseItemPhrase(phrase: string): VoiceCommand {
 }
 
 function parseChoice(text: string, prompt: ChoicePrompt): VoiceCommand | null {
+  const isExplicit = /^(?:option|choice) /.test(text);
+  // Conversation often matches partially, and a sponge count must not answer its prompt.
+  if (prompt.isPartial && !isExplicit) return null;
+
   const ordinalChoice =
     prompt.choices[ORDINALS.indexOf(text.replace(ORDINAL_PATTERN, "$1"))];
   if (ordinalChoice) return { type: "add", addition: ordinalChoice };
 
-  const [, prefix, digit = ""] = CHOICE_PATTERN.exec(text) ?? [];
+  const [, digit = ""] = CHOICE_PATTERN.exec(text) ?? [];
   const addition = prompt.choices[Number(digit) - 1];
   if (!addition) return null;
 
@@ -102,8 +132,7 @@ function parseChoice(text: string, prompt: ChoicePrompt): VoiceCommand | null {
   const hasSpokenSize = ({ name }: ItemAddition): boolean =>
     getSearchTerms(name).includes(digit);
   const isAmbiguous =
-    prefix !== "option " &&
-    prefix !== "choice " &&
+    !isExplicit &&
     !hasSpokenSize(addition) &&
     findSpokenItems(normalizePhrase(prompt.phrase)).candidates.some(
       hasSpokenSize,
@@ -120,7 +149,7 @@ function parseRefinement(
 ): VoiceCommand | null {
   const promptText = normalizePhrase(prompt.phrase);
   const interpretation = interpretQuantities(promptText).at(-1);
-  if (prompt.isPartial || !interpretation) return null;
+  if (text === "" || prompt.isPartial || !interpretation) return null;
 
   // A phrase that repeats a word of the prompt restates the item, with its own quantity.
   const promptTerms = getSearchTerms(interpretation.query);
@@ -131,7 +160,10 @@ function parseRefinement(
   const command = parseItemPhrase(
     joinNeedleCodes(promptText).replace(query, () => `${query} with ${text}`),
   );
-  return command.type === "prompt" && command.prompt.isPartial ? null : command;
+  const isRefinement =
+    command.type === "add" ||
+    (command.type === "prompt" && !command.prompt.isPartial);
+  return isRefinement ? command : null;
 }
 
 function parseAnswer(text: string, prompt: ChoicePrompt): VoiceCommand | null {
@@ -165,6 +197,7 @@ export function parseVoiceCommand(
   if (answer) return answer;
 
   const command = parseItemPhrase(boundedPhrase);
+  if (command.type === "ignore") return command;
   return prompt && !prompt.isPartial && !isRestatement(text, prompt)
     ? { ...command, unansweredPrompt: prompt }
     : command;

@@ -27,6 +27,7 @@ it.each([
   ["blade #10 x2", "#10 blade"],
   ["trocar 5 x 100 mm", "Trocar, 5 mm"],
   ["patties .5 x 3", "Neuro patty, 1/2x3"],
+  ["6x26 JJ stent", "Ureteral stent, 6 Fr x 26 cm"],
   ["bovie", "Bovie pencil"],
   ["raytec", "Ray-Tec sponge, 4x4"],
   ["peanut", "Peanut sponge"],

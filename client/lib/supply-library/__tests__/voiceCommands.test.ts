@@ -89,6 +89,15 @@ describe("an unambiguous phrase", () => {
     ["three way stopcock", "Three-way stopcock", 1, 0],
     ["three liter normal saline", "Normal saline irrigation, 3000 mL", 1, 0],
     ["Okay, add two derma bond please", "Dermabond", 2, 0],
+    ["Can you add the bone wax", "Bone wax", 1, 0],
+    ["Free oh Vicryl SH", "3-0 Vicryl, SH", 1, 0],
+    ["To owe silk SH", "2-0 Silk, SH", 1, 0],
+    ["1230 silk SH", "3-0 Silk, SH", 12, 0],
+    ["1010 drape", "Plastic towel drape", 1, 0],
+    ["Medium Hem-o-lok clips", "Hem-o-lok clips, medium", 1, 0],
+    ["Purple Hem-o-lok", "Hem-o-lok clips, large", 1, 0],
+    ["Surgiflo", "Surgiflo", 1, 0],
+    ["Heiss retractor", "Heiss retractor", 1, 0],
     ["Bovie", "Bovie pencil", 1, 0],
     ["five peanuts", "Peanut sponge", 5, 0],
     ["Yankauer", "Yankauer suction tip", 1, 0],
@@ -121,6 +130,13 @@ describe("an ambiguous phrase", () => {
   it.each([
     ["one vicryl CTX", "#1 Vicryl, CTX ×1", "0 Vicryl, CTX ×1"],
     ["two zero vicryl UR six", "2-0 Vicryl, UR-6 ×1", "0 Vicryl, UR-6 ×2"],
+    ["2-0 Vicryl CT to hold", "2-0 Vicryl, CT-2 ×1", "2-0 Vicryl, CT ×1"],
+    ["35 cc syringes", "Syringe, 35 mL ×1", "Syringe, 5 mL ×3"],
+    [
+      "Three quarter inch Penrose",
+      "Penrose drain, 3/4 in ×1",
+      "Penrose drain, 1/4 in ×3",
+    ],
     ["two ace wraps", "Ace wrap, 2 in ×1", "Ace wrap, 4 in ×2"],
   ])("%s offers both %s and %s", (phrase, asSize, asQuantity) => {
     expect(getChoiceLabels(phrase)).toEqual(
@@ -149,17 +165,73 @@ describe("an ambiguous phrase", () => {
   );
 
   it.each([
+    ["Six Shiley", "Tracheostomy tube, 6 ×1"],
+    ["Four Penfield", "Penfield dissector, #4 ×1"],
+    ["Seven ET tube", "Endotracheal tube, 7 ×1"],
+    ["Three LMA", "Laryngeal mask airway, 3 ×1"],
+    ["Four aortic punch", "Aortic punch ×4"],
+    ["210 cc syringes", "Syringe, 10 mL ×2"],
+    ["25 mm trocars", "Trocar, 5 mm ×2"],
+  ])("%s asks, with %s as the first choice", (phrase, label) => {
+    expect(getChoiceLabels(phrase)[0]).toBe(label);
+  });
+
+  it("lists a choice once", () => {
+    expect(getChoiceLabels("One number one PDS TP one")).toEqual([
+      "#1 PDS, TP-1 ×1",
+      "#1 PDS, TP-1 looped ×1",
+    ]);
+  });
+});
+
+describe("room conversation", () => {
+  it.each([
     "thank you",
-    "no bone wax",
-    "no three oh silk ties",
     "yes",
     "what time is lunch",
-    "shower",
-    "two",
     "hold on",
     "?",
-  ])("adds nothing for the conversation %j", (phrase) => {
+    "Bovie on",
+    "Foley in",
+    "Tourniquet up",
+    "Sponge count",
+    "One second",
+    "Is the C-arm available",
+    "Don't open the LigaSure",
+  ])("ignores %j and keeps the prompt", (phrase) => {
+    expect(parseVoiceCommand(phrase, getPrompt("three oh vicryl"))).toEqual({
+      type: "ignore",
+      phrase,
+    });
+  });
+
+  it.each([
+    "no bone wax",
+    "no three oh silk ties",
+    "shower",
+    "The C-arm",
+    "Hold the Richardson",
+    "To the Bovie",
+    "For the Foley bag",
+  ])("asks before adding for %j", (phrase) => {
     expect(parseVoiceCommand(phrase, null).type).toBe("prompt");
+  });
+
+  it.each([
+    ["one", "ignore"],
+    ["option one", "add"],
+  ])("parses %j after a partial match as %s", (answer, type) => {
+    const prompt = getPrompt("blood pressure");
+
+    expect(parseVoiceCommand(answer, prompt).type).toBe(type);
+  });
+
+  it("includes no library name", () => {
+    expect(
+      LIBRARY_ITEMS.filter(
+        ({ name }) => parseVoiceCommand(name, null).type === "ignore",
+      ),
+    ).toEqual([]);
   });
 });
 
