@@ -7,6 +7,7 @@ import type { FilePicker } from "./types";
 const SPREADSHEET_MIME_TYPES = [
   "text/*",
   "application/csv",
+  "application/octet-stream",
   "application/vnd.ms-excel",
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];

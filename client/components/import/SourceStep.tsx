@@ -41,14 +41,16 @@ export function SourceStep({ onSelect }: SourceStepProps): ReactElement {
 function SourceChoices({
   onSelect,
 }: Pick<SourceStepProps, "onSelect">): ReactElement {
-  const { filePicker, clipboard } = useServices();
+  const { filePicker, clipboard, deleteCachedFiles } = useServices();
 
   const fileSelection = useAsyncAction(async () => {
     const file = await filePicker.pickSpreadsheet();
     if (!file) return;
     onSelect({
       name: file.name,
-      read: (checkpoint) => readImportFile(file, checkpoint),
+      // The picker's copy of the file includes the columns that must never be stored.
+      read: (checkpoint) =>
+        readImportFile(file, checkpoint).finally(deleteCachedFiles),
     });
   });
 

@@ -23,8 +23,8 @@ const WORKBOOK = buildWorkbook({
   ],
 });
 
-async function openImport(cards: Card[] = []) {
-  const { services } = await renderApp({ cards });
+async function openImport(cards: Card[] = [], overrides = {}) {
+  const { services } = await renderApp({ cards, services: overrides });
   await pressButton("Manage cards");
   await pressButton("Import and export");
   await pressButton(/^Import cards/);
@@ -64,6 +64,17 @@ describe("choosing a source", () => {
     await chooseFile("cards.csv", Buffer.from("Item\n50 µg", "latin1"));
 
     expect(await screen.findByText(/isn’t UTF-8 text/)).toBeOnTheScreen();
+  });
+
+  it("deletes the picker's copy of the file once it is read", async () => {
+    const deleteCachedFiles = jest.fn();
+    const services = await openImport([], { deleteCachedFiles });
+    services.filePicker.setPickedFile("cards.csv", CSV);
+
+    await pressButton(/Choose a file/);
+
+    await screen.findByText("Check the columns");
+    expect(deleteCachedFiles).toHaveBeenCalled();
   });
 
   it("says so when the clipboard is empty", async () => {
