@@ -14,6 +14,7 @@ import {
 } from "@/lib/import/columnLayouts";
 import {
   type ColumnSummary,
+  formatColumnTitle,
   getColumnSummaries,
 } from "@/lib/import/columnSummaries";
 import {
@@ -78,7 +79,7 @@ function ColumnRow({ column, onSelect }: ColumnRowProps): ReactElement {
     <ListRow
       aria-label={`${title}: ${fieldLabel}`}
       accessibilityHint="Changes what this column is imported as"
-      title={title}
+      title={formatColumnTitle(column)}
       trailing={
         <View style={styles.field}>
           <Badge

@@ -22,17 +22,16 @@ interface PreviewListProps {
   children: ReactNode;
 }
 
-/** The cards or the problems of an import. It opens on the problems if anything is left out. */
+/** The cards or the problems of an import. It opens on the problems if there are any. */
 export function PreviewList({
   preview,
   selection,
   onToggleCard,
   children,
 }: PreviewListProps): ReactElement {
-  const hasErrors = preview.problems.some(
-    (problem) => problem.severity === "error",
+  const [tab, setTab] = useState<PreviewTab>(
+    preview.problems.length > 0 ? "problems" : "cards",
   );
-  const [tab, setTab] = useState<PreviewTab>(hasErrors ? "problems" : "cards");
   const rows: readonly (PreviewCard | ImportProblem)[] = preview[tab];
 
   return (

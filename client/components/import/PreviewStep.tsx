@@ -17,6 +17,7 @@ import { ExistingCardsNotice, MangledSizesNotice } from "./PreviewNotices";
 
 interface PreviewStepProps extends SettingsStepProps {
   preview: ImportPreview;
+  onBack: () => void;
   onConfirm: (cards: readonly PreviewCard[]) => void;
 }
 
@@ -25,6 +26,7 @@ export function PreviewStep({
   preview,
   onChange,
   onApply,
+  onBack,
   onConfirm,
 }: PreviewStepProps): ReactElement {
   const { cards } = preview;
@@ -62,11 +64,15 @@ export function PreviewStep({
         />
       </PreviewList>
       <BottomBar>
-        <Button
-          label={`Import ${formatCount(selectedCards.length, "card")}`}
-          isDisabled={selectedCards.length === 0}
-          onPress={() => onConfirm(selectedCards)}
-        />
+        {cards.length === 0 ? (
+          <Button label="Go back" onPress={onBack} />
+        ) : (
+          <Button
+            label={`Import ${formatCount(selectedCards.length, "card")}`}
+            isDisabled={selectedCards.length === 0}
+            onPress={() => onConfirm(selectedCards)}
+          />
+        )}
       </BottomBar>
     </>
   );

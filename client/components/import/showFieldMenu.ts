@@ -1,4 +1,7 @@
-import type { ColumnSummary } from "@/lib/import/columnSummaries";
+import {
+  type ColumnSummary,
+  formatColumnTitle,
+} from "@/lib/import/columnSummaries";
 import {
   CARD_DETAIL_FIELDS,
   IMPORT_FIELD_LABELS,
@@ -41,7 +44,7 @@ export function showFieldMenu(
   onSelect: (field: ImportField | null) => void,
 ): void {
   showMenu({
-    title: `Import “${column.title}” as`,
+    title: `Import “${formatColumnTitle(column)}” as`,
     actions: [
       {
         label: "Don’t import",

@@ -52,3 +52,20 @@ export function findDraftError({
   const isEmpty = items.length === 0 && steps.length === 0;
   return isEmpty && !hasCardRow ? "It has no items." : null;
 }
+
+/** Identical rows suggest two versions of a card that no mapped column tells apart. */
+export function findDraftWarning({
+  content,
+  hasCardRow,
+}: CardDraft): string | null {
+  if (hasCardRow) return null;
+  const keys = new Set<string>();
+  for (const { name, quantity, holdQuantity, dose, note } of content.items) {
+    const key = [name, quantity, holdQuantity, dose, note].join("|");
+    if (keys.has(key)) {
+      return `The card that starts here lists “${name}” twice. If the file has two versions of it, import the column that tells them apart as Facility or Card number.`;
+    }
+    keys.add(key);
+  }
+  return null;
+}

@@ -143,6 +143,12 @@ function addItem(
     return;
   }
   card.items.push(result.data);
+  if (result.data.name.includes("\n")) {
+    reportProblem(
+      "warning",
+      "The item’s cell has several lines, which are imported as one item. Give each item its own row.",
+    );
+  }
   if (problem) {
     reportProblem(
       "warning",

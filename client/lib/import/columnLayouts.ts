@@ -107,7 +107,9 @@ function detectColumns(rows: readonly SheetRow[]) {
   const headerFields = mapHeaders(leadingRows[headerIndex] ?? []);
   const hasHeader =
     recognizedIndex !== null || headerFields.filter(Boolean).length > 1;
-  const knownFields = hasHeader ? headerFields : guessFields(leadingRows);
+  const knownFields = hasHeader
+    ? mapDescribedItems(leadingRows.slice(headerIndex))
+    : guessFields(leadingRows);
   const columnCount = rows.reduce(
     (count, row) => Math.max(count, row.cells.length),
     0,
@@ -117,6 +119,22 @@ function detectColumns(rows: readonly SheetRow[]) {
     (_, index) => knownFields[index] ?? null,
   );
   return { headerIndex, hasHeader, fields };
+}
+
+/** Maps `headers`. Beside "Description", "Item" is a catalog number unless its cells are words. */
+function mapDescribedItems([headers = [], ...rows]: readonly string[][]) {
+  const fields = mapHeaders(headers);
+  const nameIndex = fields.indexOf("name");
+  if (!/^description$/i.test(headers[nameIndex] ?? "")) return fields;
+  const otherFields = mapHeaders(
+    headers.map((header, index) => (index === nameIndex ? "Remarks" : header)),
+  );
+  const itemIndex = otherFields.indexOf("name");
+  const wordRows = rows.filter(
+    (cells) => cells[nameIndex] && /^\D+$/.test(cells[itemIndex] ?? ""),
+  );
+  const describedRows = rows.filter((cells) => cells[nameIndex]);
+  return wordRows.length > describedRows.length / 2 ? otherFields : fields;
 }
 
 function findFirstRowAfterTitle(rows: readonly string[][]): number {

@@ -1,8 +1,10 @@
 import { formatCount } from "@/lib/formatCount";
 import { joinDetails } from "@/lib/joinDetails";
+import type { SheetRow } from "@/lib/spreadsheet/sheet";
 
 import { type ColumnLayout, getDataRows } from "./columnLayouts";
 import type { ImportField } from "./importFields";
+import { createTable, findNextTable, type SheetTable } from "./sheetTables";
 
 const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 3;
@@ -19,7 +21,10 @@ export function getColumnSummaries(layout: ColumnLayout): ColumnSummary[] {
   const [sheet] = layout.sheets;
   if (!sheet) return [];
   const headers = layout.hasHeader ? sheet.rows[sheet.headerIndex]?.cells : [];
-  const sampleRows = getDataRows(sheet, layout).slice(0, SAMPLE_ROW_COUNT);
+  const sampleRows = listFirstTableRows(
+    getDataRows(sheet, layout).slice(0, SAMPLE_ROW_COUNT),
+    createTable(headers ?? [], layout.fields),
+  );
   return layout.fields.flatMap((field, columnIndex) => {
     const header = headers?.[columnIndex];
     const values = new Set(
@@ -34,6 +39,18 @@ export function getColumnSummaries(layout: ColumnLayout): ColumnSummary[] {
       field,
     };
   });
+}
+
+function listFirstTableRows(rows: SheetRow[], table: SheetTable): SheetRow[] {
+  const endIndex = rows.findIndex(
+    (row) => (findNextTable(row.cells, table) ?? table) !== table,
+  );
+  return endIndex > 0 ? rows.slice(0, endIndex) : rows;
+}
+
+/** Adds zero-width spaces, so that "NUM_NEEDED_OPEN" wraps between its words. */
+export function formatColumnTitle({ title }: ColumnSummary): string {
+  return title.replaceAll("_", "_\u200B");
 }
 
 /** Returns "Lap chole" or "Lap chole and 3 more". */

@@ -50,10 +50,9 @@ export function isTableHeader(
     return false;
   const fields = mapHeaders(cells);
   if (!fields.includes("name")) return false;
-  const isKnown = (index: number) =>
-    cells[index]?.toLowerCase() === knownHeaders[index]?.toLowerCase();
   const recognizedCells = cells.filter(
-    (cell, index) => cell !== "" && (fields[index] !== null || isKnown(index)),
+    (cell, index) =>
+      cell !== "" && (fields[index] !== null || cell === knownHeaders[index]),
   );
   const statusCount = STATUS_FIELDS.filter((field) =>
     fields.includes(field),

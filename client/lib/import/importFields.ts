@@ -80,7 +80,7 @@ export const findFieldByHeader = createAliasLookup<ImportField>([
   ],
   ["specialty", "specialty, speciality, service, service line"],
   ["surgeonTitle", "surgeon title"],
-  ["facilityName", "facility, facility name, hospital"],
+  ["facilityName", "facility, facility name, hospital, campus, surgical area"],
   ["alertText", "alert, alerts"],
   ["gloveSize", "gloves, glove, glove size"],
   ["hand", "hand, hand preference, dominant hand, handedness"],

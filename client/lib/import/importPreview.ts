@@ -5,6 +5,7 @@ import type { Checkpoint } from "@/lib/checkpoint";
 import {
   type CardDraft,
   findDraftError,
+  findDraftWarning,
   getDraftKey,
   getDuplicateKey,
 } from "./cardDrafts";
@@ -138,13 +139,15 @@ class PreviewBuilder {
     for (const draft of this.draftsByKey.values()) {
       const { content, location } = draft;
       const error = findDraftError(draft);
+      const reportProblem = this.createReporter(location);
       if (error) {
-        const reportProblem = this.createReporter(location);
         reportProblem(
           "error",
           `The card that starts here is left out. ${error}`,
         );
       } else {
+        const warning = findDraftWarning(draft);
+        if (warning) reportProblem("warning", warning);
         const isExisting = existingKeys.has(getDuplicateKey(content));
         this.preview.cards.push({ id: createId(), content, isExisting });
       }

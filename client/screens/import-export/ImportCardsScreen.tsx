@@ -77,6 +77,7 @@ function CurrentStep({ flow }: { flow: ImportFlow }): ReactElement {
         <PreviewStep
           settings={state.settings}
           preview={state.preview}
+          onBack={flow.goBack}
           onConfirm={flow.saveCards}
           {...handlers}
         />

@@ -39,6 +39,15 @@ it.each([
   expect(await readLayouts(text)).toMatchObject([{ fields, hasHeader: false }]);
 });
 
+it.each([
+  ["J416H,3-0 Vicryl", [null, "name"]],
+  ["Trocar,5 mm blunt", ["name", "note"]],
+])("maps Item and Description by the row %s", async (row, fields) => {
+  expect(await readLayouts(`Item,Description\n${row}`)).toMatchObject([
+    { fields },
+  ]);
+});
+
 it("does not take a row of labels for the header", async () => {
   const layouts = await readLayouts(
     "Surgeon:,Dr. Rivera,Notes:,Quiet room\nItem,Qty\nGauze,2",
@@ -100,5 +109,16 @@ it("summarizes the non-empty columns with distinct sample values", async () => {
       sampleValues: ["Gauze", "Trocar"],
     },
     { columnIndex: 2, title: "Column 3", field: null, sampleValues: ["a"] },
+  ]);
+});
+
+it("summarizes only the first table of a sheet", async () => {
+  const layouts = await readLayouts(
+    "Item,Qty\nGauze,2\nSuture,Size,Qty\nVicryl,3-0,1",
+  );
+
+  expect(layouts.flatMap(getColumnSummaries)).toMatchObject([
+    { sampleValues: ["Gauze"] },
+    { sampleValues: ["2"] },
   ]);
 });
