@@ -12,7 +12,12 @@ import { useSessionStore } from "./sessionStore";
 import { readUserValue, removeUserValue, writeUserValue } from "./userValues";
 
 const VERSIONS_NAME = "cache/seenCardVersions";
-const versionsSchema = z.record(z.string(), z.int());
+/** Stored in place of a version, when the card itself no longer shows its unseen update. */
+const UNSEEN_UPDATE_MARKER = "unseen";
+const versionsSchema = z.record(
+  z.string(),
+  z.union([z.int(), z.literal(UNSEEN_UPDATE_MARKER)]),
+);
 
 type Versions = z.infer<typeof versionsSchema>;
 
@@ -25,13 +30,22 @@ function getSnapshotName(cardId: string): string {
   return `cache/seenCard/${cardId}`;
 }
 
-function hasUnseenUpdate(card: Card, versions: Versions | null): boolean {
-  const seenVersion = versions?.[card.id];
+export function isUpdatedByTeammate({ updatedById }: Card): boolean {
   return (
-    card.teamId !== null &&
-    seenVersion !== undefined &&
-    card.version > seenVersion &&
-    card.updatedById !== useSessionStore.getState().user?.id
+    updatedById !== null && updatedById !== useSessionStore.getState().user?.id
+  );
+}
+
+function hasUnseenUpdate(
+  card: Card | undefined,
+  versions: Versions | null,
+): boolean {
+  if (!card?.teamId) return false;
+  const seenVersion = versions?.[card.id];
+  if (seenVersion === undefined) return false;
+  return (
+    seenVersion === UNSEEN_UPDATE_MARKER ||
+    (card.version > seenVersion && isUpdatedByTeammate(card))
   );
 }
 
@@ -64,6 +78,24 @@ export async function markCardSeen(card: Card): Promise<CardContent | null> {
     saveVersions({ ...versions, [card.id]: card.version }),
   ]);
   return previousContent;
+}
+
+/** Keeps an unseen update flagged when a bulk edit makes the user the card's last author. */
+export async function preserveUnseenUpdates(
+  previousCards: ReadonlyMap<string, Card>,
+  cards: ReadonlyMap<string, Card>,
+): Promise<void> {
+  const { versions } = useSeenCardStore.getState();
+  const markers = Object.keys(versions ?? {})
+    .filter(
+      (cardId) =>
+        cards.has(cardId) &&
+        hasUnseenUpdate(previousCards.get(cardId), versions) &&
+        !hasUnseenUpdate(cards.get(cardId), versions),
+    )
+    .map((cardId) => [cardId, UNSEEN_UPDATE_MARKER] as const);
+  if (markers.length > 0)
+    await saveVersions({ ...versions, ...Object.fromEntries(markers) });
 }
 
 /** Removes the snapshots of cards that have left the phone. */

@@ -153,8 +153,9 @@ function editEntry<Entry extends RecordEntry>(
   };
   const changedFields = listChangedFields(entry.record, record);
   if (changedFields.length === 0) return entry;
-  // Until the next pull, the previous author's name would be shown beside this edit's time.
-  const author = entry.type === "card" ? { updatedByName: null } : {};
+  // Until the next pull, this edit would be attributed to the previous author.
+  const author =
+    entry.type === "card" ? { updatedById: null, updatedByName: null } : {};
   return queueEdit(
     entry,
     { ...record, ...author, updatedAt: now.toISOString() },

@@ -8,7 +8,7 @@ import { compareCards, countDifferences } from "@/lib/cards/cardComparison";
 import type { Card, CardContent } from "@/lib/cards/cardSchema";
 import { formatCount } from "@/lib/formatCount";
 import { runAndReportError } from "@/stores/overlayStore";
-import { markCardSeen } from "@/stores/seenCardStore";
+import { isUpdatedByTeammate, markCardSeen } from "@/stores/seenCardStore";
 
 import { DifferenceList } from "./DifferenceList";
 
@@ -30,7 +30,7 @@ export function UpdateBanner({ card }: { card: Card }): ReactElement | null {
         tone="info"
         icon={History}
         title={
-          update.after.updatedByName
+          isUpdatedByTeammate(update.after) && update.after.updatedByName
             ? `Updated by ${update.after.updatedByName}`
             : "Updated by a teammate"
         }
