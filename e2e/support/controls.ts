@@ -1,7 +1,11 @@
 import type { Locator, Page } from "@playwright/test";
 
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole("button", { name, exact: true });
+}
+
 export function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole("button", { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 export function fillField(
