@@ -1,5 +1,6 @@
 import gzip
 import json
+from uuid import UUID
 
 import pytest
 
@@ -119,6 +120,6 @@ def test_large_page_is_compressed(client):
     assert json.loads(gzip.decompress(response.data)) == client.pull_page()
 
 
-@pytest.mark.parametrize("cursor", ["1", "\0", f"{generate_id()}.{'9' * 30}"])
+@pytest.mark.parametrize("cursor", ["1", "\0", f"{UUID(int=1)}.{'9' * 30}"])
 def test_malformed_cursor_returns_422(client, cursor):
     assert client.get("/sync/pull", query_string={"since": cursor}).status_code == 422
