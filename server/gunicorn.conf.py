@@ -4,7 +4,13 @@ The master process must not import `scrubset`: gevent patches the standard libra
 and libraries that were imported earlier would block the whole worker on I/O.
 """
 
+import signal
 from typing import Any
+
+import gevent
+
+SOCKET_PATH_PREFIX = "/socket.io/"
+SHUTDOWN_POLL_INTERVAL_SECONDS = 0.25
 
 worker_class = "gevent"
 # Each connected device holds one socket and, briefly, one HTTP connection.
@@ -32,6 +38,24 @@ logconfig_dict = {
     },
 }
 
+_running_requests: set[Any] = set()
+
+
+def pre_request(_worker: Any, request: Any) -> None:
+    if not request.path.startswith(SOCKET_PATH_PREFIX):
+        _running_requests.add(request)
+
+
+def post_request(_worker: Any, request: Any) -> None:
+    _running_requests.discard(request)
+
 
 def post_worker_init(worker: Any) -> None:
-    worker.wsgi.extensions["socket_hub"].close_sockets_on_shutdown(lambda: not worker.alive)
+    gevent.spawn(_quit_after_last_request, worker)
+
+
+def _quit_after_last_request(worker: Any) -> None:
+    """After SIGTERM, gunicorn itself would also wait for sockets and idle HTTP connections."""
+    while worker.alive or _running_requests:
+        gevent.sleep(SHUTDOWN_POLL_INTERVAL_SECONDS)
+    signal.raise_signal(signal.SIGQUIT)

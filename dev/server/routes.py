@@ -33,7 +33,7 @@ def create_session(json: SignInCodeRequest) -> SignInResponse:
 
 @blueprint.post("/purge")
 def purge_records() -> NoContent:
-    """Purge every deleted record now, as the daily task does after the restore period."""
+    """Purge every deleted record now, as the hourly task does after the restore period."""
     require_loopback_request()
     purge_deleted_records(get_current_time())
     return NO_CONTENT

@@ -1,7 +1,6 @@
 from flask import Flask
 
 from scrubset import health
-from scrubset.accounts import deletion_routes as account_deletion_routes
 from scrubset.accounts import routes as account_routes
 from scrubset.auth import routes as auth_routes
 from scrubset.card_templates import routes as template_routes
@@ -15,7 +14,6 @@ def register_blueprints(app: Flask) -> None:
     app.register_blueprint(health.blueprint)
     app.register_blueprint(auth_routes.blueprint)
     app.register_blueprint(account_routes.blueprint)
-    app.register_blueprint(account_deletion_routes.blueprint)
     app.register_blueprint(sync_routes.blueprint)
     app.register_blueprint(team_routes.blueprint)
     app.register_blueprint(template_routes.blueprint)

@@ -1,7 +1,8 @@
 from datetime import datetime
+from http import HTTPStatus
 from pathlib import Path
 
-from flask import Flask
+from flask import Flask, Response, request
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from pydantic_core import from_json, to_json
@@ -43,6 +44,21 @@ def init_database(app: Flask, settings: Settings) -> None:
         "pool_pre_ping": True,
         "pool_size": settings.database_pool_size,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
+        # Prepared statements and their plans are cached per connection.
+        "pool_use_lifo": True,
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    app.after_request(_end_get_transaction)
+
+
+def end_read_transaction() -> None:
+    """Commits, because psycopg discards its prepared statements on the rollback at teardown."""
+    if db.session().in_transaction():
+        db.session.commit()
+
+
+def _end_get_transaction(response: Response) -> Response:
+    if request.method == "GET" and response.status_code == HTTPStatus.OK:
+        end_read_transaction()
+    return response

@@ -1,5 +1,7 @@
 import pytest
 
+from scrubset.accounts.models import User
+from scrubset.auth.sessions import start_session
 from scrubset.database import db
 from scrubset.sync.notifications import notify_after_commit
 from tests.support.changes import build_edit, build_new_card
@@ -27,10 +29,27 @@ def socket(connect_socket, client):
     return connect_socket({"token": client.access_token})
 
 
+@pytest.fixture
+def second_socket(app, connect_socket, client):
+    """The socket of another device of the same user."""
+    with app.app_context():
+        session = start_session(db.session.get(User, client.user_id))
+    return connect_socket({"token": session.access_token})
+
+
 def test_push_sends_one_event_without_data(client, socket):
     client.push_changes(build_new_card(), build_new_card())
 
     assert socket.get_received() == [CHANGED_EVENT]
+
+
+def test_push_does_not_notify_the_senders_socket(app, client, socket, second_socket):
+    socket_id = app.extensions["socketio"].server.manager.sid_from_eio_sid(socket.eio_sid, "/")
+    body = {"changes": [build_new_card()]}
+
+    client.post("/sync/push", json=body, headers={"X-Socket-Id": socket_id})
+
+    assert (socket.get_received(), second_socket.get_received()) == ([], [CHANGED_EVENT])
 
 
 def test_shared_edit_notifies_members_only(connect_socket, owner, viewer, shared_card, socket):
@@ -83,11 +102,30 @@ def test_reconciliation_closes_the_socket_of_an_ended_session(app, client, socke
     assert not socket.is_connected()
 
 
-def test_reconciliation_repeats_a_lost_event_once(app, client, socket):
-    client.create_card()
+def test_reconciliation_repeats_the_lost_event_of_a_push(app, client, socket):
+    client.push_change(build_new_card())
     socket.get_received()
 
     app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
+
+    assert socket.get_received() == [CHANGED_EVENT]
+
+
+def test_reconciliation_repeats_the_lost_event_of_a_plan_change(app, client, socket):
+    app.test_cli_runner().invoke(args=["plans", "grant", client.email, "premium"])
+    socket.get_received()
+
     app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
 
     assert socket.get_received() == [CHANGED_EVENT]
+
+
+def test_reconciliation_skips_the_device_that_has_pulled(app, client, socket, second_socket):
+    client.push_change(build_new_card())
+    client.pull_page()
+    socket.get_received()
+    second_socket.get_received()
+
+    app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
+
+    assert (socket.get_received(), second_socket.get_received()) == ([], [CHANGED_EVENT])

@@ -1,6 +1,7 @@
 import pytest
 
 from tests.support.changes import build_edit
+from tests.support.concurrency import run_concurrently
 from tests.support.teams import join_team
 
 
@@ -24,6 +25,23 @@ def test_former_member_pulls_removals(editor, shared_card, end_membership):
     page = editor.pull_page(cursor)
     assert page["removals"] == [{"type": "card", "id": shared_card["id"]}]
     assert page["memberships"] == []
+
+
+def test_concurrent_pulls_each_return_the_removal(team, owner, editor, shared_card):
+    cursor = editor.pull_page()["cursor"]
+    owner.delete(team.path)
+
+    pages = run_concurrently(*[lambda: editor.pull_page(cursor)] * 4)
+
+    assert [page["removals"] for page in pages] == [[{"type": "card", "id": shared_card["id"]}]] * 4
+
+
+def test_pull_ends_after_a_departure_that_changes_no_card(editor, end_membership):
+    cursor = editor.pull_page()["cursor"]
+
+    end_membership()
+
+    assert editor.pull_page(cursor)["hasMore"] is False
 
 
 def test_cards_of_a_former_member_become_private(team, editor, end_membership):

@@ -1,5 +1,3 @@
-"""A change of membership or plan adds no feed entry, so only a notification triggers a pull."""
-
 import pytest
 
 from tests.support.teams import create_team, join_team
@@ -8,7 +6,8 @@ from tests.support.teams import create_team, join_team
 @pytest.fixture
 def notified_ids(app, editor, stranger, monkeypatch):
     user_ids = set()
-    monkeypatch.setattr(app.extensions["socket_hub"], "notify_users", user_ids.update)
+    hub = app.extensions["socket_hub"]
+    monkeypatch.setattr(hub, "notify_users", lambda ids, _excluded_socket_id: user_ids.update(ids))
     return user_ids
 
 

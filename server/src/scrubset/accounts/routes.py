@@ -1,9 +1,10 @@
 from flask import Blueprint
 
 from scrubset import limits
+from scrubset.accounts.deletion import delete_user
 from scrubset.accounts.schemas import UpdateAccountRequest, UserResponse
 from scrubset.accounts.service import update_profile
-from scrubset.api import api_operation
+from scrubset.api import NO_CONTENT, NoContent, api_operation
 from scrubset.auth.sessions import get_authenticated_user
 
 blueprint = Blueprint("accounts", __name__)
@@ -23,3 +24,11 @@ def update_account(json: UpdateAccountRequest) -> UserResponse:
     user = get_authenticated_user()
     update_profile(user, json)
     return UserResponse.model_validate(user)
+
+
+@blueprint.delete("/account")
+@api_operation({204: None})
+def delete_account() -> NoContent:
+    """Delete the user with their records, templates, sessions and the teams that they own."""
+    delete_user(get_authenticated_user())
+    return NO_CONTENT

@@ -6,7 +6,7 @@ from scrubset.accounts.schemas import UpdateAccountRequest
 from scrubset.clock import get_current_time
 from scrubset.database import db
 from scrubset.errors import ApiError
-from scrubset.sync.notifications import notify_after_commit
+from scrubset.sync.feed import request_pulls
 
 
 def has_paid_plan(user: User) -> bool:
@@ -25,5 +25,5 @@ def update_profile(user: User, profile: UpdateAccountRequest) -> None:
         user.display_name = profile.display_name
     if profile.role is not None:
         user.role = profile.role
-    notify_after_commit([user.id])
+    request_pulls([user.id])
     db.session.commit()

@@ -1,7 +1,4 @@
-from uuid import UUID
-
 from flask import Blueprint, request
-from flask_jwt_extended import get_jwt_identity
 
 from scrubset import limits
 from scrubset.api import NO_CONTENT, NoContent, api_operation
@@ -12,7 +9,7 @@ from scrubset.auth.schemas import (
     VerifyCodeRequest,
 )
 from scrubset.auth.service import issue_sign_in_code, sign_in_with_code
-from scrubset.auth.sessions import end_session, extend_session
+from scrubset.auth.sessions import end_session, extend_session, get_session_id
 
 blueprint = Blueprint("auth", __name__, url_prefix="/auth")
 
@@ -43,12 +40,12 @@ def verify_code(json: VerifyCodeRequest) -> SignInResponse:
 @api_operation({200: RefreshResponse}, token_type="refresh")
 def refresh_access_token() -> RefreshResponse:
     """Issue an access token. The bearer token is the refresh token."""
-    return extend_session(UUID(get_jwt_identity()))
+    return extend_session(get_session_id())
 
 
 @blueprint.post("/logout")
 @api_operation({204: None}, token_type="refresh")
 def revoke_session() -> NoContent:
     """End the session. The bearer token is the refresh token."""
-    end_session(UUID(get_jwt_identity()))
+    end_session(get_session_id())
     return NO_CONTENT

@@ -12,6 +12,7 @@ from flask_jwt_extended import (
     create_refresh_token,
     decode_token,
     get_current_user,
+    get_jwt_identity,
 )
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
@@ -53,6 +54,9 @@ def init_tokens(app: Flask, settings: Settings) -> None:
         JWT_ACCESS_TOKEN_EXPIRES=ACCESS_TOKEN_LIFETIME,
         # The session row expires instead, so that use can extend it.
         JWT_REFRESH_TOKEN_EXPIRES=False,
+        # Tokens are never cookies, and each unused claim slows the decoding in every request.
+        JWT_COOKIE_CSRF_PROTECT=False,
+        JWT_ENCODE_NBF=False,
         JWT_DECODE_LEEWAY=MAX_SERVER_CLOCK_SKEW_SECONDS,
     )
     manager = JWTManager(app)
@@ -67,6 +71,11 @@ def get_authenticated_user() -> User:
     """Returns the user whose token `api_operation` verified."""
     user: User = get_current_user()
     return user
+
+
+def get_session_id() -> UUID:
+    """Returns the session whose token `api_operation` verified."""
+    return UUID(get_jwt_identity())
 
 
 def decode_session_id(access_token: str) -> UUID | None:

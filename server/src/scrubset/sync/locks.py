@@ -3,7 +3,7 @@
 1. the acting user's row (`lock_user`);
 2. teams (`lock_teams`);
 3. records (`lock_records`);
-4. feed counters (`append_sync_entries`).
+4. feed counters (`append_sync_entries` or `request_pulls`).
 
 Call each function at most once per transaction, with all ids, and read the rows afterwards.
 A push that touches a shared card holds its team's lock, so that lock alone excludes pushes to all
@@ -21,7 +21,7 @@ from scrubset.auth.sessions import UnauthorizedError
 from scrubset.database import db
 from scrubset.sync.state import CardState
 from scrubset.sync.tables import CARD_TABLE, WorkingSet
-from scrubset.sync.team_access import RolesByTeam, read_card_team_ids, read_team_roles
+from scrubset.sync.team_access import RolesByTeam, read_team_roles
 from scrubset.teams.models import Team
 
 # Advisory locks share one table, which by default holds about 64 for each allowed connection.
@@ -69,16 +69,13 @@ class LockedCards(NamedTuple):
 
 
 def try_lock_cards(
-    card_ids: Collection[UUID],
-    other_team_ids: Collection[UUID] = (),
-    other_record_ids: Collection[UUID] = (),
+    card_ids: Collection[UUID], team_ids: Collection[UUID], other_record_ids: Collection[UUID] = ()
 ) -> LockedCards | None:
-    """Locks the cards' teams and then the cards, each along with the other ids, and reads both.
+    """Locks the teams and then the records, and reads the cards and the teams' members.
 
-    If a card moved to another team before it was locked, rolls back and returns None: locking
-    that team now would break the lock order, so the caller must restart its transaction.
+    If a card's stored team is not in `team_ids`, rolls back and returns None: locking that team
+    now would break the lock order, so the caller must restart its transaction.
     """
-    team_ids = read_card_team_ids(card_ids).union(other_team_ids)
     lock_teams(team_ids)
     lock_records([*card_ids, *other_record_ids])
     cards = WorkingSet(CARD_TABLE, card_ids)

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, Text, Uuid, text
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Identity, Index, Text, Uuid, text
 from sqlalchemy.orm import Mapped, declared_attr, mapped_column
 
 from scrubset.database import Base
@@ -53,6 +53,15 @@ class SyncEntry(UserKeyedRow):
     record_type: Mapped[RecordType] = mapped_column(Text, primary_key=True)
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
     sequence_number: Mapped[int] = mapped_column(BigInteger)
+
+
+class DeferredEntryBatch(UserKeyedRow):
+    """Cards that the user's next pull appends to their feed."""
+
+    __tablename__ = "deferred_entry_batches"
+
+    id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)
+    card_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
 
 
 class MutationResult(UserKeyedRow):

@@ -21,11 +21,13 @@ from sqlalchemy import (
     literal_column,
     or_,
     select,
+    update,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from scrubset.accounts.models import User
 from scrubset.accounts.schemas import UserResponse
+from scrubset.auth.models import UserSession
 from scrubset.auth.sessions import UnauthorizedError
 from scrubset.cards.models import Card
 from scrubset.cards.schemas import PulledCardData
@@ -35,7 +37,8 @@ from scrubset.database import db
 from scrubset.limits import MEGABYTE
 from scrubset.schemas import ApiModel
 from scrubset.sync.cursors import CURSOR_SEPARATOR, get_sequence_number, require_current_epoch
-from scrubset.sync.models import SyncCounter, SyncedRecord, SyncEntry, SyncEpoch
+from scrubset.sync.deferred_entries import append_deferred_entries
+from scrubset.sync.models import DeferredEntryBatch, SyncCounter, SyncedRecord, SyncEntry, SyncEpoch
 from scrubset.sync.schemas import RecordEnvelope
 from scrubset.sync.sql_json import (
     Expression,
@@ -50,7 +53,8 @@ PAGE_SIZE = 500
 # The largest valid card is about 2.2 MB, so a page always has room for one.
 MAX_PAGE_BYTES = 8 * MEGABYTE
 
-USER_ID = bindparam("user_id", type_=Uuid)
+USER_ID = bindparam("feed_user_id", type_=Uuid)
+SESSION_ID = bindparam("session_id", type_=Uuid)
 SINCE = bindparam("since", type_=BigInteger)
 
 
@@ -122,6 +126,17 @@ def _aggregate_page() -> Subquery:
     ).subquery()
 
 
+def _build_session_update() -> CTE:
+    """Records the pull, so that `SocketHub.reconcile_sockets` does not request another."""
+    return (
+        update(UserSession)
+        .where(UserSession.id == SESSION_ID, SyncCounter.user_id == USER_ID)
+        .where(UserSession.pulled_sequence_number < SyncCounter.last_sequence_number)
+        .values(pulled_sequence_number=SyncCounter.last_sequence_number)
+        .cte("session_update")
+    )
+
+
 def _build_page_query() -> Executable:
     page = _aggregate_page()
     epoch = select(SyncEpoch.epoch).scalar_subquery()
@@ -133,27 +148,35 @@ def _build_page_query() -> Executable:
             epoch, build_text_constant(CURSOR_SEPARATOR), page.c.last_sequence_number
         ),
         has_more=exists().where(
-            SyncCounter.user_id == USER_ID,
-            SyncCounter.last_sequence_number > page.c.last_sequence_number,
+            SyncEntry.user_id == USER_ID, SyncEntry.sequence_number > page.c.last_sequence_number
         ),
         user=user,
         memberships=_select_memberships(),
     )
-    return select(epoch.label("epoch"), cast(response, Text).label("body")).join_from(
-        page, User, User.id == USER_ID
+    return (
+        select(
+            epoch.label("epoch"),
+            exists().where(DeferredEntryBatch.user_id == USER_ID).label("has_deferred_entries"),
+            cast(response, Text).label("body"),
+        )
+        .join_from(page, User, User.id == USER_ID)
+        .add_cte(_build_session_update())
     )
 
 
 PAGE_QUERY = _build_page_query()
 
 
-def read_feed_page(user_id: UUID, cursor: str | None) -> str:
+def read_feed_page(user_id: UUID, session_id: UUID, cursor: str | None) -> str:
     """Returns a `PullResponse` as JSON text."""
-    parameters = {"user_id": user_id, "since": get_sequence_number(cursor)}
-    page = db.session.connection().execute(PAGE_QUERY, parameters).one_or_none()
-    # A rollback would make psycopg discard its prepared statements, and this one is slow to plan.
-    db.session.commit()
-    if page is None:
-        raise UnauthorizedError
-    require_current_epoch(cursor, page.epoch)
-    return str(page.body)
+    since = get_sequence_number(cursor)
+    parameters = {"feed_user_id": user_id, "session_id": session_id, "since": since}
+    while True:
+        page = db.session.connection().execute(PAGE_QUERY, parameters).one_or_none()
+        db.session.commit()
+        if page is None:
+            raise UnauthorizedError
+        require_current_epoch(cursor, page.epoch)
+        if not page.has_deferred_entries:
+            return str(page.body)
+        append_deferred_entries(user_id)

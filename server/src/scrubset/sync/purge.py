@@ -13,7 +13,7 @@ from scrubset.sync.feed import append_sync_entries
 from scrubset.sync.locks import MAX_RECORD_LOCKS, lock_records, try_lock_cards
 from scrubset.sync.models import SyncedRecord
 from scrubset.sync.records import FeedEntry, RecordType
-from scrubset.sync.team_access import build_card_entries
+from scrubset.sync.team_access import build_card_entries, read_card_team_ids
 
 
 def purge_deleted_records(cutoff: datetime) -> None:
@@ -31,7 +31,7 @@ def purge_deleted_records(cutoff: datetime) -> None:
 
 
 def _purge_cards(card_ids: Sequence[UUID], cutoff: datetime) -> list[FeedEntry]:
-    locked = try_lock_cards(card_ids)
+    locked = try_lock_cards(card_ids, read_card_team_ids(card_ids))
     if locked is None:
         return []
     purged = _delete_records(Card, "card", Card.id.in_(card_ids) & (Card.deleted_at <= cutoff))

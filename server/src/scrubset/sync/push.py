@@ -14,6 +14,7 @@ from scrubset.sync.models import SyncEpoch
 from scrubset.sync.outcomes import build_invalid_result
 from scrubset.sync.schemas import Change, InvalidChange, PushRequest, PushResponse, PushResult
 from scrubset.sync.state import Sender
+from scrubset.sync.team_access import read_card_team_ids
 
 EPOCH_QUERY = select(SyncEpoch.epoch)
 
@@ -21,7 +22,7 @@ EPOCH_QUERY = select(SyncEpoch.epoch)
 def apply_push(user: User, push: PushRequest) -> PushResponse:
     """Commits the valid changes in order and returns one result per change."""
     if push.cursor:
-        require_current_epoch(push.cursor, db.session.scalars(EPOCH_QUERY).one())
+        require_current_epoch(push.cursor, db.session.connection().scalars(EPOCH_QUERY).one())
 
     changes = [change for change in push.changes if not isinstance(change, InvalidChange)]
     results: dict[UUID, PushResult] = {}
@@ -52,10 +53,12 @@ def _commit_batch(user: User, changes: Sequence[Change]) -> Mapping[UUID, PushRe
 def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> LockedCards:
     card_ids = get_record_ids(changes, "card")
     other_record_ids = {change.id for change in changes} - card_ids
-    target_team_ids = {
+    # The pushed teams nearly always include the stored ones, so only a retry reads those.
+    team_ids = {
         change.data.team_id for change in changes if change.type == "card" and change.data.team_id
     }
     while True:
         lock_user(user_id)
-        if locked_cards := try_lock_cards(card_ids, target_team_ids, other_record_ids):
+        if locked_cards := try_lock_cards(card_ids, team_ids, other_record_ids):
             return locked_cards
+        team_ids |= read_card_team_ids(card_ids)

@@ -7,10 +7,11 @@ from sqlalchemy import update
 
 from scrubset import limits
 from scrubset.api import api_operation
-from scrubset.auth.sessions import get_authenticated_user
+from scrubset.auth.sessions import get_authenticated_user, get_session_id
 from scrubset.database import db
 from scrubset.errors import convert_validation_error
 from scrubset.sync.models import SyncEpoch
+from scrubset.sync.notifications import exclude_socket
 from scrubset.sync.pull import read_feed_page
 from scrubset.sync.push import apply_push
 from scrubset.sync.schemas import (
@@ -21,7 +22,15 @@ from scrubset.sync.schemas import (
     PushValidationResponse,
 )
 
+SOCKET_ID_HEADER = "X-Socket-Id"
+
 blueprint = Blueprint("sync", __name__, url_prefix="/sync")
+
+
+@blueprint.before_request
+def _exclude_requesting_socket() -> None:
+    """A sync ends with a pull, so notifying its own device would only cause an empty one."""
+    exclude_socket(request.headers.get(SOCKET_ID_HEADER))
 
 
 @blueprint.post("/push")
@@ -45,7 +54,7 @@ def pull_changes() -> Response:
         query = PullQuery.model_validate(request.args.to_dict())
     except ValidationError as error:
         raise convert_validation_error(error) from error
-    page_json = read_feed_page(get_authenticated_user().id, query.since)
+    page_json = read_feed_page(get_authenticated_user().id, get_session_id(), query.since)
     return Response(page_json, content_type="application/json")
 
 

@@ -1,9 +1,9 @@
 """Tells connected devices to pull, with a Socket.IO event that carries no data."""
 
 import logging
-from collections.abc import Callable, Collection
-from dataclasses import dataclass
-from typing import Literal
+from collections.abc import Collection
+from functools import partial
+from typing import Literal, NamedTuple
 from uuid import UUID
 
 from flask import Flask, request
@@ -15,7 +15,7 @@ from scrubset.auth.models import UserSession
 from scrubset.auth.sessions import decode_session_id
 from scrubset.clock import get_current_time
 from scrubset.config import Settings
-from scrubset.database import db
+from scrubset.database import db, end_read_transaction
 from scrubset.sync.models import SyncCounter
 
 AsyncMode = Literal["threading", "gevent"]
@@ -23,10 +23,13 @@ AsyncMode = Literal["threading", "gevent"]
 CHANGED_EVENT = "changed"
 MAX_SOCKET_MESSAGE_BYTES = 4096
 RECONCILIATION_INTERVAL_SECONDS = 15
-SHUTDOWN_POLL_INTERVAL_SECONDS = 0.5
 
-FEED_POSITIONS_QUERY = (
-    select(UserSession.id, UserSession.user_id, func.coalesce(SyncCounter.last_sequence_number, 0))
+SESSION_STATUSES_QUERY = (
+    select(
+        UserSession.id,
+        UserSession.user_id,
+        UserSession.pulled_sequence_number < func.coalesce(SyncCounter.last_sequence_number, 0),
+    )
     .outerjoin(SyncCounter, SyncCounter.user_id == UserSession.user_id)
     .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
     .where(UserSession.expires_at > bindparam("now"))
@@ -35,18 +38,18 @@ FEED_POSITIONS_QUERY = (
 logger = logging.getLogger(__name__)
 
 
-@dataclass(frozen=True)
-class FeedPosition:
+class SessionStatus(NamedTuple):
     session_id: UUID
     user_id: UUID
-    sequence_number: int
+    has_unpulled_changes: bool
 
 
-def _read_feed_positions(session_ids: Collection[UUID]) -> dict[UUID, FeedPosition]:
+def _read_session_statuses(session_ids: Collection[UUID]) -> dict[UUID, SessionStatus]:
     """Omits the sessions that have ended."""
     parameters = {"session_ids": list(session_ids), "now": get_current_time()}
-    rows = db.session.execute(FEED_POSITIONS_QUERY, parameters)
-    return {row.id: FeedPosition(*row) for row in rows}
+    rows = db.session.execute(SESSION_STATUSES_QUERY, parameters).all()
+    end_read_transaction()
+    return {row.id: SessionStatus(*row) for row in rows}
 
 
 def _get_socket_id() -> str:
@@ -59,7 +62,7 @@ class SocketHub:
 
     def __init__(self, app: Flask, settings: Settings, async_mode: AsyncMode) -> None:
         self._app = app
-        self._positions_by_socket_id: dict[str, FeedPosition] = {}
+        self._session_ids_by_socket_id: dict[str, UUID] = {}
         self._socketio = SocketIO(
             app,
             async_mode=async_mode,
@@ -76,53 +79,40 @@ class SocketHub:
         self._socketio.on_event("disconnect", self._unregister_socket)
         app.extensions["socket_hub"] = self
 
-    def notify_users(self, user_ids: Collection[UUID]) -> None:
+    def notify_users(self, user_ids: Collection[UUID], excluded_socket_id: str | None) -> None:
         rooms = [str(user_id) for user_id in user_ids]
+        emit = partial(self._socketio.emit, CHANGED_EVENT, to=rooms, skip_sid=excluded_socket_id)
         if self._socketio.async_mode == "gevent":
             # An unresponsive Redis must not delay the response to a committed push.
-            self._socketio.start_background_task(self._socketio.emit, CHANGED_EVENT, to=rooms)
+            self._socketio.start_background_task(emit)
         else:
-            self._socketio.emit(CHANGED_EVENT, to=rooms)
+            emit()
 
     def reconcile_sockets(self, duration_seconds: float) -> None:
-        """Notifies each socket whose feed grew since the last call, and closes revoked ones.
+        """Notifies each socket whose session has changes to pull, and closes revoked ones.
 
         Redis delivers at most once and a connected device does not poll, so this repairs lost
         notifications. The work is spread over `duration_seconds` to avoid a burst of pulls.
         """
-        previous_positions = dict(self._positions_by_socket_id)
+        session_ids_by_socket_id = dict(self._session_ids_by_socket_id)
         with self._app.app_context():
-            positions = _read_feed_positions(
-                [old.session_id for old in previous_positions.values()]
-            )
-        changed_positions = {
-            socket_id: positions.get(previous.session_id)
-            for socket_id, previous in previous_positions.items()
-            if positions.get(previous.session_id) != previous
-        }
-        delay_seconds = duration_seconds / (len(changed_positions) + 1)
-        for socket_id, position in changed_positions.items():
-            if position is None:
+            statuses = _read_session_statuses(session_ids_by_socket_id.values())
+
+        stale_socket_ids = []
+        for socket_id, session_id in session_ids_by_socket_id.items():
+            if session_id not in statuses:
                 self._socketio.server.disconnect(socket_id, ignore_queue=True)
-            elif socket_id in self._positions_by_socket_id:
-                self._positions_by_socket_id[socket_id] = position
-                self._socketio.emit(CHANGED_EVENT, to=socket_id, ignore_queue=True)
+            elif statuses[session_id].has_unpulled_changes:
+                stale_socket_ids.append(socket_id)
+
+        delay_seconds = duration_seconds / (len(stale_socket_ids) + 1)
+        for socket_id in stale_socket_ids:
+            self._socketio.emit(CHANGED_EVENT, to=socket_id, ignore_queue=True)
             self._socketio.sleep(delay_seconds)
         self._socketio.sleep(delay_seconds)
 
     def start_reconciliation(self) -> None:
         self._socketio.start_background_task(self._run_reconciliation_loop)
-
-    def close_sockets_on_shutdown(self, is_shutting_down: Callable[[], bool]) -> None:
-        """Closes the transports, which makes devices reconnect and lets the process exit."""
-
-        def poll_shutdown() -> None:
-            while True:
-                self._socketio.sleep(SHUTDOWN_POLL_INTERVAL_SECONDS)
-                if is_shutting_down():
-                    self._socketio.server.eio.disconnect()
-
-        self._socketio.start_background_task(poll_shutdown)
 
     def _run_reconciliation_loop(self) -> None:
         while True:
@@ -136,17 +126,17 @@ class SocketHub:
         token = auth.get("token") if isinstance(auth, dict) else None
         session_id = decode_session_id(token) if isinstance(token, str) else None
         try:
-            position = _read_feed_positions([session_id]).get(session_id) if session_id else None
+            status = _read_session_statuses([session_id]).get(session_id) if session_id else None
         except SQLAlchemyError as error:
             logger.exception("Failed to authenticate a socket")
             raise ConnectionRefusedError("service_unavailable") from error
-        if position is None:
+        if status is None:
             raise ConnectionRefusedError("unauthorized")
-        join_room(str(position.user_id))
-        self._positions_by_socket_id[_get_socket_id()] = position
+        join_room(str(status.user_id))
+        self._session_ids_by_socket_id[_get_socket_id()] = status.session_id
 
     def _unregister_socket(self, _reason: str) -> None:
-        self._positions_by_socket_id.pop(_get_socket_id(), None)
+        self._session_ids_by_socket_id.pop(_get_socket_id(), None)
 
 
 def _get_library_logger(name: str) -> logging.Logger:

@@ -10,9 +10,8 @@ from scrubset.accounts.service import require_paid_plan
 from scrubset.database import db
 from scrubset.errors import ApiError
 from scrubset.rate_limits import RateLimit, consume_rate_limits, refund_rate_limits
-from scrubset.sync.feed import append_sync_entries
+from scrubset.sync.feed import request_pulls
 from scrubset.sync.locks import lock_teams, lock_user
-from scrubset.sync.notifications import notify_after_commit
 from scrubset.teams.authorization import lock_joined_team, lock_managed_team, lock_owned_team
 from scrubset.teams.invite_codes import generate_invite_code, normalize_invite_code
 from scrubset.teams.models import Team, TeamMember
@@ -46,7 +45,7 @@ def create_team(user: User, team_id: UUID, name: str) -> TeamResponse:
         db.session.add(TeamMember(team_id=team_id, user_id=user.id, role="owner"))
     elif not any(team.owner_id == user.id for team in lock_teams([team_id])):
         raise ApiError(HTTPStatus.CONFLICT, "id_conflict", f"id {team_id} belongs to another team")
-    notify_after_commit([user.id])
+    request_pulls([user.id])
     return _commit_team(team_id)
 
 
@@ -64,14 +63,14 @@ def join_team(user: User, invite_code: str) -> TeamResponse:
         if len(member_ids) >= limits.MAX_MEMBERS_PER_TEAM:
             message = f"The team has reached its limit of {limits.MAX_MEMBERS_PER_TEAM} members"
             raise ApiError(HTTPStatus.CONFLICT, "team_full", message)
-        append_sync_entries(insert_viewer(team.id, user.id))
+        request_pulls(insert_viewer(team.id, user.id))
     return _commit_team(team.id)
 
 
 def rename_team(user: User, team_id: UUID, name: str) -> TeamResponse:
     team = lock_managed_team(user, team_id)
     team.name = name
-    notify_after_commit(read_member_ids(team_id))
+    request_pulls(read_member_ids(team_id))
     return _commit_team(team_id)
 
 
@@ -83,14 +82,14 @@ def replace_invite_code(user: User, team_id: UUID) -> TeamResponse:
 
 def dissolve_team(user: User, team_id: UUID) -> None:
     lock_owned_team(user, team_id)
-    append_sync_entries(delete_team(team_id))
+    request_pulls(delete_team(team_id))
     db.session.commit()
 
 
 def change_member_role(user: User, team_id: UUID, member_id: UUID, role: TeamRole) -> TeamResponse:
     member = _require_non_owner_member(lock_managed_team(user, team_id), member_id)
     member.role = role
-    notify_after_commit([member_id])
+    request_pulls([member_id])
     return _commit_team(team_id)
 
 
@@ -103,7 +102,7 @@ def remove_member(user: User, team_id: UUID, member_id: UUID) -> None:
         # The removed member knows the current code and could rejoin with it.
         team.invite_code = _generate_unused_code()
     _require_non_owner_member(team, member_id)
-    append_sync_entries(delete_member(team_id, member_id))
+    request_pulls(delete_member(team_id, member_id))
     db.session.commit()
 
 
