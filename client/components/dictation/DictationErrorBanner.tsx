@@ -18,7 +18,7 @@ const ERROR_TEXTS: Record<
   unsupported: {
     title: "Dictation isn’t available",
     message:
-      "This phone has no on-device speech recognition for its language. You can still type.",
+      "On-device speech recognition is turned off, or missing for this phone’s language. You can still type.",
   },
   "model-missing": {
     title: "Dictation needs a download",

@@ -1,5 +1,6 @@
 import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
+import { Platform } from "react-native";
 
 import { findAvailabilityError } from "./dictationAvailability";
 import { RecognitionTask } from "./recognitionTask";
@@ -22,13 +23,10 @@ function getLanguageTag(): string {
   return getLocales()[0].languageTag;
 }
 
-async function runSession(
+async function runTasks(
   session: DictationSession,
+  languageTag: string,
 ): Promise<DictationErrorReason | null> {
-  const languageTag = getLanguageTag();
-  const availabilityError = await findAvailabilityError(languageTag);
-  if (availabilityError) return availabilityError;
-
   while (!session.isStopped) {
     session.task = new RecognitionTask(session.listener);
     const errorReason = await session.task.run(languageTag, session.options);
@@ -36,6 +34,23 @@ async function runSession(
     if (!session.options.isContinuous || !canRestart) return errorReason;
   }
   return null;
+}
+
+async function runSession(
+  session: DictationSession,
+): Promise<DictationErrorReason | null> {
+  const languageTag = getLanguageTag();
+  const availabilityError = await findAvailabilityError(languageTag);
+  if (availabilityError) return availabilityError;
+
+  const errorReason = await runTasks(session, languageTag);
+  if (Platform.OS === "ios") {
+    // The library leaves the audio session active, which keeps other apps' music paused.
+    ExpoSpeechRecognitionModule.setAudioSessionActiveIOS(false, {
+      notifyOthersOnDeactivation: true,
+    });
+  }
+  return errorReason;
 }
 
 export function createDeviceDictation(): Dictation {

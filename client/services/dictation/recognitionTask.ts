@@ -30,6 +30,7 @@ const ERROR_REASONS: Partial<
 /** One run of the native recognizer, from `start` to its `end` event. */
 export class RecognitionTask {
   private interimText = "";
+  private lastFinalText = "";
   private isStopping = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -84,6 +85,11 @@ export class RecognitionTask {
 
   private handleResult(event: ExpoSpeechRecognitionResultEvent): void {
     const text = event.results[0]?.transcript.trim() || this.interimText;
+    // iOS 18 marks a result as final at a pause, and sends the task's own final result on `stop`.
+    const isRepeated =
+      this.isStopping && this.interimText === "" && text === this.lastFinalText;
+    if (isRepeated) return;
+
     if (!this.isStopping) {
       clearTimeout(this.timer);
       if (!event.isFinal) {
@@ -95,6 +101,7 @@ export class RecognitionTask {
 
   private reportText(text: string, isFinal: boolean): void {
     this.interimText = isFinal ? "" : text;
+    if (isFinal) this.lastFinalText = text;
     if (text !== "") this.listener({ type: "text", text, isFinal });
   }
 }

@@ -56,6 +56,7 @@ beforeEach(() => {
     start: jest.fn(),
     stop: jest.fn(),
     abort: jest.fn(),
+    setAudioSessionActiveIOS: jest.fn(),
     supportsOnDeviceRecognition: () => true,
     getSupportedLocales: async () => ({
       locales: ["en-GB"],
@@ -160,6 +161,29 @@ it("reports each final segment once", async () => {
   await emitNativeEvent("end");
 
   expect(getPhrases()).toEqual(["bone wax", "bone wax"]);
+});
+
+it("ignores a final result that stop repeats", async () => {
+  const { dictation, getPhrases } = await startSession({ isContinuous: true });
+
+  await emitResult("bone wax", true);
+  dictation.stop();
+  await emitResult(" bone wax", true);
+  await emitNativeEvent("end");
+
+  expect(getPhrases()).toEqual(["bone wax"]);
+});
+
+it("deactivates the iOS audio session only after the last task", async () => {
+  const { dictation } = await startSession({ isContinuous: true });
+
+  await emitNativeEvent("end");
+  dictation.stop();
+  await emitNativeEvent("end");
+
+  expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(
+    isAndroid ? [] : [[false, { notifyOthersOnDeactivation: true }]],
+  );
 });
 
 it("finalizes a phrase after a pause and restarts on the device", async () => {
