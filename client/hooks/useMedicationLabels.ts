@@ -1,8 +1,4 @@
-import {
-  keepPreviousData,
-  useQuery,
-  type UseQueryResult,
-} from "@tanstack/react-query";
+import { useQuery, type UseQueryResult } from "@tanstack/react-query";
 
 import { fetchLabels, type MedicationLabel } from "@/api/labels";
 import { LIMITS } from "@/lib/limits";
@@ -13,7 +9,7 @@ export function useMedicationLabels(
   query: string,
 ): UseQueryResult<MedicationLabel[]> {
   return useQuery({
-    queryKey: ["labels", query],
+    queryKey: ["labels", query] as const,
     // A medication's name can be longer than the longest query that the server accepts.
     queryFn: ({ signal }) =>
       fetchLabels(
@@ -22,7 +18,11 @@ export function useMedicationLabels(
         signal,
       ),
     enabled: query !== "",
-    placeholderData: keepPreviousData,
+    // Results stay while their query is extended, but never under the name of another drug.
+    placeholderData: (previousLabels, previousQuery) =>
+      previousQuery && query.startsWith(previousQuery.queryKey[1])
+        ? previousLabels
+        : undefined,
     staleTime: Infinity,
   });
 }

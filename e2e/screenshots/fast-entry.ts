@@ -3,6 +3,7 @@ import { clickButton, fillField } from "../support/controls";
 import { setDictationStartError, speakText } from "../support/dictation";
 import { expect, test as baseTest } from "../support/fixtures";
 
+const LABELS_URL = /\/labels\?/;
 const LARGE_TEXT = { hasLargeTextVariant: true };
 
 /** `page` shows the editor of a new card. */
@@ -49,6 +50,8 @@ test("hands-free adding", async ({ page }) => {
   for (const [name, phrase] of [
     ["hands-free-choice-or-size", "four"],
     ["hands-free-unknown", "two paperclips"],
+    ["hands-free-ignored", "table up"],
+    ["hands-free-limit", "a hundred peanuts"],
   ]) {
     await speakText(page, phrase);
     await capture(page, name);
@@ -89,6 +92,15 @@ test("medication lookup", async ({ page }) => {
   await searchBox.fill("House cocktail");
   await expect(page.getByText("No matching label")).toBeVisible();
   await capture(page, "lookup-no-results");
+  await page.route(LABELS_URL, () => {});
+  await searchBox.fill("Marcaine");
+  await expect(page.getByLabel("Searching labels")).toBeVisible();
+  await capture(page, "lookup-loading");
+  await page.route(LABELS_URL, (route) => route.fulfill({ status: 500 }));
+  await searchBox.fill("Thrombin");
+  await expect(page.getByText("Couldn’t look that up")).toBeVisible();
+  await capture(page, "lookup-error");
+  await page.unroute(LABELS_URL);
   await page.context().setOffline(true);
   await searchBox.fill("Heparin");
   await expect(

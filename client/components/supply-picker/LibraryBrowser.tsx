@@ -71,7 +71,7 @@ export function LibraryBrowser({
       <View style={styles.controls}>
         <SearchField
           label="Search supplies and sutures"
-          placeholder="Search supplies and sutures"
+          placeholder="Search items"
           value={searchText}
           onChangeText={setSearchText}
         />

@@ -6,6 +6,7 @@ import { Pressable, StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
+import { announceMessage } from "@/hooks/useAnnouncement";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useServices } from "@/hooks/useServices";
 import {
@@ -21,6 +22,10 @@ interface LibraryItemRowProps {
   item: LibraryItem;
   subtitle: string;
   additions: ItemAdditions;
+}
+
+function describeQuantity(item: LibraryItem, quantity: number): string {
+  return `${item.name}, quantity ${quantity}`;
 }
 
 /** A tap anywhere on the row adds one. Screen readers get its buttons instead. */
@@ -40,12 +45,14 @@ export function LibraryItemRow({
       showToast({ message: limitMessage, isError: true });
     } else {
       haptics.playSelection();
+      announceMessage(describeQuantity(item, quantity + 1));
     }
   }
 
   function removeOne(): void {
     haptics.playSelection();
     additions.revert(addition);
+    announceMessage(describeQuantity(item, quantity - 1));
   }
 
   return (
@@ -71,8 +78,7 @@ export function LibraryItemRow({
                 <View
                   accessible
                   role="status"
-                  aria-live="polite"
-                  aria-label={`${item.name}, quantity ${quantity}`}
+                  aria-label={describeQuantity(item, quantity)}
                 >
                   <AppText
                     variant="heading"

@@ -63,6 +63,17 @@ it("clears the set id when the name is edited", async () => {
   await expectSavedMedication(api, { labelSetId: null });
 });
 
+it("hides the results of another drug while a search is pending", async () => {
+  const api = await renderMedicationForm();
+  await pressButton("Look up label");
+  await screen.findByText(LABEL.name);
+  api.setRoute("GET /labels", () => new Promise(() => {}));
+
+  await fillField("Search medications", "heparin");
+
+  expect(await screen.findByLabelText("Searching labels")).toBeOnTheScreen();
+});
+
 it("keeps free text when the lookup fails", async () => {
   const api = await renderMedicationForm();
   api.setRoute("GET /labels", buildErrorResponse(500, "internal_error"));
