@@ -9,9 +9,11 @@ import { CheckRow } from "@/components/CheckRow";
 import { ListGroup } from "@/components/ListGroup";
 import { SectionTitle } from "@/components/SectionTitle";
 import type { TemplateDraftActions } from "@/hooks/useTemplateDraft";
+import { formatCount } from "@/lib/formatCount";
 import {
   listNameMatches,
   type PublicEntry,
+  type TemplateDraft,
 } from "@/lib/templates/templateDraft";
 import { NOTES_ENTRY_KEY } from "@/lib/templates/templateEntries";
 import { spacing } from "@/theme";
@@ -21,12 +23,18 @@ interface DraftProps {
   actions: TemplateDraftActions;
 }
 
+interface ExclusionProps {
+  exclusions: TemplateDraft["exclusions"];
+  actions: TemplateDraftActions;
+}
+
 /** The top of the publish preview: what becomes public, and the state of the name review. */
 export function PublishIntroduction({
   entries,
   actions,
   hasNotes,
-}: DraftProps & { hasNotes: boolean }): ReactElement {
+  exclusions,
+}: DraftProps & ExclusionProps & { hasNotes: boolean }): ReactElement {
   const areNotesIncluded = entries.some(({ key }) => key === NOTES_ENTRY_KEY);
   return (
     <View style={styles.container}>
@@ -48,8 +56,28 @@ export function PublishIntroduction({
           />
         </ListGroup>
       )}
+      <RestoreEntriesButton exclusions={exclusions} actions={actions} />
       <NameReviewHeading entries={entries} actions={actions} />
     </View>
+  );
+}
+
+function RestoreEntriesButton({
+  exclusions,
+  actions,
+}: ExclusionProps): ReactElement | null {
+  const entryKeys = Object.keys(exclusions).filter(
+    (key) => exclusions[key] && key !== NOTES_ENTRY_KEY,
+  );
+  if (entryKeys.length === 0) return null;
+  return (
+    <Button
+      variant="secondary"
+      label={`Put back ${formatCount(entryKeys.length, "left-out line")}`}
+      onPress={() =>
+        entryKeys.forEach((key) => actions.setIsIncluded(key, true))
+      }
+    />
   );
 }
 

@@ -7,7 +7,6 @@ import { StyleSheet, View } from "react-native";
 import type { TemplateQuery, TemplateSummary } from "@/api/templates";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
-import { formatCount } from "@/lib/formatCount";
 import { PullToRefresh } from "@/components/PullToRefresh";
 import { RequestErrorView } from "@/components/RequestErrorView";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
@@ -15,6 +14,7 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { type TemplateListResult, useTemplateList } from "@/hooks/useTemplates";
+import { formatCount } from "@/lib/formatCount";
 import { getErrorMessage } from "@/stores/errorMessages";
 import { spacing } from "@/theme";
 

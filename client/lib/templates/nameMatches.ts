@@ -29,6 +29,8 @@ const OSTEOPATHIC_DEGREE_PATTERN = /,\s*DO\b/;
 // Includes the apostrophe of "O'Brien", but not a possessive ending.
 const CASED_WORD_PATTERN =
   /[\p{Lu}\p{Ll}](?:[\p{Lu}\p{Ll}\p{M}]|['’](?=\p{L}{2}))*/gu;
+// Each part of a run such as "DrKelly" or "KellyTray".
+const CAPITALIZED_PART_PATTERN = /\p{Lu}[\p{Ll}\p{M}]+/gu;
 const CASELESS_WORD_PATTERN = /\p{Lo}[\p{Lo}\p{Lm}\p{M}]*/gu;
 // "Dr. " or "Dr. M. ", at the end of the text before a name.
 const NAME_PREFIX_PATTERN = new RegExp(
@@ -67,9 +69,9 @@ export function createNameMatcher(
 
   return function findNameMatches(text) {
     const ranges = [
-      ...findRanges(text, CASED_WORD_PATTERN).filter((range) =>
-        isNameWord(text, range, nameWords),
-      ),
+      ...[CASED_WORD_PATTERN, CAPITALIZED_PART_PATTERN]
+        .flatMap((pattern) => findRanges(text, pattern))
+        .filter((range) => isNameWord(text, range, nameWords)),
       ...caselessPatterns.flatMap((pattern) => findRanges(text, pattern)),
     ].sort((first, second) => first.start - second.start);
 

@@ -86,6 +86,7 @@ function PublishPreview({ card }: { card: Card }): ReactElement {
           <PublishIntroduction
             entries={entries}
             actions={actions}
+            exclusions={draft.exclusions}
             hasNotes={card.notes !== ""}
           />
         }

@@ -123,6 +123,18 @@ it("restores a left-out item with Undo", async () => {
   ).toBeOnTheScreen();
 });
 
+it("restores left-out lines without the Undo toast", async () => {
+  const { api } = await renderPublishScreen({
+    items: [buildCardItem({ name: "Loaner tray" })],
+  });
+  await pressButton(/Loaner tray/);
+  await pressButton("Leave out");
+
+  await pressButton("Put back 1 left-out line");
+
+  expect((await publishTemplate(api)).payload.items).toHaveLength(1);
+});
+
 it.each(["AV", "x".repeat(81)])(
   "refuses the title %j and keeps it in the field",
   async (title) => {
