@@ -48,6 +48,8 @@ module.exports = {
         "<rootDir>/{bench,client,dev,plugins,scripts}/**/__tests__/*.test.ts",
       ],
       testPathIgnorePatterns: ["<rootDir>/client/services/"],
+      // Babel turns `process.env.EXPO_PUBLIC_*` into an import of an ES module in `expo`.
+      transformIgnorePatterns: ["/node_modules/(?!expo/)"],
       moduleNameMapper,
     },
     {

@@ -26,10 +26,12 @@ describe("Android", () => {
     ]);
   });
 
-  it("blocks the storage, overlay and push permissions that libraries add", () => {
+  it("blocks the storage, overlay, biometric and push permissions that libraries add", () => {
     expect(getAndroidPermissions({ isBlocked: true })).toEqual([
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
+      "android.permission.USE_BIOMETRIC",
+      "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "com.google.android.c2dm.permission.RECEIVE",
     ]);
