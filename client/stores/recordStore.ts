@@ -62,6 +62,8 @@ export async function saveCardEdit(
 }
 
 /** Stores a record that the server created, such as a downloaded template, ahead of the next pull. */
-export function storeServerRecord(record: PulledRecord): Promise<void> {
-  return getAccountRuntime().engine.storeServerRecord(record);
+export async function storeServerRecord(record: PulledRecord): Promise<void> {
+  const { engine, userId } = getAccountRuntime();
+  // The response can arrive after another account has signed in.
+  if (record.ownerId === userId) await engine.storeServerRecord(record);
 }
