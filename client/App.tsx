@@ -1,4 +1,5 @@
 import {
+  focusManager,
   onlineManager,
   QueryClient,
   QueryClientProvider,
@@ -85,6 +86,9 @@ function useStartup(services: Services): boolean {
   useEffect(() => {
     onlineManager.setEventListener((setOnline) =>
       services.connectivity.subscribe(setOnline),
+    );
+    focusManager.setEventListener((setFocused) =>
+      services.appState.subscribe(setFocused),
     );
     const stopApp = startApp(services);
     runAndReportError(loadPreferences);

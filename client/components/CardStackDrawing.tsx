@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { G, Path, Rect, Svg } from "react-native-svg";
 
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useColors } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -16,6 +17,8 @@ export function CardStackDrawing({
   icon?: LucideIcon;
 }): ReactElement {
   const colors = useColors();
+  // On a short screen the full size pushes the empty state's button out of view.
+  const scale = useIsShortScreen() ? 0.6 : 1;
   const cardProps = {
     ...CARD_SHAPE,
     fill: colors.surface,
@@ -23,7 +26,7 @@ export function CardStackDrawing({
   };
   return (
     <View aria-hidden>
-      <Svg width={180} height={137} viewBox="0 0 200 152">
+      <Svg width={180 * scale} height={137 * scale} viewBox="0 0 200 152">
         <Rect {...cardProps} transform="rotate(-9 100 76)" />
         <G
           transform="rotate(4 100 76)"
@@ -51,7 +54,7 @@ export function CardStackDrawing({
       </Svg>
       {icon && (
         <View style={styles.icon}>
-          <Icon icon={icon} color="accentText" size={44} />
+          <Icon icon={icon} color="accentText" size={44 * scale} />
         </View>
       )}
     </View>

@@ -87,7 +87,9 @@ export function useTeamCache(): TeamCache {
 
   function updateTeams(update: (teams: Team[]) => Team[]): void {
     queryClient.setQueryData(serverTeamsQuery.queryKey, (teams) =>
-      update(teams ?? []),
+      update(
+        teams ?? queryClient.getQueryData(storedTeamsQuery.queryKey) ?? [],
+      ),
     );
     void queryClient.invalidateQueries(serverTeamsQuery);
     void syncNow();

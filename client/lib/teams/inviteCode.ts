@@ -3,10 +3,12 @@ import { z } from "zod";
 import type { Team } from "./teamSchema";
 
 const INVITE_CODE_LENGTH = 8;
+const INVITE_MESSAGE_PREFIX_PATTERN = /^[^]*, and enter /;
 
-/** Accepts any case, spacing and punctuation. */
+/** Accepts any case, spacing and punctuation, and a whole pasted `buildInviteMessage` text. */
 export const inviteCodeSchema = z
   .string()
+  .overwrite((text) => text.replace(INVITE_MESSAGE_PREFIX_PATTERN, ""))
   .overwrite((text) => text.replace(/[^a-z0-9]/gi, "").toUpperCase())
   .length(
     INVITE_CODE_LENGTH,

@@ -21,33 +21,27 @@ import type { RootScreenProps } from "@/navigation/types";
 import { requestConfirmation } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
 import { deleteAccount, useSessionStore } from "@/stores/sessionStore";
+import { useSyncStore } from "@/stores/syncStore";
 
 export function DeleteAccountScreen({
   navigation,
 }: RootScreenProps<"DeleteAccount">): ReactElement {
   const { user, memberships } = useSessionStore();
-  const { cards, cases } = useRecordStore();
-  const cardsLabel = formatCount(
-    countOwnedRecords(cards.values(), user?.id),
-    "card",
-  );
-  const casesLabel = formatCount(
-    countOwnedRecords(cases.values(), user?.id),
-    "case",
-  );
+  const { cardsLabel, casesLabel } = useOwnedRecordLabels(user?.id);
   const ownedTeamNames = memberships
     .filter(({ role }) => role === "owner")
     .map(({ teamName }) => teamName);
 
-  const deletion = useAsyncAction(async () => {
+  const deletion = useAsyncAction(deleteAccount);
+  const confirmation = useAsyncAction(async () => {
     const isConfirmed = await requestConfirmation({
       title: "Delete your account?",
-      message: `${user?.email} is deleted for good, with its ${cardsLabel}, ${casesLabel} and any templates you published.`,
+      message: `${user?.email} is deleted for good, with its ${cardsLabel.toLowerCase()}, ${casesLabel.toLowerCase()} and any templates you published.`,
       confirmLabel: "Delete everything",
       cancelLabel: "Keep my account",
       isDestructive: true,
     });
-    if (isConfirmed) await deleteAccount();
+    if (isConfirmed) deletion.run();
   });
 
   return (
@@ -99,11 +93,26 @@ export function DeleteAccountScreen({
           variant="danger"
           label="Delete my account"
           isLoading={deletion.isRunning}
-          onPress={deletion.run}
+          onPress={confirmation.run}
         />
       </BottomBar>
     </Screen>
   );
+}
+
+/** The labels have no count until the device holds every record, since it would be too low. */
+function useOwnedRecordLabels(userId: string | undefined): {
+  cardsLabel: string;
+  casesLabel: string;
+} {
+  const { cards, cases, hasLoadedCases } = useRecordStore();
+  const hasSynced = useSyncStore((state) => state.hasCompletedFirstSync);
+  if (!hasSynced || !hasLoadedCases)
+    return { cardsLabel: "Cards", casesLabel: "Cases" };
+  return {
+    cardsLabel: formatCount(countOwnedRecords(cards.values(), userId), "card"),
+    casesLabel: formatCount(countOwnedRecords(cases.values(), userId), "case"),
+  };
 }
 
 function countOwnedRecords(

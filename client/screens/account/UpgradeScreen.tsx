@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
 import { type ReactElement, useEffect } from "react";
 
@@ -32,6 +33,7 @@ export function UpgradeScreen({
   const feature = route.params?.feature;
   const plan = usePlanSummary();
   const { purchase, restore, resultMessage } = useBillingActions();
+  const isFocused = useIsFocused();
   const isActive = plan.state === "active";
 
   // The stored plan stays on screen if this fails, and each button reports its own failure.
@@ -44,8 +46,9 @@ export function UpgradeScreen({
   // Closing the screen lets `usePaidAction` continue the action that opened it.
   useEffect(() => notifyUpgradeScreenClosed, []);
   useEffect(() => {
-    if (feature && isActive) navigation.goBack();
-  }, [feature, isActive, navigation]);
+    // `goBack` pops the top screen, which a tapped reminder may have put above this one.
+    if (feature && isActive && isFocused) navigation.goBack();
+  }, [feature, isActive, isFocused, navigation]);
 
   const offer = feature
     ? FEATURE_MESSAGES[feature]

@@ -1,5 +1,6 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { useSyncStore } from "@/stores/syncStore";
 import { buildCard, TEST_USER_ID } from "@test/factories/cards";
 import { buildCase } from "@test/factories/cases";
 import { TEAMMATE_ID } from "@test/factories/teams";
@@ -22,6 +23,19 @@ it("names the user's own records in the confirmation", async () => {
   expect(
     screen.getByText(/with its 1 card, 2 cases and any templates/),
   ).toBeOnTheScreen();
+});
+
+it("gives no counts before the first sync has finished", async () => {
+  const { api } = await renderAccount();
+  api.isOffline = true;
+  await pressButton("Delete account");
+  act(() =>
+    useSyncStore.setState({ hasCompletedFirstSync: false, lastSyncedAt: null }),
+  );
+
+  await pressButton("Delete my account");
+
+  expect(screen.getByText(/with its cards, cases and any/)).toBeOnTheScreen();
 });
 
 it("deletes the account and clears the phone", async () => {
