@@ -3,10 +3,10 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import {
   type ColorName,
+  createThemedStyles,
   getMaxFontScale,
   textStyles,
   type TextVariant,
-  useColors,
 } from "@/theme";
 
 interface AppTextProps extends TextProps {
@@ -25,13 +25,13 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
       style={[
         variantStyles[variant],
-        { color: colors[color] },
+        colorStyles[color],
         isCentered && styles.centered,
         isTabular && styles.tabular,
         style,
@@ -42,6 +42,12 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(textStyles);
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(
+    Object.entries(colors).map(([name, color]) => [name, { color }]),
+  ),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },

@@ -1,8 +1,4 @@
-import {
-  FlashList,
-  type FlashListProps,
-  type FlashListRef,
-} from "@shopify/flash-list";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
 import type { ReactElement, ReactNode, Ref } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -16,9 +12,7 @@ import { spacing } from "@/theme";
 
 import { ListGroupCell } from "./ListGroup";
 import { SectionTitle } from "./SectionTitle";
-
-// Anchoring to a row would scroll the header away when a filter changes the rows.
-const NO_SCROLL_ANCHORING = { disabled: true };
+import { VirtualList } from "./VirtualList";
 
 interface GroupedListProps<Item> extends Pick<
   FlashListProps<unknown>,
@@ -61,7 +55,7 @@ export function GroupedList<Item>({
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={toSectionRows(sections)}
       keyExtractor={(row) =>
         row.type === "item" ? getKey(row.item) : row.section.title
@@ -71,7 +65,6 @@ export function GroupedList<Item>({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       {...listProps}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
     />

@@ -1,11 +1,13 @@
 import type { ReactElement } from "react";
 
+import { useHasPainted } from "@/hooks/useHasPainted";
 import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
 
 import { Chip } from "./Chip";
 import { ChipScroller } from "./ChipScroller";
 
 const MAX_SUGGESTION_COUNT = 12;
+const FIRST_FRAME_SUGGESTION_COUNT = 4;
 
 interface SuggestionChipsProps {
   /** Distinct earlier values, the most useful first. */
@@ -21,6 +23,9 @@ export function SuggestionChips({
   text,
   onSelect,
 }: SuggestionChipsProps): ReactElement | null {
+  const maxCount = useHasPainted()
+    ? MAX_SUGGESTION_COUNT
+    : FIRST_FRAME_SUGGESTION_COUNT;
   // A chosen suggestion is not a query: the others stay one tap away.
   const queryWords = suggestions.includes(text) ? [] : getSearchWords(text);
   const matches = suggestions
@@ -29,7 +34,7 @@ export function SuggestionChips({
         suggestion !== text &&
         matchesWordPrefixes(getSearchWords(suggestion), queryWords),
     )
-    .slice(0, MAX_SUGGESTION_COUNT);
+    .slice(0, maxCount);
   if (matches.length === 0) return null;
   return (
     <ChipScroller>

@@ -1,5 +1,8 @@
+import { useMemo } from "react";
 import { useShallow } from "zustand/react/shallow";
 
+import { findCasesAroundMonth } from "@/lib/cases/calendarDays";
+import { getPeriodStartKey } from "@/lib/cases/calendarPeriod";
 import type {
   Case,
   CaseRecords,
@@ -11,12 +14,26 @@ import { getTimeline } from "@/lib/cases/timeline";
 import { useRecordStore } from "@/stores/recordStore";
 import { useSyncStore } from "@/stores/syncStore";
 
+import { useDeferredWhileCovered } from "./useDeferredWhileCovered";
+
+/** Returns every case and milestone. Call it inside a screen. */
 export function useCaseRecords(): CaseRecords {
-  return useRecordStore(
+  const records = useRecordStore(
     useShallow(({ cases, milestonesByCaseId }) => ({
       cases,
       milestonesByCaseId,
     })),
+  );
+  return useDeferredWhileCovered(records);
+}
+
+/** Returns the cases within a week of the month of `dayKey`. Another day of that month reuses the scan. */
+export function useCasesAroundMonth(dayKey: string): Case[] {
+  const monthKey = getPeriodStartKey(dayKey, "month", 0);
+  const { cases } = useCaseRecords();
+  return useMemo(
+    () => findCasesAroundMonth(cases.values(), monthKey),
+    [cases, monthKey],
   );
 }
 

@@ -1,5 +1,4 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
-import { FlashList } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
@@ -11,6 +10,7 @@ import { ListRow } from "@/components/ListRow";
 import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
+import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import { listActiveCards, searchCards } from "@/lib/cards/cardList";
@@ -59,7 +59,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
           onChangeText={setQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={(card) => card.id}
         renderItem={({ item: card, index }) => (
@@ -87,7 +87,6 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
           />
         }
         renderScrollComponent={scrollComponent}
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />

@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { ChipBar } from "@/components/ChipBar";
 import { ListGroupCell } from "@/components/ListGroup";
+import { VirtualList } from "@/components/VirtualList";
 import type { CardSelection } from "@/lib/import/cardSelection";
 import type { ImportPreview, PreviewCard } from "@/lib/import/importPreview";
 import type { ImportProblem } from "@/lib/import/importProblems";
@@ -35,10 +35,9 @@ export function PreviewList({
   const rows: readonly (PreviewCard | ImportProblem)[] = preview[tab];
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       getItemType={() => tab}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <View style={styles.header}>

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
@@ -12,6 +12,7 @@ import { RequestErrorView } from "@/components/RequestErrorView";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
 import { SkeletonList } from "@/components/SkeletonList";
+import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { type TemplateListResult, useTemplateList } from "@/hooks/useTemplates";
 import { formatCount } from "@/lib/formatCount";
@@ -55,7 +56,7 @@ export function TemplateList({
     );
   }
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={result.data}
       keyExtractor={(template) => template.id}
@@ -65,7 +66,6 @@ export function TemplateList({
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

@@ -10,8 +10,8 @@ import { useDateFormat } from "@/hooks/useDateFormat";
 import { useServices } from "@/hooks/useServices";
 import { countCasesByDay, parseDayKey } from "@/lib/cases/calendarDays";
 import { addPeriods, type CalendarUnit } from "@/lib/cases/calendarPeriod";
+import type { Case } from "@/lib/cases/caseSchema";
 import { formatCount } from "@/lib/formatCount";
-import { useRecordStore } from "@/stores/recordStore";
 
 import {
   CALENDAR_MAX_FONT_SCALE,
@@ -25,6 +25,8 @@ const CALENDAR_THEME = {
 };
 
 export interface DaySelectionProps {
+  /** At least the cases of the selected month and week. */
+  cases: readonly Case[];
   selectedDayKey: string;
   todayKey: string;
   onSelectDay: (dayKey: string) => void;
@@ -77,15 +79,15 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
 }
 
 function useDayMarkings({
+  cases,
   unit,
   startKey,
   selectedDayKey,
   todayKey,
 }: CalendarGridProps): Record<string, DayMarking> {
   const { formatDay } = useDateFormat();
-  const cases = useRecordStore((state) => state.cases);
   const caseCounts = countCasesByDay(
-    cases.values(),
+    cases,
     startKey,
     addPeriods(startKey, unit, 1),
   );

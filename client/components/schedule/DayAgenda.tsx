@@ -9,21 +9,28 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useIsLoadingCases } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
 import { findCasesOnDay, parseDayKey } from "@/lib/cases/calendarDays";
 import { findOverlappedCaseIds } from "@/lib/cases/caseOverlap";
+import type { Case } from "@/lib/cases/caseSchema";
 import { listItemsToPick } from "@/lib/pick-lists/dayPickList";
 import { useRecordStore } from "@/stores/recordStore";
 
 import { ScheduleRow } from "./ScheduleRow";
 
-export function DayAgenda({ dayKey }: { dayKey: string }): ReactElement {
+interface DayAgendaProps {
+  /** At least the cases of the day and of its adjacent days. */
+  cases: readonly Case[];
+  dayKey: string;
+}
+
+export function DayAgenda({ cases, dayKey }: DayAgendaProps): ReactElement {
   const navigation = useNavigation();
   const { formatDay } = useDateFormat();
   const isLoading = useIsLoadingCases();
-  const cases = useRecordStore((state) => state.cases);
-  const cards = useRecordStore((state) => state.cards);
-  const dayCases = findCasesOnDay(cases.values(), dayKey);
-  const overlappedCaseIds = findOverlappedCaseIds(dayCases, cases.values());
+  const cards = useDeferredWhileCovered(useRecordStore((state) => state.cards));
+  const dayCases = findCasesOnDay(cases, dayKey);
+  const overlappedCaseIds = findOverlappedCaseIds(dayCases, cases);
   const hasPickList = dayCases.some(
     (dayCase) => listItemsToPick(dayCase, cards).length > 0,
   );

@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ListRow";
 import { announceMessage } from "@/hooks/useAnnouncement";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useServices } from "@/hooks/useServices";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import {
   createAddition,
   findCardItem,
@@ -38,7 +39,7 @@ export function LibraryItemRow({
   const addition = createAddition(item);
   const quantity = findCardItem(additions.items, addition)?.quantity ?? 0;
 
-  function addOne(): void {
+  const addOne = useStableCallback(() => {
     const limitMessage = additions.add(addition);
     if (limitMessage) {
       haptics.playWarning();
@@ -47,13 +48,13 @@ export function LibraryItemRow({
       haptics.playSelection();
       announceMessage(describeQuantity(item, quantity + 1));
     }
-  }
+  });
 
-  function removeOne(): void {
+  const removeOne = useStableCallback(() => {
     haptics.playSelection();
     additions.revert(addition);
     announceMessage(describeQuantity(item, quantity - 1));
-  }
+  });
 
   return (
     <Pressable

@@ -1,5 +1,5 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import Clock from "lucide-react-native/icons/clock";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useEffect, useRef } from "react";
@@ -8,6 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { EmptyView } from "@/components/EmptyView";
 import { ListGroupCell } from "@/components/ListGroup";
 import { SectionTitle } from "@/components/SectionTitle";
+import { VirtualList } from "@/components/VirtualList";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import {
   getItemSubtitle,
@@ -76,14 +77,13 @@ export function LibraryList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={rows}
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       renderScrollComponent={SheetScrollable}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -8,6 +7,7 @@ import { IconButton } from "@/components/IconButton";
 import { ListGroupCell } from "@/components/ListGroup";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionTitle } from "@/components/SectionTitle";
+import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useMemberMenu } from "@/hooks/useMemberMenu";
 import { useTeamMenuActions } from "@/hooks/useTeamMenuActions";
@@ -46,7 +46,7 @@ export function TeamDetail({
           />
         }
       />
-      <FlashList
+      <VirtualList
         data={team.members}
         keyExtractor={(member) => member.userId}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}

@@ -7,6 +7,7 @@ export interface LogEntry {
   /** Unordered, soft-deleted ones included. */
   milestones: readonly Milestone[];
   duration: CaseDuration;
+  hasTimeline: boolean;
   hasTimeOut: boolean;
   /** `startAt` in epoch milliseconds. */
   startTime: number;
@@ -24,6 +25,7 @@ function getLogEntry(surgicalCase: Case, milestones = NO_MILESTONES): LogEntry {
     surgicalCase,
     milestones,
     duration: getCaseDuration(surgicalCase, milestones),
+    hasTimeline: milestones.some(({ deletedAt }) => deletedAt === null),
     hasTimeOut: milestones.some(
       ({ type, deletedAt }) => type === "time_out" && deletedAt === null,
     ),

@@ -45,9 +45,7 @@ export function getLogTotals(entries: readonly LogEntry[]): LogTotals {
   const timedEntries = selectTimedEntries(entries);
   const timeOutCount = entries.filter((entry) => entry.hasTimeOut).length;
   // A case logged afterwards has no timeline, so its Time Out is unknown, not missed.
-  const timelineCaseCount = entries.filter(({ milestones }) =>
-    milestones.some(({ deletedAt }) => deletedAt === null),
-  ).length;
+  const timelineCaseCount = entries.filter((entry) => entry.hasTimeline).length;
   return {
     caseCount: entries.length,
     timedCaseCount: timedEntries.length,

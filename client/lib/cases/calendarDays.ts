@@ -1,5 +1,7 @@
 import { addDays } from "date-fns/addDays";
+import { daysInWeek } from "date-fns/constants";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
+import { endOfMonth } from "date-fns/endOfMonth";
 import { formatISO } from "date-fns/formatISO";
 import { parseISO } from "date-fns/parseISO";
 import { startOfDay } from "date-fns/startOfDay";
@@ -59,6 +61,17 @@ export function findCasesInInterval(
 export function findCasesOnDay(cases: Iterable<Case>, dayKey: string): Case[] {
   const day = parseDayKey(dayKey);
   return findCasesInInterval(cases, getDaysInterval(day, day));
+}
+
+/** Includes a week on each side of the month that starts on `monthKey`. */
+export function findCasesAroundMonth(
+  cases: Iterable<Case>,
+  monthKey: string,
+): Case[] {
+  const monthStart = parseDayKey(monthKey);
+  const firstDay = addDays(monthStart, -daysInWeek);
+  const lastDay = addDays(endOfMonth(monthStart), daysInWeek);
+  return findCasesInInterval(cases, getDaysInterval(firstDay, lastDay));
 }
 
 /** Counts the non-cancelled cases on each day from `startKey` up to but excluding `endKey`. */

@@ -26,8 +26,8 @@ export function findHoldSuggestions(
   const reviewedCases = Array.from(cases)
     .filter(
       (candidate) =>
-        candidate.cardId === card.id &&
         candidate.reviewedAt !== null &&
+        candidate.cardId === card.id &&
         isLoggedCase(candidate),
     )
     .sort(compareStartDescending)

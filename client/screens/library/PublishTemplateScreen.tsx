@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef } from "@shopify/flash-list";
+import type { FlashListRef } from "@shopify/flash-list";
 import Globe from "lucide-react-native/icons/globe";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -11,6 +11,7 @@ import { PublishIntroduction } from "@/components/library/PublishIntroduction";
 import { PublishRowView } from "@/components/library/PublishRowView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
+import { VirtualList } from "@/components/VirtualList";
 import { useCard } from "@/hooks/useCard";
 import { usePublishTemplate } from "@/hooks/usePublishTemplate";
 import { useTemplateDraft } from "@/hooks/useTemplateDraft";
@@ -70,7 +71,7 @@ function PublishPreview({ card }: { card: Card }): ReactElement {
   return (
     <Screen>
       <ScreenHeader title="Publish template" />
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
@@ -90,7 +91,6 @@ function PublishPreview({ card }: { card: Card }): ReactElement {
             hasNotes={card.notes !== ""}
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
       <BottomBar>

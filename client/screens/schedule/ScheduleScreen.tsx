@@ -13,6 +13,7 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SyncRefreshControl } from "@/components/SyncRefreshControl";
+import { useCasesAroundMonth } from "@/hooks/useCaseRecords";
 import { useTodayKey } from "@/hooks/useTodayKey";
 import type { TabRouteParams } from "@/navigation/types";
 
@@ -23,6 +24,7 @@ export function ScheduleScreen({
   const { navigate } = useNavigation();
   const todayKey = useTodayKey();
   const dayKey = route.params?.dayKey ?? todayKey;
+  const cases = useCasesAroundMonth(dayKey);
 
   // Today is stored as no selection, so the screen follows the date past midnight.
   function selectDay(selectedKey: string): void {
@@ -50,11 +52,12 @@ export function ScheduleScreen({
       >
         <FirstSyncNotice />
         <ScheduleCalendar
+          cases={cases}
           selectedDayKey={dayKey}
           todayKey={todayKey}
           onSelectDay={selectDay}
         />
-        <DayAgenda dayKey={dayKey} />
+        <DayAgenda cases={cases} dayKey={dayKey} />
       </ScreenScrollView>
       <AddButton
         label="New case"

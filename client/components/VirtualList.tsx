@@ -1,0 +1,24 @@
+import {
+  FlashList,
+  type FlashListProps,
+  type FlashListRef,
+} from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
+
+/** The height of the rows that are rendered beyond each edge of the viewport. */
+const DRAW_DISTANCE = 250;
+// Anchoring to a row would scroll the header away when a filter changes the rows.
+const NO_SCROLL_ANCHORING = { disabled: true };
+
+/** A `FlashList` with the settings that every list shares. */
+export function VirtualList<Row>(
+  props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> },
+): ReactElement {
+  return (
+    <FlashList
+      drawDistance={DRAW_DISTANCE}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      {...props}
+    />
+  );
+}
