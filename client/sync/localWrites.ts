@@ -1,3 +1,4 @@
+import { mergeCardContent } from "@/lib/cards/cardMerge";
 import type { Card, CardContent } from "@/lib/cards/cardSchema";
 import type { RecordEnvelope } from "@/lib/records";
 import type {
@@ -71,8 +72,8 @@ export function applyRecordWrite(
 }
 
 /**
- * Applies the fields in which `content` differs from `base`. If someone else's edit has arrived
- * since, the change keeps the version of `base`, so that the server treats it as a conflict.
+ * Applies what `content` changed in `base`. If someone else's edit has arrived since, the
+ * change keeps the version of `base`, so that the server treats it as a conflict.
  */
 export function applyCardEdit(
   batch: WriteBatch,
@@ -80,17 +81,12 @@ export function applyCardEdit(
   content: CardContent,
   now: Date,
 ): void {
-  const editedCard = { ...base.card, ...content };
-  const editedFields = listDifferingKeys(base.card, editedCard);
-  const values = Object.fromEntries(
-    editedFields.map((field) => [field, editedCard[field]]),
-  );
-
   // If the card was removed meanwhile, the server keeps the edit as a conflicted copy.
   const entry = batch.getEntry("card", base.card.id) ?? {
     type: "card",
     record: base.card,
   };
+  const values = mergeCardContent(base.card, content, entry.record);
   const editedEntry = editEntry(entry, values, now);
   if (editedEntry === entry) return;
 

@@ -54,6 +54,10 @@ async function updateCase(
   return target;
 }
 
+function appendStep({ steps }: Card, id: string): Card["steps"] {
+  return [...steps, { id, order: steps.length, text: "Count sponges" }];
+}
+
 function openEditor(context: EditContext): void {
   const { state, device } = context;
   const card = selectTarget(context, "card");
@@ -73,11 +77,8 @@ const EDITS: Record<Edit["name"], (context: EditContext) => unknown> = {
   },
   async addCardStep(context) {
     const { state, marker } = context;
-    const card = await updateCard(context, ({ steps }) => ({
-      steps: [
-        ...steps,
-        { id: marker, order: steps.length, text: "Count sponges" },
-      ],
+    const card = await updateCard(context, (current) => ({
+      steps: appendStep(current, marker),
     }));
     if (card) state.confirmedMarkers.push({ marker });
   },
@@ -88,12 +89,14 @@ const EDITS: Record<Edit["name"], (context: EditContext) => unknown> = {
     const base = state.openEditors.get(device);
     if (!base) return;
     state.cardWrites.push({ cardId: base.card.id, device });
+    const stepMarker = randomUUID();
     await device.engine.saveCardEdit(base, {
       ...base.card,
       notes: `${base.card.notes} ${marker}`,
+      steps: appendStep(base.card, stepMarker),
     });
     state.openEditors.delete(device);
-    state.confirmedMarkers.push({ marker });
+    state.confirmedMarkers.push({ marker }, { marker: stepMarker });
   },
   async toggleCardDeletion(context) {
     const { state, device, now } = context;
