@@ -1,4 +1,4 @@
-import type { RecordEntry } from "./recordEntry";
+import type { RecordEntry, RecordType } from "./recordEntry";
 
 const FORMAT_VERSION = 1;
 
@@ -14,6 +14,10 @@ export const TOKENS_KEY = `v${FORMAT_VERSION}.tokens`;
 export type Collection = "cards" | "cases";
 
 type Namespace = Collection | "sync" | "values" | "quarantine";
+
+export function getCollection(type: RecordType): Collection {
+  return type === "card" ? "cards" : "cases";
+}
 
 export function getUserKeyPrefix(userId: string): string {
   return `${userId}/v${FORMAT_VERSION}/`;

@@ -1,6 +1,7 @@
 import isDeepEqual from "fast-deep-equal";
 
 import type { PulledRecord, PullResponse } from "@/api/types";
+import { type Collection, getCollection } from "@/storage/keys";
 import { hasUnsyncedChange, type RecordEntry } from "@/storage/recordEntry";
 import type { WriteBatch } from "@/storage/writeBatch";
 
@@ -9,6 +10,19 @@ export function buildPulledEntry(
   receivedAt?: string,
 ): RecordEntry {
   return { type, record: { ...envelope, ...data }, receivedAt } as RecordEntry;
+}
+
+export function filterFeedPage(
+  page: PullResponse,
+  collection: Collection,
+): PullResponse {
+  const isInCollection = ({ type }: Pick<PulledRecord, "type">) =>
+    getCollection(type) === collection;
+  return {
+    ...page,
+    records: page.records.filter(isInCollection),
+    removals: page.removals.filter(isInCollection),
+  };
 }
 
 /** Skips records with an unsynced change: the server sends them again once it has answered it. */

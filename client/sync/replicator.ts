@@ -1,13 +1,13 @@
 import { ApiError, hasErrorStatus } from "@/api/errors";
 import { fetchFeedPage, pushChanges } from "@/api/sync";
-import type { PushChange, PushResult } from "@/api/types";
+import type { PullResponse, PushChange, PushResult } from "@/api/types";
 import type { Checkpoint } from "@/storage/checkpointStorage";
 import type { RecordRepository } from "@/storage/recordRepository";
 import type { WriteBatch } from "@/storage/writeBatch";
 
 import { requeueAfterRestore } from "./changeQueue";
 import { CheckpointTracker } from "./checkpointTracker";
-import { storeFeedPage } from "./feedPage";
+import { filterFeedPage, storeFeedPage } from "./feedPage";
 import {
   matchResults,
   MAX_CHANGES_PER_PUSH,
@@ -131,37 +131,50 @@ export class Replicator {
     }
   }
 
+  /**
+   * Stores cards as they arrive. A page of cases rewrites most of their shared keys, so they are
+   * stored only each time that the page count has doubled, which keeps a first sync linear.
+   */
   private async pullFeed(
     start: Checkpoint,
     signal: AbortSignal,
   ): Promise<Checkpoint> {
     let checkpoint = start;
     let receivedCount = 0;
-    for (;;) {
-      const page = await fetchFeedPage(
-        this.options.http,
-        checkpoint.cursor,
-        signal,
-      );
-      await this.getListeners().onAccountPulled?.({
-        user: page.user,
-        memberships: page.memberships,
-      });
-
+    const casePages: PullResponse[] = [];
+    for (let pageCount = 1; ; pageCount += 1) {
+      const page = await this.fetchPage(checkpoint, signal);
       const now = this.options.getNow();
       const lastSyncedAt = page.hasMore
         ? checkpoint.lastSyncedAt
         : now.toISOString();
       checkpoint = { cursor: page.cursor, lastSyncedAt };
-      await this.writeWithCheckpoint(
-        (batch) => storeFeedPage(batch, page, now),
-        checkpoint,
+
+      await this.repository.writeBatch((batch) =>
+        storeFeedPage(batch, filterFeedPage(page, "cards"), now),
       );
+      casePages.push(filterFeedPage(page, "cases"));
+      if (!page.hasMore || casePages.length >= pageCount / 2) {
+        await this.writeWithCheckpoint((batch) => {
+          for (const casePage of casePages.splice(0))
+            storeFeedPage(batch, casePage, now);
+        }, checkpoint);
+      }
 
       receivedCount += page.records.length;
       this.getListeners().onStatusChanged?.({ receivedCount, lastSyncedAt });
       if (!page.hasMore) return checkpoint;
     }
+  }
+
+  private async fetchPage(
+    { cursor }: Checkpoint,
+    signal: AbortSignal,
+  ): Promise<PullResponse> {
+    const page = await fetchFeedPage(this.options.http, cursor, signal);
+    const { user, memberships } = page;
+    await this.getListeners().onAccountPulled?.({ user, memberships });
+    return page;
   }
 
   private requeueAllRecords(checkpoint: Checkpoint): Promise<void> {

@@ -1,6 +1,7 @@
 import type { PulledRecord } from "@/api/types";
 import type { CardContent } from "@/lib/cards/cardSchema";
 import { readCheckpoint } from "@/storage/checkpointStorage";
+import { getCollection } from "@/storage/keys";
 import type { RecordEntry } from "@/storage/recordEntry";
 import { RecordRepository } from "@/storage/recordRepository";
 import { TaskQueue } from "@/storage/taskQueue";
@@ -57,9 +58,7 @@ export class SyncEngine {
   /** Resolves once `writes` are stored and queued. */
   writeRecords(writes: readonly RecordWrite[]): Promise<void> {
     const { userId, getNow } = this.options;
-    const collections = new Set(
-      writes.map(({ type }) => (type === "card" ? "cards" : "cases")),
-    );
+    const collections = new Set(writes.map(({ type }) => getCollection(type)));
     return this.repository.writeBatch(
       (batch) => {
         const context = { userId, now: getNow() };
