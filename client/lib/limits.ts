@@ -4,6 +4,7 @@ export const LIMITS = {
   longTextLength: 500,
   surgeonNameLength: 80,
   notesLength: 5000,
+  emailLength: 254,
   itemNameLength: 200,
   itemQuantity: 99,
   itemsPerCard: 300,

@@ -4,6 +4,7 @@ import path from "node:path";
 import { z } from "zod";
 
 import { profileSchema } from "@/lib/account/profile";
+import { emailFormSchema } from "@/lib/auth/signInSchemas";
 import {
   cardContentSchema,
   cardItemSchema,
@@ -15,6 +16,7 @@ import {
 } from "@/lib/cases/caseSchema";
 import { inviteCodeSchema } from "@/lib/teams/inviteCode";
 import { teamNameSchema } from "@/lib/teams/teamSchema";
+import { REPORT_CATEGORIES, reportSchema } from "@/lib/templates/reportSchema";
 import {
   templateSpecialtySchema,
   templateTitleSchema,
@@ -24,14 +26,14 @@ const documentPath = path.join(__dirname, "../../../server/openapi.json");
 const serverSchemas = JSON.parse(readFileSync(documentPath, "utf8")).components
   .schemas;
 
-// A step's `order` and a case's `reminderMin` are left out, because users cannot type them.
 const FIELD_SCHEMAS_BY_COMPONENT = {
   CardData: cardContentSchema.shape,
   CardItem: cardItemSchema.shape,
-  CardStep: workflowStepSchema.omit({ order: true }).shape,
-  CaseData: caseDetailsSchema.omit({ reminderMin: true }).shape,
+  CardStep: workflowStepSchema.shape,
+  CaseData: caseDetailsSchema.shape,
   CaseMember: caseDetailsSchema.shape.members.element.shape,
   MilestoneData: { label: milestoneLabelSchema },
+  SignInCodeRequest: emailFormSchema.shape,
   UpdateAccountRequest: profileSchema.shape,
   CreateTeamRequest: { name: teamNameSchema },
   RenameTeamRequest: { name: teamNameSchema },
@@ -74,6 +76,20 @@ describe.each(Object.entries(FIELD_SCHEMAS_BY_COMPONENT))(
           expected,
         );
       },
+    );
+  },
+);
+
+it.each(REPORT_CATEGORIES)(
+  "keeps the longest reason of category %p within the server's limit",
+  (category) => {
+    const { properties } = z.toJSONSchema(reportSchema, { io: "input" });
+    const details = "x".repeat(properties.details.maxLength);
+
+    const { reason } = reportSchema.parse({ category, details });
+
+    expect(reason.length).toBeLessThanOrEqual(
+      serverSchemas.ReportTemplateRequest.properties.reason.maxLength,
     );
   },
 );

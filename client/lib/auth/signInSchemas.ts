@@ -1,11 +1,16 @@
 import { z } from "zod";
 
+import { LIMITS } from "@/lib/limits";
+import { createTextSchema } from "@/lib/textSchemas";
+
 export const CODE_LENGTH = 8;
 
 const emailMessage = "Enter an email address, like you@example.org.";
 
 export const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email(emailMessage)),
+  email: createTextSchema(LIMITS.emailLength)
+    .toLowerCase()
+    .pipe(z.email(emailMessage)),
 });
 
 const FULL_CODE_PATTERN = /\b\d{4}[\s-]?\d{4}\b/;

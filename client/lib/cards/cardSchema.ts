@@ -52,7 +52,7 @@ export const cardItemSchema = z
 
 export const workflowStepSchema = z.object({
   id: z.uuid(),
-  order: z.int().min(0),
+  order: z.int().min(0).max(LIMITS.stepsPerCard),
   text: createRequiredTextSchema(LIMITS.longTextLength, "Describe this step."),
 });
 
