@@ -55,7 +55,11 @@ export class FaultyNetwork {
   private async sendRequest(
     request: InternalAxiosRequestConfig,
   ): Promise<AxiosResponse> {
-    const response = await sendOverHttp({ ...request, proxy: false });
+    const response = await sendOverHttp({
+      ...request,
+      proxy: false,
+      maxRedirects: 0,
+    });
     this.onServerResponse(response);
     return response;
   }

@@ -2,7 +2,7 @@ import { ApiError } from "@/api/errors";
 import { StorageError } from "@/storage/errors";
 import { parseEntries } from "@/storage/serialization";
 
-import { syncDevices, type TestDevice } from "../testDevice";
+import type { TestDevice } from "../testDevice";
 import { applyEdit } from "./edits";
 import {
   assertAccessWasEnforced,
@@ -130,8 +130,9 @@ async function settleDevices(state: SimulationState): Promise<void> {
     await device.network.deliverDelayedRequests();
     for (const { id } of device.status.rejections ?? [])
       await device.updateCard(id, { music: null });
+    if (device.status.pendingCount) await device.runSync();
   }
-  await syncDevices(...devices);
+  for (const device of devices) await device.runSync();
 }
 
 function listStoredIds({ storedValues }: TestDevice): string[] {
