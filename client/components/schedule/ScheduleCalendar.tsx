@@ -127,11 +127,11 @@ const styles = StyleSheet.create({
   toggle: {
     minHeight: sizes.touchTarget,
     flexGrow: 1,
-    flexBasis: "40%",
+    flexBasis: "45%",
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.xs,
   },
   month: { flexShrink: 1 },
-  buttons: { flexDirection: "row" },
+  buttons: { flexDirection: "row", alignItems: "center" },
 });
