@@ -6,6 +6,7 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { spacing } from "@/theme";
 
 import { Chip, type ChipOption } from "./Chip";
@@ -38,21 +39,24 @@ export function ChipBar<Value>({
     scrollerRef.current?.scrollTo({ x, animated: !isMotionReduced });
   }, [value, isMotionReduced]);
 
-  function storeChipLayout(chipValue: Value, layout: LayoutRectangle): void {
-    const isFirstLayout = !chipLayoutsRef.current.has(chipValue);
-    chipLayoutsRef.current.set(chipValue, layout);
-    // The effect runs before the first layout, so it cannot reveal the initial selection.
-    if (
-      isFirstLayout &&
-      chipValue === value &&
-      layout.x + layout.width > Dimensions.get("window").width
-    ) {
-      scrollerRef.current?.scrollTo({
-        x: layout.x - spacing.xxl,
-        animated: false,
-      });
-    }
-  }
+  const selectValue = useStableCallback(onChange);
+  const storeChipLayout = useStableCallback(
+    (chipValue: Value, layout: LayoutRectangle) => {
+      const isFirstLayout = !chipLayoutsRef.current.has(chipValue);
+      chipLayoutsRef.current.set(chipValue, layout);
+      // The effect runs before the first layout, so it cannot reveal the initial selection.
+      if (
+        isFirstLayout &&
+        chipValue === value &&
+        layout.x + layout.width > Dimensions.get("window").width
+      ) {
+        scrollerRef.current?.scrollTo({
+          x: layout.x - spacing.xxl,
+          animated: false,
+        });
+      }
+    },
+  );
 
   return (
     <ChipScroller
@@ -64,16 +68,39 @@ export function ChipBar<Value>({
       }}
     >
       {options.map((option) => (
-        <Chip
+        <OptionChip
           key={String(option.value)}
           label={option.label}
+          value={option.value}
           isSelected={option.value === value}
-          onPress={() => onChange(option.value)}
-          onLayout={({ nativeEvent }) =>
-            storeChipLayout(option.value, nativeEvent.layout)
-          }
+          onSelect={selectValue}
+          onLayout={storeChipLayout}
         />
       ))}
     </ChipScroller>
+  );
+}
+
+interface OptionChipProps<Value> extends ChipOption<Value> {
+  isSelected: boolean;
+  onSelect: (value: Value) => void;
+  onLayout: (value: Value, layout: LayoutRectangle) => void;
+}
+
+/** A component of its own, so that a selection re-renders only the two chips that change. */
+function OptionChip<Value>({
+  label,
+  value,
+  isSelected,
+  onSelect,
+  onLayout,
+}: OptionChipProps<Value>): ReactElement {
+  return (
+    <Chip
+      label={label}
+      isSelected={isSelected}
+      onPress={() => onSelect(value)}
+      onLayout={({ nativeEvent }) => onLayout(value, nativeEvent.layout)}
+    />
   );
 }

@@ -12,6 +12,7 @@ import {
   useRef,
 } from "react";
 import { Keyboard, View } from "react-native";
+import { Easing } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAndroidBack } from "@/hooks/useAndroidBack";
@@ -31,7 +32,10 @@ import { IsInSheetContext } from "./sheetContext";
 import { SheetScrollView } from "./SheetScrollView";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
-const ANIMATION_CONFIG = { duration: TRANSITION_DURATION_MS };
+const ANIMATION_CONFIG = {
+  duration: TRANSITION_DURATION_MS,
+  easing: Easing.out(Easing.exp),
+};
 
 interface SheetProps {
   title: string;

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { GroupBreakdown } from "@/components/case-log/GroupBreakdown";
 import { LogOverview } from "@/components/case-log/LogOverview";
@@ -24,6 +24,8 @@ export function CaseStatisticsScreen({
   const [selection, setSelection] = useState(route.params.selection);
   const log = useCaseLog(selection);
   const { entries, totals } = log;
+  // The breakdowns are below the fold, so the totals need not wait for them.
+  const breakdownEntries = useDeferredValue(entries);
   return (
     <Screen>
       <ScreenHeader title="Statistics" />
@@ -31,12 +33,12 @@ export function CaseStatisticsScreen({
         <LogOverview log={log} onChangeSelection={setSelection} />
         <DurationPanel entries={entries} />
         <TimeOutPanel totals={totals} />
-        {entries.length > 0 &&
+        {breakdownEntries.length > 0 &&
           BREAKDOWNS.map((breakdown) => (
             <GroupBreakdown
               key={breakdown.field}
               {...breakdown}
-              entries={entries}
+              entries={breakdownEntries}
             />
           ))}
       </ScreenScrollView>

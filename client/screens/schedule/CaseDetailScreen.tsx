@@ -21,6 +21,7 @@ import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { useCase, useCaseStatus, useTimeline } from "@/hooks/useCaseRecords";
 import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
 import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
 import { useServices } from "@/hooks/useServices";
 import { useTodayKey } from "@/hooks/useTodayKey";
@@ -35,7 +36,7 @@ import { dismissToast } from "@/stores/overlayStore";
 export function CaseDetailScreen({
   route,
 }: RootScreenProps<"CaseDetail">): ReactElement {
-  const surgicalCase = useCase(route.params.caseId);
+  const surgicalCase = useDeferredWhileCovered(useCase(route.params.caseId));
   if (!surgicalCase) return <MissingCaseView />;
   return <CaseDetail key={surgicalCase.id} surgicalCase={surgicalCase} />;
 }
