@@ -15,6 +15,7 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SyncRefreshControl } from "@/components/SyncRefreshControl";
+import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
 import { useSeenCards } from "@/hooks/useSeenCards";
 import { listActiveCards } from "@/lib/cards/cardList";
 import { showMenu } from "@/stores/overlayStore";
@@ -23,7 +24,8 @@ import { useRecordStore } from "@/stores/recordStore";
 export function CardListScreen(): ReactElement {
   const navigation = useNavigation();
   useSeenCards();
-  const cards = listActiveCards(useRecordStore((state) => state.cards));
+  const cardsById = useRecordStore((state) => state.cards);
+  const cards = listActiveCards(useDeferredWhileCovered(cardsById));
 
   function openMenu(): void {
     showMenu({
