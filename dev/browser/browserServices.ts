@@ -21,11 +21,16 @@ import { readPreviewSetting, recordPreviewOutput } from "./previewSettings";
 
 function doNothing(): void {}
 
+/** Ignores the date picker's input, which is a plain DOM element and not a `TextInput`. */
+function findFocusedTextInput(): Element | null {
+  const input = document.querySelector("input:focus, textarea:focus");
+  return input && "measureLayout" in input ? input : null;
+}
+
 export function createBrowserServices(): Services {
   // react-native-web defines neither of these functions.
   Object.assign(TextInput.State, {
-    currentlyFocusedInput: () =>
-      document.querySelector("input:focus, textarea:focus"),
+    currentlyFocusedInput: findFocusedTextInput,
   });
   Object.assign(AccessibilityInfo, {
     announceForAccessibilityWithOptions: doNothing,
