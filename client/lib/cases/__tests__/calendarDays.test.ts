@@ -1,5 +1,6 @@
 import {
   countCasesByDay,
+  findCasesAroundMonth,
   findCasesOnDay,
   parseDayKey,
   toDayKey,
@@ -87,4 +88,12 @@ describe("in America/New_York", () => {
   it("does not count cancelled cases", () => {
     expect(listMarkedDays([buildCase({ status: "cancelled" })])).toEqual([]);
   });
+});
+
+it("finds the cases within a week of a month", () => {
+  const cases = ["2026-12-24", "2026-12-25", "2027-02-07", "2027-02-08"].map(
+    (dayKey) => buildCaseAt(`${dayKey}T12:00`),
+  );
+
+  expect(findCasesAroundMonth(cases, "2027-01-01")).toEqual(cases.slice(1, 3));
 });
