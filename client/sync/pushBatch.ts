@@ -32,6 +32,17 @@ export function preparePush(
   return changes;
 }
 
+/** Queues the rejections that named no field. Their cause may have been a proxy's transient fault. */
+export function requeueUnexplainedRejections(
+  batch: WriteBatch,
+  entries: readonly RecordEntry[],
+): void {
+  for (const entry of entries) {
+    if (entry.invalidPaths?.length === 0 && batch.canWrite(entry))
+      batch.putEntry({ ...entry, invalidPaths: undefined });
+  }
+}
+
 export interface AnsweredChange {
   change: PushChange;
   result: PushResult;

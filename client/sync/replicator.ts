@@ -12,6 +12,7 @@ import {
   matchResults,
   MAX_CHANGES_PER_PUSH,
   preparePush,
+  requeueUnexplainedRejections,
   storePushResults,
 } from "./pushBatch";
 import type { SyncEngineOptions, SyncListeners } from "./types";
@@ -26,6 +27,7 @@ export class Replicator {
   private readonly getListeners: () => SyncListeners;
   private readonly checkpoints: CheckpointTracker;
   private maxChangeCount = MAX_CHANGES_PER_PUSH;
+  private hasRequeuedRejections = false;
 
   constructor(
     options: SyncEngineOptions,
@@ -39,6 +41,15 @@ export class Replicator {
   }
 
   async replicate(signal: AbortSignal): Promise<void> {
+    if (!this.hasRequeuedRejections) {
+      await this.repository.writeBatch((batch) =>
+        requeueUnexplainedRejections(
+          batch,
+          this.repository.listUnsyncedEntries(),
+        ),
+      );
+      this.hasRequeuedRejections = true;
+    }
     if (!this.repository.hasFailedKeys())
       this.checkpoints.rewindToStoredCheckpoint();
     const checkpoint = await this.checkpoints.getCheckpoint();

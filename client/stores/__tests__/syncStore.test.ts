@@ -7,7 +7,7 @@ import {
   buildErrorResponse,
   NETWORK_FAILURE,
 } from "@test/fakes/fakeHttpAdapter";
-import { startStores, waitForState } from "@test/startStores";
+import { restartStores, startStores, waitForState } from "@test/startStores";
 
 import { useRecordStore, writeRecords } from "../recordStore";
 import { signOut, verifySignInCode } from "../sessionStore";
@@ -98,6 +98,19 @@ it("isolates a change that makes the server refuse the whole request", async () 
     pendingCount: 0,
     rejections: [{ id: card.id, invalidPaths: [] }],
   });
+});
+
+it("retries a change that a proxy refused at the next launch", async () => {
+  const { api, services } = await startStores();
+  filterPushes(api, () => ({ status: 400, data: "<h1>Bad Request</h1>" }));
+  await createCards([card]);
+  await syncNow();
+
+  filterPushes(api, () => undefined);
+  await restartStores(services);
+  await syncNow();
+
+  expect(api.feed.getRecord(card.id)).toBeDefined();
 });
 
 it("sends smaller batches after a timeout", async () => {
