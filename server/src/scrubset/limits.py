@@ -20,6 +20,8 @@ MAX_EMAIL_LENGTH = 254
 MAX_ITEMS_PER_CARD = 300
 MAX_STEPS_PER_CARD = 100
 MAX_ITEM_QUANTITY = 99
+# Keeps a card within the 1.9 MB that a phone stores. Only escaped control characters reach it.
+MAX_ITEMS_JSON_BYTES = 1_400_000
 
 MAX_MEMBERS_PER_CASE = 30
 MAX_OR_NAME_LENGTH = 30

@@ -156,6 +156,21 @@ def test_invalid_change_returns_a_field_error_and_stores_nothing(client, change,
     assert (page["records"], page["removals"]) == ([], [])
 
 
+@pytest.mark.parametrize(("character", "expected_status"), [("\U0001f9e4", 200), ("\x01", 422)])
+def test_full_card_is_accepted_only_if_a_phone_can_store_it(client, character, expected_status):
+    item = build_item(
+        name=character * limits.MAX_ITEM_NAME_LENGTH,
+        note=character * limits.MAX_LONG_TEXT_LENGTH,
+        **dict.fromkeys(
+            ["dose", "libraryItemId", "labelSetId"], character * limits.MAX_SHORT_TEXT_LENGTH
+        ),
+    )
+
+    response = client.push_changes(build_new_card(items=[item] * limits.MAX_ITEMS_PER_CARD))
+
+    assert response.status_code == expected_status
+
+
 @pytest.mark.parametrize("change", [None, 1, {}, {"mutationId": "1"}])
 def test_change_without_a_mutation_id_fails_the_request(client, change):
     response = client.push_changes(change)

@@ -2,6 +2,7 @@ from typing import Annotated, Literal
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, StrictInt
+from pydantic_core import to_json
 from typing_extensions import TypedDict
 
 from scrubset import limits
@@ -54,9 +55,16 @@ def _check_hold_quantity(item: CardItem) -> CardItem:
     return item
 
 
+def _check_json_size(items: list[CardItem]) -> list[CardItem]:
+    if len(to_json(items)) > limits.MAX_ITEMS_JSON_BYTES:
+        raise ValueError(f"items must not exceed {limits.MAX_ITEMS_JSON_BYTES} bytes of JSON")
+    return items
+
+
 CardItems = Annotated[
     list[Annotated[CardItem, AfterValidator(_check_hold_quantity)]],
     Field(max_length=limits.MAX_ITEMS_PER_CARD, fail_fast=True),
+    AfterValidator(_check_json_size),
 ]
 CardSteps = Annotated[list[CardStep], Field(max_length=limits.MAX_STEPS_PER_CARD, fail_fast=True)]
 Notes = Annotated[StorableText, Field(max_length=limits.MAX_NOTES_LENGTH)]

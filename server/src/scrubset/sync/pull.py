@@ -50,7 +50,7 @@ from scrubset.sync.sql_json import (
 from scrubset.teams.models import Team, TeamMember
 
 PAGE_SIZE = 500
-# The largest valid card is about 2.2 MB, so a page always has room for one.
+# The largest valid card is about 1.8 MB, so a page always has room for one.
 MAX_PAGE_BYTES = 8 * MEGABYTE
 
 USER_ID = bindparam("feed_user_id", type_=Uuid)
