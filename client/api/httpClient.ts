@@ -1,8 +1,8 @@
 import {
-  create,
-  isAxiosError,
   type AxiosAdapter,
   type AxiosInstance,
+  create,
+  isAxiosError,
 } from "axios";
 
 import { toApiError } from "./errors";

@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
-import type { PublicEntry } from "@/lib/templates/templateDraft";
 import { getEntryError } from "@/lib/templates/entryForm";
+import type { PublicEntry } from "@/lib/templates/templateDraft";
 import { sizes, spacing } from "@/theme";
 
 import { MarkedText } from "./MarkedText";

@@ -16,9 +16,9 @@ import { useCard } from "@/hooks/useCard";
 import { usePublishTemplate } from "@/hooks/usePublishTemplate";
 import { useTemplateDraft } from "@/hooks/useTemplateDraft";
 import type { Card } from "@/lib/cards/cardSchema";
+import { getEntryError } from "@/lib/templates/entryForm";
 import { buildPublishRows, type PublishRow } from "@/lib/templates/publishRows";
 import { buildTemplateContent } from "@/lib/templates/templateContent";
-import { getEntryError } from "@/lib/templates/entryForm";
 import {
   INITIAL_TEMPLATE_DRAFT,
   listPublicEntries,
