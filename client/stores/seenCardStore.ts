@@ -22,7 +22,7 @@ const versionsSchema = z.record(
 type Versions = z.infer<typeof versionsSchema>;
 
 /** The version of each team card when the user last opened it; null until loaded. */
-export const useSeenCardStore = create<{ versions: Versions | null }>()(() => ({
+const useSeenCardStore = create<{ versions: Versions | null }>()(() => ({
   versions: null,
 }));
 

@@ -1,5 +1,4 @@
-import { differenceInMinutes, formatDistanceStrict } from "date-fns";
-
+import { formatAge } from "../formatAge";
 import { formatCount } from "../formatCount";
 
 export interface SyncStatus {
@@ -16,12 +15,6 @@ export interface SyncSummary {
   state: "expired" | "attention" | "offline" | "failed" | "syncing" | "synced";
   title: string;
   detail: string;
-}
-
-/** Returns "just now" or "5 minutes ago". */
-export function formatSyncAge(lastSyncedAt: string, now: Date): string {
-  if (differenceInMinutes(now, lastSyncedAt) < 1) return "just now";
-  return formatDistanceStrict(lastSyncedAt, now, { addSuffix: true });
 }
 
 function formatPendingChanges(pendingCount: number): string {
@@ -69,6 +62,6 @@ export function getSyncSummary(status: SyncStatus, now: Date): SyncSummary {
   return {
     state: "synced",
     title: "Up to date",
-    detail: `Synced ${formatSyncAge(status.lastSyncedAt, now)}`,
+    detail: `Synced ${formatAge(status.lastSyncedAt, now)}`,
   };
 }

@@ -58,7 +58,7 @@ export function isTableHeader(
     fields.includes(field),
   ).length;
   const hasItemDetail = fields.some(
-    (field, index) =>
+    (field) =>
       field !== null &&
       field !== "name" &&
       isItemField(field) &&

@@ -31,7 +31,7 @@ export const CARD_DETAIL_FIELDS = [
   "notes",
 ] as const satisfies CardField[];
 
-export const CARD_FIELDS = [
+const CARD_FIELDS = [
   "surgeonName",
   "procedure",
   ...CARD_DETAIL_FIELDS,

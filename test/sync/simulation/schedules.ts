@@ -3,7 +3,7 @@ import * as fc from "fast-check";
 import { NETWORK_FAULTS } from "../faultyNetwork";
 import { STORAGE_FAULT_KINDS } from "../faultyStore";
 
-export const DEVICE_COUNT = 3;
+const DEVICE_COUNT = 3;
 
 const EDIT_WEIGHTS = {
   createCard: 2,
