@@ -20,6 +20,11 @@ const CLIENT_PATTERNS = [
       "Metro bundles all icons; import lucide-react-native/icons/<name>.",
   },
   {
+    regex: "^date-fns$",
+    allowTypeImports: true,
+    message: "Metro bundles all functions; import date-fns/<name>.",
+  },
+  {
     regex: "^@expo-google-fonts/inter$",
     message:
       "Metro bundles all weights; import @expo-google-fonts/inter/<weight>.",
