@@ -184,15 +184,13 @@ test("a reminder is scheduled on save and its tap opens the case", async ({
   await fillField(page, "OR", "4");
   await page.getByRole("radio", { name: "30 min before" }).click();
   await clickButton(page, "Save");
-  await expect
-    .poll(readReminders)
-    .toMatchObject([
-      {
-        fireAt: "2027-01-12T08:30:00.000Z",
-        title: "Case at 09:00",
-        body: "OR 4",
-      },
-    ]);
+  await expect.poll(readReminders).toMatchObject([
+    {
+      fireAt: "2027-01-12T08:30:00.000Z",
+      title: "Case at 09:00",
+      body: "OR 4",
+    },
+  ]);
 
   await clickButton(page, "Back");
   const [{ caseId }] = await readReminders();

@@ -26,7 +26,7 @@ async function expectSavedItems(page, account, expectedItems) {
     .toMatchObject(expectedItems);
 }
 
-test("acceptance 3: a suture tapped twice appears once with quantity 2", async ({
+test("a suture tapped twice appears once with quantity 2", async ({
   page,
   account,
 }) => {
@@ -44,9 +44,7 @@ test("acceptance 3: a suture tapped twice appears once with quantity 2", async (
   ]);
 });
 
-test("acceptance 4: dictated text is inserted at the cursor", async ({
-  page,
-}) => {
+test("dictated text is inserted at the cursor", async ({ page }) => {
   const notes = page.getByRole("textbox", { name: "General notes" });
   await notes.fill("Call early.");
   await notes.press("Home");
@@ -60,9 +58,7 @@ test("acceptance 4: dictated text is inserted at the cursor", async ({
   await expect(notes).toHaveValue("Call the rep thirty minutes early.");
 });
 
-test("acceptance 4: a denied permission shows the Settings hint", async ({
-  page,
-}) => {
+test("a denied permission shows the Settings hint", async ({ page }) => {
   await setDictationStartError(page, "permission-denied");
 
   await clickButton(page, "Dictate General notes");

@@ -16,7 +16,7 @@ async function openTemplate(page, title) {
   await expect(page.getByRole("heading", { name: title })).toBeVisible();
 }
 
-test("acceptance check 11: another user downloads a published card without the surgeon's name", async ({
+test("another user downloads a published card without the surgeon's name", async ({
   createAccount,
   openDevice,
 }) => {

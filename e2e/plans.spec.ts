@@ -9,7 +9,7 @@ import { clickButton, fillField, getVisibleText } from "./support/controls";
 import { openTab } from "./support/devices";
 import { expect, test } from "./support/fixtures";
 
-test("acceptance 9: a free user who taps Share to team sees the upgrade screen and shares nothing", async ({
+test("a free user who taps Share to team sees the upgrade screen and shares nothing", async ({
   account,
   openDevice,
 }) => {

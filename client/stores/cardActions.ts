@@ -31,7 +31,7 @@ export async function updateCards(
 ): Promise<Undo> {
   const undoWrites: RecordWrite[] = [];
 
-  function update(card: Card): Partial<CardData> {
+  function updateCard(card: Card): Partial<CardData> {
     const changes = getChanges(card);
     const fields = Object.keys(changes) as (keyof CardData)[];
     undoWrites.push({
@@ -45,7 +45,9 @@ export async function updateCards(
     return changes;
   }
 
-  await writeRecords(cardIds.map((id) => ({ type: "card", id, update })));
+  await writeRecords(
+    cardIds.map((id) => ({ type: "card", id, update: updateCard })),
+  );
   return () => {
     const { cards } = useRecordStore.getState();
     return writeRecords(undoWrites.filter(({ id }) => cards.has(id)));

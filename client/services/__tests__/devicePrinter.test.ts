@@ -25,13 +25,11 @@ it("prints at the document's paper size", async () => {
 });
 
 it("resolves when the user closes the print dialog", async () => {
-  jest
-    .mocked(printAsync)
-    .mockRejectedValueOnce(
-      Object.assign(new Error("Printing did not complete"), {
-        code: "ERR_PRINT_INCOMPLETE",
-      }),
-    );
+  jest.mocked(printAsync).mockRejectedValueOnce(
+    Object.assign(new Error("Printing did not complete"), {
+      code: "ERR_PRINT_INCOMPLETE",
+    }),
+  );
 
   await expect(devicePrinter.print(document)).resolves.toBeUndefined();
 });
