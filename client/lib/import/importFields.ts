@@ -31,12 +31,6 @@ export const CARD_DETAIL_FIELDS = [
   "notes",
 ] as const satisfies CardField[];
 
-const CARD_FIELDS = [
-  "surgeonName",
-  "procedure",
-  ...CARD_DETAIL_FIELDS,
-] as const;
-
 /** What a column can be mapped to. `cardNumber` only tells cards apart, and is not stored. */
 export type ImportField =
   (typeof ITEM_FIELDS)[number] | CardField | "cardNumber";
