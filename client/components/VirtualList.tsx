@@ -10,7 +10,11 @@ const DRAW_DISTANCE = 250;
 // Anchoring to a row would scroll the header away when a filter changes the rows.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
-/** A `FlashList` with the settings that every list shares. */
+/**
+ * A `FlashList` with the settings that every list shares. Never change `data` in a transition or
+ * through `useDeferredValue`: FlashList stores it during render, and crashes if React discards
+ * that render.
+ */
 export function VirtualList<Row>(
   props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> },
 ): ReactElement {

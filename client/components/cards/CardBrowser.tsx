@@ -1,12 +1,12 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useDebounce } from "use-debounce";
 
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { EmptyView } from "@/components/EmptyView";
 import { SearchField } from "@/components/SearchField";
+import { useSearchQuery } from "@/hooks/useSearchQuery";
 import {
   countSpecialties,
   filterBySpecialty,
@@ -17,8 +17,6 @@ import { spacing } from "@/theme";
 
 import { GroupedCardList } from "./GroupedCardList";
 
-const SEARCH_DELAY_MS = 50;
-
 interface CardBrowserProps {
   cards: readonly Card[];
   /** Shown above the cards, except during a search. */
@@ -28,7 +26,7 @@ interface CardBrowserProps {
 /** The search field, the specialty filter and the cards that match them. */
 export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
   const [searchText, setSearchText] = useState("");
-  const [query] = useDebounce(searchText, SEARCH_DELAY_MS, { leading: true });
+  const query = useSearchQuery(searchText);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
   const specialties = countSpecialties(cards);

@@ -1,6 +1,6 @@
 import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import SearchX from "lucide-react-native/icons/search-x";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { EmptyView } from "@/components/EmptyView";
@@ -12,6 +12,7 @@ import { Sheet } from "@/components/Sheet";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import { listActiveCards, searchCards } from "@/lib/cards/cardList";
 import type { Card } from "@/lib/cards/cardSchema";
@@ -39,7 +40,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const cards = listActiveCards(useRecordStore((state) => state.cards));
   const [query, setQuery] = useState("");
-  const matches = searchCards(cards, useDeferredValue(query));
+  const matches = searchCards(cards, useSearchQuery(query));
 
   if (cards.length === 0) {
     return (

@@ -1,6 +1,6 @@
 import AudioLines from "lucide-react-native/icons/audio-lines";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useDeferredValue, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BottomBar } from "@/components/BottomBar";
@@ -8,6 +8,7 @@ import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { SearchField } from "@/components/SearchField";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
+import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
 import type { ItemKind } from "@/lib/cards/cardSchema";
 import { LIBRARY_CATEGORIES } from "@/lib/supply-library/libraryItems";
@@ -49,7 +50,7 @@ export function LibraryBrowser({
     initialKind === "medication" ? null : initialKind,
   );
   const [searchText, setSearchText] = useState("");
-  const query = useDeferredValue(searchText.trim());
+  const query = useSearchQuery(searchText);
 
   const filter = selectedFilter ?? (recentIds.length > 0 ? "recent" : "suture");
   const selectedCategory = LIBRARY_CATEGORIES.find(
