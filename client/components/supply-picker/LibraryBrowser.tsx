@@ -86,9 +86,10 @@ export function LibraryBrowser({
         )}
       </View>
       <LibraryList
+        // A new list starts at its top, whatever the previous one was scrolling to.
+        key={query === "" ? filter : "search"}
         rows={rows}
         query={query}
-        filter={filter}
         additions={additions}
       />
       <BottomBar>

@@ -12,7 +12,6 @@ import { VirtualList } from "@/components/VirtualList";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import {
   getItemSubtitle,
-  type PickerFilter,
   type PickerRow,
 } from "@/lib/supply-library/pickerRows";
 import { showMenu } from "@/stores/overlayStore";
@@ -24,14 +23,12 @@ import { SectionJumpHeader } from "./SectionJumpHeader";
 interface LibraryListProps {
   rows: readonly PickerRow[];
   query: string;
-  filter: PickerFilter;
   additions: ItemAdditions;
 }
 
 export function LibraryList({
   rows,
   query,
-  filter,
   additions,
 }: LibraryListProps): ReactElement {
   const listRef = useRef<FlashListRef<PickerRow>>(null);
@@ -39,7 +36,7 @@ export function LibraryList({
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
-  }, [query, filter]);
+  }, [query]);
 
   const sections = rows.flatMap((row, index) =>
     row.type === "header" ? { title: row.title, index } : [],
