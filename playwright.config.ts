@@ -9,7 +9,7 @@ export default defineConfig(baseConfig, {
   use: { reducedMotion: "reduce", screenshot: "only-on-failure" },
   projects: [
     { name: "e2e", testDir: "e2e", testMatch: "*.spec.ts" },
-    // `capture` audits the screen in one project and saves pictures in the other.
+    // `captureScreen` audits the screen in one project and saves screenshots in the other.
     { name: "accessibility", testDir: "e2e/screenshots", testMatch: "*.ts" },
     { name: "screenshots", testDir: "e2e/screenshots", testMatch: "*.ts" },
   ],

@@ -18,3 +18,11 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/*
+ * A view with `overflow: hidden` never scrolls on a phone. The browser scrolls it to reveal a
+ * focused control, which displaces a sheet that is still sliding in.
+ */
+[style*="overflow: hidden;"] {
+  overflow: clip !important;
+}

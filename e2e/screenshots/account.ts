@@ -5,7 +5,7 @@ import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
 import { openAccountRow, setPurchaseResult } from "../support/account";
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { editCardField, openCard } from "../support/cards";
 import { clickButton } from "../support/controls";
 import { openTab } from "../support/devices";
@@ -24,59 +24,56 @@ test("account", async ({ createAccount, openDevice }) => {
 
   await openTab(page, "Account");
   await page.getByText("Up to date").waitFor();
-  await capture(page, "tab", {
-    hasLargeTextVariant: true,
-    hasTabletVariant: true,
-  });
+  await captureScreen(page, "tab");
 
   await clickButton(page, /^Sam Lee/);
-  await capture(page, "profile", { hasLargeTextVariant: true });
+  await captureScreen(page, "profile");
   await clickButton(page, "Back");
 
   await clickButton(page, /^Appearance/);
-  await capture(page, "appearance");
+  await captureScreen(page, "appearance");
   await clickButton(page, "Close");
 
   await clickButton(page, /^Sign out/);
-  await capture(page, "sign-out");
+  await captureScreen(page, "sign-out");
   await clickButton(page, "Cancel");
-  await capture(page, "tab-end");
+  await captureScreen(page, "tab-end");
 
   await clickButton(page, "Delete account");
-  await capture(page, "delete", { hasLargeTextVariant: true });
+  await captureScreen(page, "delete");
   await clickButton(page, "Delete my account");
-  await capture(page, "delete-confirmation");
+  await captureScreen(page, "delete-confirmation");
 });
 
 test("sync status", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openAccountRow(page, /^Up to date/);
-  await capture(page, "sync");
+  await captureScreen(page, "sync");
 
   await page.route("**/sync/pull*", (route) => route.fulfill({ status: 503 }));
   await clickButton(page, "Sync now");
   await page.getByText("Last attempt").waitFor();
-  await capture(page, "sync-failed");
+  await captureScreen(page, "sync-failed");
 
   await page.context().setOffline(true);
   await clickButton(page, "Back");
-  await capture(page, "tab-free-offline");
+  await captureScreen(page, "tab-free-offline");
 
   await clickButton(page, /^Add your name/);
   await clickButton(page, "Save profile");
   await page.getByText("Your profile wasn’t saved").waitFor();
-  await capture(page, "profile-offline");
+  await captureScreen(page, "profile-offline");
 });
 
 test("upgrade", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openAccountRow(page, /^Free plan/);
-  await capture(page, "upgrade", { hasLargeTextVariant: true });
+  await captureScreen(page, "upgrade");
 
   for (const result of ["cancelled", "failed", "unavailable"] as const) {
     await setPurchaseResult(page, result);
     await clickButton(page, "Upgrade to Premium");
-    await capture(page, `upgrade-${result}`);
+    await captureScreen(page, `upgrade-${result}`);
   }
 
   // Otherwise a live update delivers the plan before the restore does.
@@ -84,7 +81,7 @@ test("upgrade", async ({ account, openDevice }) => {
   await setPlan(account, "premium");
   await clickButton(page, "Restore purchases");
   await page.getByText("Your plan is restored").waitFor();
-  await capture(page, "upgrade-restored");
+  await captureScreen(page, "upgrade-restored");
 });
 
 test("expired plan", async ({ createAccount, openDevice }) => {
@@ -94,14 +91,14 @@ test("expired plan", async ({ createAccount, openDevice }) => {
   await setPlan(account, "premium", new Date("2026-03-04T12:00:00Z"));
   const page = await openDevice(account);
   await openTab(page, "Account");
-  await capture(page, "tab-expired-long-name");
+  await captureScreen(page, "tab-expired-long-name");
 
   await clickButton(page, /^Premium has ended/);
-  await capture(page, "upgrade-expired");
+  await captureScreen(page, "upgrade-expired");
 
   await page.route("**/dev/purchases", () => undefined);
   await clickButton(page, "Renew Premium");
-  await capture(page, "upgrade-purchasing");
+  await captureScreen(page, "upgrade-purchasing");
 });
 
 test("rejected change", async ({ account, openDevice }) => {
@@ -119,5 +116,5 @@ test("rejected change", async ({ account, openDevice }) => {
   await clickButton(page, "Back");
 
   await openAccountRow(page, /^Not synced/);
-  await capture(page, "sync-rejected");
+  await captureScreen(page, "sync-rejected");
 });

@@ -5,7 +5,7 @@ import { expect } from "@playwright/test";
 import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import {
   chooseCardAction,
   editCardField,
@@ -20,7 +20,6 @@ import {
   buildSampleCards,
 } from "../support/sampleCards";
 
-const ALL_VARIANTS = { hasLargeTextVariant: true, hasTabletVariant: true };
 const { procedure } = buildSampleCard();
 
 async function jumpToSection(page, name) {
@@ -31,45 +30,45 @@ async function jumpToSection(page, name) {
 test("empty account", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await getVisibleText(page, "No cards yet").waitFor();
-  await capture(page, "list-empty");
+  await captureScreen(page, "list-empty");
   await clickButton(page, "Manage cards");
   await clickButton(page, "Recently deleted");
-  await capture(page, "deleted-empty");
+  await captureScreen(page, "deleted-empty");
 });
 
 test("list and detail", async ({ account, openDevice }) => {
   await pushRecords(account, { cards: buildSampleCards() });
   const page = await openDevice(account);
   await getVisibleText(page, procedure).waitFor();
-  await capture(page, "list", ALL_VARIANTS);
+  await captureScreen(page, "list");
   await page.getByRole("searchbox").fill("whipple");
-  await capture(page, "list-no-results");
+  await captureScreen(page, "list-no-results");
   await clickButton(page, "Show all cards");
 
   await openCard(page, procedure);
-  await capture(page, "detail", ALL_VARIANTS);
+  await captureScreen(page, "detail");
   await jumpToSection(page, "Sutures");
-  await capture(page, "detail-sutures");
+  await captureScreen(page, "detail-sutures");
   await clickButton(page, /^4-0 Monocryl/);
   await clickButton(page, "Replace this item on other cards");
   await fillField(page, "Replace with", "5-0 mono");
-  await capture(page, "replace-item");
+  await captureScreen(page, "replace-item");
   await clickButton(page, "Back");
   await clickButton(page, "Discard changes");
   await clickButton(page, /^Bupivacaine/);
   await clickButton(page, "Replace this item on other cards");
-  await capture(page, "replace-medication");
+  await captureScreen(page, "replace-medication");
   await clickButton(page, "Back");
 
   await clickButton(page, "Card actions");
-  await capture(page, "detail-menu");
+  await captureScreen(page, "detail-menu");
   await clickButton(page, "Delete");
-  await capture(page, "delete-dialog", ALL_VARIANTS);
+  await captureScreen(page, "delete-dialog");
   await clickButton(page, "Delete card");
-  await capture(page, "list-undo");
+  await captureScreen(page, "list-undo");
   await clickButton(page, "Manage cards");
   await clickButton(page, "Recently deleted");
-  await capture(page, "deleted");
+  await captureScreen(page, "deleted");
 });
 
 test("editor", async ({ account, openDevice }) => {
@@ -77,30 +76,30 @@ test("editor", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await getVisibleText(page, procedure).waitFor();
   await clickButton(page, "New card");
-  await capture(page, "editor-new", ALL_VARIANTS);
+  await captureScreen(page, "editor-new");
   await clickButton(page, "Dr. Rivera");
   await clickButton(page, "Save");
-  await capture(page, "editor-error");
+  await captureScreen(page, "editor-error");
   await clickButton(page, "Cancel");
-  await capture(page, "editor-discard");
+  await captureScreen(page, "editor-discard");
   await clickButton(page, "Discard changes");
 
   await openCard(page, procedure);
   await clickButton(page, "Edit");
   await jumpToSection(page, "Supplies");
-  await capture(page, "editor-supplies");
+  await captureScreen(page, "editor-supplies");
   await clickButton(page, /^Trocar/);
-  await capture(page, "editor-item", ALL_VARIANTS);
+  await captureScreen(page, "editor-item");
   await clickButton(page, "Close");
   await clickButton(page, "Add medication");
-  await capture(page, "editor-medication");
+  await captureScreen(page, "editor-medication");
   await clickButton(page, "Close");
   await jumpToSection(page, "Steps");
-  await capture(page, "editor-steps");
+  await captureScreen(page, "editor-steps");
   await clickButton(page, "Cancel");
 
   await editCardField(page, "Gloves", "8");
-  await capture(page, "profile-dialog");
+  await captureScreen(page, "profile-dialog");
 });
 
 test("restored draft", async ({ account, openDevice }) => {
@@ -108,11 +107,11 @@ test("restored draft", async ({ account, openDevice }) => {
   await clickButton(page, "New card");
   await fillField(page, "Procedure", "x".repeat(121));
   await clickButton(page, "Save");
-  await capture(page, "editor-over-limit");
+  await captureScreen(page, "editor-over-limit");
   await page.reload();
   await clickButton(page, "New card");
   await getVisibleText(page, "Draft restored").waitFor();
-  await capture(page, "editor-draft");
+  await captureScreen(page, "editor-draft");
 });
 
 test("card deleted on another device", async ({ account, openDevice }) => {
@@ -124,7 +123,7 @@ test("card deleted on another device", async ({ account, openDevice }) => {
   await chooseCardAction(otherPage, "Delete");
   await clickButton(otherPage, "Delete card");
   await getVisibleText(page, "This card is gone").waitFor();
-  await capture(page, "detail-gone");
+  await captureScreen(page, "detail-gone");
 });
 
 test("long text", async ({ account, openDevice }) => {
@@ -132,11 +131,11 @@ test("long text", async ({ account, openDevice }) => {
   await pushRecords(account, { cards: [card] });
   const page = await openDevice(account);
   await getVisibleText(page, card.procedure).waitFor();
-  await capture(page, "list-long-text");
+  await captureScreen(page, "list-long-text");
   await openCard(page, card.procedure);
-  await capture(page, "detail-long-text", ALL_VARIANTS);
+  await captureScreen(page, "detail-long-text");
   await jumpToSection(page, "Medications");
-  await capture(page, "detail-long-items");
+  await captureScreen(page, "detail-long-items");
 });
 
 test("conflict", async ({ account, openDevice }) => {
@@ -154,11 +153,11 @@ test("conflict", async ({ account, openDevice }) => {
   await pushRecords(account, { cards: [card, copy] });
   const page = await openDevice(account);
   await getVisibleText(page, "Conflicted copy").waitFor();
-  await capture(page, "list-conflict");
+  await captureScreen(page, "list-conflict");
   await openCard(page, "Conflicted copy");
-  await capture(page, "detail-conflict");
+  await captureScreen(page, "detail-conflict");
   await clickButton(page, "Compare versions");
-  await capture(page, "compare", ALL_VARIANTS);
+  await captureScreen(page, "compare");
 });
 
 test("teammate's edit", async ({ createAccount, openDevice }) => {
@@ -174,9 +173,9 @@ test("teammate's edit", async ({ createAccount, openDevice }) => {
   const page = await openDevice(editor);
   await editTeamCard(await openDevice(owner), page, procedure);
   await getVisibleText(page, "Updated").waitFor();
-  await capture(page, "list-updated");
+  await captureScreen(page, "list-updated");
   await openCard(page, procedure);
-  await capture(page, "detail-updated");
+  await captureScreen(page, "detail-updated");
   await clickButton(page, "See what changed");
-  await capture(page, "what-changed");
+  await captureScreen(page, "what-changed");
 });

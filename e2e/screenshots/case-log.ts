@@ -1,4 +1,4 @@
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { getRow, pickDateTime } from "../support/cases";
 import { test } from "../support/caseScenario";
 import { clickButton, getVisibleText } from "../support/controls";
@@ -9,29 +9,26 @@ test("empty log", async ({ account, openDevice }) => {
   await openTab(page, "Schedule");
   await clickButton(page, "Case log");
   await getRow(page, "Log a past case").waitFor();
-  await capture(page, "empty");
+  await captureScreen(page, "empty");
   await clickButton(page, "Log a past case");
-  await capture(page, "past-case");
+  await captureScreen(page, "past-case");
 });
 
 test("log and statistics", async ({ page }) => {
   await openTab(page, "Schedule");
   await clickButton(page, "Case log");
   await getRow(page, "Statistics").waitFor();
-  await capture(page, "log", {
-    hasLargeTextVariant: true,
-    hasTabletVariant: true,
-  });
+  await captureScreen(page, "log");
   await getRow(page, "Surgeon:").click();
-  await capture(page, "surgeon-filter");
+  await captureScreen(page, "surgeon-filter");
   await clickButton(page, "Dr. Tanaka");
   await page.getByRole("radio", { name: "Custom" }).click();
   await pickDateTime(page, "From", "2027-01-20");
-  await capture(page, "no-results");
+  await captureScreen(page, "no-results");
 
   await clickButton(page, "Show all cases");
   await clickButton(page, "Statistics");
-  await capture(page, "statistics");
+  await captureScreen(page, "statistics");
   await getVisibleText(page, "By specialty").scrollIntoViewIfNeeded();
-  await capture(page, "statistics-breakdowns", { hasLargeTextVariant: true });
+  await captureScreen(page, "statistics-breakdowns");
 });

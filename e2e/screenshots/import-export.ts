@@ -3,7 +3,7 @@ import { buildCompletedCase } from "@test/factories/cases";
 import { buildWorkbook, MANGLED_SIZE_CELL } from "@test/factories/spreadsheets";
 import { pushRecords } from "@test/server/records";
 
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { clickButton, fillField, getVisibleText } from "../support/controls";
 import { test } from "../support/fixtures";
 import { chooseFile, openImportExport } from "../support/importExport";
@@ -30,7 +30,6 @@ const WORKBOOK = buildWorkbook({
   "Robotic low anterior resection": [HEADER, ["Vessel sealer", null, 1]],
   "Read me": [["Revised in May"]],
 });
-const LARGE_TEXT = { hasLargeTextVariant: true };
 
 test("importing a workbook", async ({ account, openDevice }) => {
   await pushRecords(account, {
@@ -42,55 +41,55 @@ test("importing a workbook", async ({ account, openDevice }) => {
   });
   const page = await openDevice(account);
   await openImportExport(page);
-  await capture(page, "overview", LARGE_TEXT);
+  await captureScreen(page, "overview");
   await clickButton(page, /^Import cards/);
-  await capture(page, "source", LARGE_TEXT);
+  await captureScreen(page, "source");
 
   await chooseFile(page, "Rivera preference cards 2027.xlsx", WORKBOOK);
   await getVisibleText(page, "Check the columns").waitFor();
-  await capture(page, "columns", LARGE_TEXT);
+  await captureScreen(page, "columns");
   await clickButton(page, "NUM_NEEDED_OPEN: Open");
-  await capture(page, "field-menu");
+  await captureScreen(page, "field-menu");
   await clickButton(page, "Close");
 
   await clickButton(page, "Continue");
   await getVisibleText(page, "Dr. Tanaka").waitFor();
-  await capture(page, "details", LARGE_TEXT);
+  await captureScreen(page, "details");
   await fillField(page, "Surgeon", "Dr. Rivera");
   await clickButton(page, "Continue");
   await getVisibleText(page, "Change back").waitFor();
-  await capture(page, "preview-problems", LARGE_TEXT);
+  await captureScreen(page, "preview-problems");
   await clickButton(page, "Change back");
   await page.getByRole("radio", { name: "Cards 3" }).click();
-  await capture(page, "preview-cards", LARGE_TEXT);
+  await captureScreen(page, "preview-cards");
   await clickButton(page, "View Lap chole");
-  await capture(page, "preview-card");
+  await captureScreen(page, "preview-card");
   await clickButton(page, "Back");
 
   await clickButton(page, "Import 2 cards");
   await getVisibleText(page, "2 cards imported").waitFor();
-  await capture(page, "done");
+  await captureScreen(page, "done");
 });
 
 test("empty, error and progress states", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await openImportExport(page);
-  await capture(page, "overview-empty");
+  await captureScreen(page, "overview-empty");
   await clickButton(page, /^Import cards/);
 
   await chooseFile(page, "cards.csv", Buffer.from("Item\n50 µg", "latin1"));
   await getVisibleText(page, "Can’t import this").waitFor();
-  await capture(page, "source-error");
+  await captureScreen(page, "source-error");
 
   await chooseFile(page, "karten.csv", "Artikel;Menge;Lager\nTupfer;5;A2");
   await getVisibleText(page, "Check the columns").waitFor();
-  await capture(page, "columns-unrecognized");
+  await captureScreen(page, "columns-unrecognized");
   await clickButton(page, "Back");
 
   await chooseFile(page, "cards.csv", "Surgeon,Procedure,Item");
   await clickButton(page, "Continue");
   await getVisibleText(page, "No cards to import").waitFor();
-  await capture(page, "preview-empty");
+  await captureScreen(page, "preview-empty");
   await clickButton(page, "Back");
   await clickButton(page, "Back");
 
@@ -100,5 +99,5 @@ test("empty, error and progress states", async ({ account, openDevice }) => {
   });
   await chooseFile(page, "cards.xlsx", WORKBOOK);
   await getVisibleText(page, "Reading rows").waitFor();
-  await capture(page, "progress");
+  await captureScreen(page, "progress");
 });

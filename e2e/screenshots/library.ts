@@ -3,13 +3,12 @@ import { buildTemplate } from "@test/factories/templates";
 import { pushRecords } from "@test/server/records";
 import { publishCard } from "@test/server/templates";
 
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { chooseCardAction, openCard } from "../support/cards";
 import { clickButton, fillField } from "../support/controls";
 import { openTab } from "../support/devices";
 import { expect, test } from "../support/fixtures";
 
-const ALL_VARIANTS = { hasLargeTextVariant: true, hasTabletVariant: true };
 const LIST_URL = /\/templates\?/;
 const DETAIL_URL = /\/templates\/[\w-]+$/;
 
@@ -68,11 +67,11 @@ function stubList(page, templates, cursor = null) {
   );
 }
 
-async function captureOnText(page, text, name, options = {}) {
+async function captureScreenWithText(page, text, name) {
   await expect(
     page.getByText(text).filter({ visible: true }).last(),
   ).toBeVisible();
-  await capture(page, name, options);
+  await captureScreen(page, name);
 }
 
 test("list", async ({ account, openDevice }) => {
@@ -82,32 +81,32 @@ test("list", async ({ account, openDevice }) => {
 
   await stubList(page, LISTED_TEMPLATES);
   await openTab(page, "Library");
-  await captureOnText(page, "Cesarean delivery", "list", ALL_VARIANTS);
+  await captureScreenWithText(page, "Cesarean delivery", "list");
 
   await stubList(page, []);
   await page
     .getByRole("searchbox", { name: "Search templates" })
     .fill("whipple");
-  await captureOnText(page, "No matching templates", "list-no-results");
+  await captureScreenWithText(page, "No matching templates", "list-no-results");
 
   await page.route(LIST_URL, () => {});
   await selectSpecialty("Orthopedics");
   await expect(page.getByLabel("Loading templates")).toBeVisible();
-  await capture(page, "list-loading");
+  await captureScreen(page, "list-loading");
 
   await page.route(LIST_URL, (route) => route.fulfill({ status: 500 }));
   await clickButton(page, "Clear search");
-  await captureOnText(page, "Couldn’t load templates", "list-error");
+  await captureScreenWithText(page, "Couldn’t load templates", "list-error");
 
   await stubList(page, LISTED_TEMPLATES.slice(0, 1), "1.1");
   await page.route(/cursor=1/, (route) => route.abort());
   await selectSpecialty("General");
-  await captureOnText(page, "Couldn’t load more", "list-page-error");
+  await captureScreenWithText(page, "Couldn’t load more", "list-page-error");
 
   await page.route(LIST_URL, (route) => route.abort());
   await page.context().setOffline(true);
   await selectSpecialty("OB/GYN");
-  await captureOnText(page, "You’re offline", "list-offline");
+  await captureScreenWithText(page, "You’re offline", "list-offline");
 });
 
 test("empty lists", async ({ account, openDevice }) => {
@@ -115,10 +114,10 @@ test("empty lists", async ({ account, openDevice }) => {
   await stubList(page, []);
 
   await openTab(page, "Library");
-  await captureOnText(page, "No templates yet", "list-empty");
+  await captureScreenWithText(page, "No templates yet", "list-empty");
 
   await clickButton(page, "My templates");
-  await captureOnText(page, "Nothing published yet", "my-templates-empty");
+  await captureScreenWithText(page, "Nothing published yet", "my-templates-empty");
 });
 
 test("preview", async ({ account, createAccount, openDevice }) => {
@@ -131,7 +130,7 @@ test("preview", async ({ account, createAccount, openDevice }) => {
   await openTab(page, "Library");
 
   await clickButton(page, /Cesarean delivery/);
-  await captureOnText(page, "This template is gone", "preview-removed");
+  await captureScreenWithText(page, "This template is gone", "preview-removed");
   await clickButton(page, "Back to templates");
 
   const pendingRoutes = [];
@@ -140,31 +139,31 @@ test("preview", async ({ account, createAccount, openDevice }) => {
   });
   await clickButton(page, /hernia repair/);
   await expect.poll(() => pendingRoutes).toHaveLength(1);
-  await capture(page, "preview-loading");
+  await captureScreen(page, "preview-loading");
 
   await pendingRoutes[0].fulfill({ status: 500 });
-  await captureOnText(page, "Couldn’t load this template", "preview-error");
+  await captureScreenWithText(page, "Couldn’t load this template", "preview-error");
 
   await clickButton(page, "Try again");
-  await captureOnText(page, "Download with Premium", "preview", ALL_VARIANTS);
+  await captureScreenWithText(page, "Download with Premium", "preview");
 
   await clickButton(page, "Report template");
   await page.getByRole("radio", { name: "Unsafe or wrong" }).click();
   await fillField(page, "Details", "The concentration looks wrong.");
-  await capture(page, "report", { hasLargeTextVariant: true });
+  await captureScreen(page, "report");
 
   await page.route("**/reports", (route) => route.abort());
   await clickButton(page, "Send report");
-  await captureOnText(page, "Couldn’t send the report", "report-error");
+  await captureScreenWithText(page, "Couldn’t send the report", "report-error");
   await clickButton(page, "Close");
   await clickButton(page, "Discard changes");
 
   await clickButton(page, "Download with Premium");
   await clickButton(page, "Upgrade to Premium");
-  await captureOnText(page, "Check the doses", "dose-reminder");
+  await captureScreenWithText(page, "Check the doses", "dose-reminder");
 
   await clickButton(page, "Later");
-  await captureOnText(page, "Open my copy", "preview-downloaded");
+  await captureScreenWithText(page, "Open my copy", "preview-downloaded");
 });
 
 test("publish", async ({ createAccount, openDevice }) => {
@@ -182,36 +181,34 @@ test("publish", async ({ createAccount, openDevice }) => {
   await openCard(page, card.procedure);
 
   await chooseCardAction(page, "Publish as template");
-  await captureOnText(page, "0 of 2 reviewed", "publish", ALL_VARIANTS);
+  await captureScreenWithText(page, "0 of 2 reviewed", "publish");
 
   await page.getByRole("radio", { name: "Keep Kelly in" }).click();
   await clickButton(page, "Replace the rest");
-  await captureOnText(page, "2 of 2 reviewed", "publish-reviewed");
+  await captureScreenWithText(page, "2 of 2 reviewed", "publish-reviewed");
 
   await page.mouse.wheel(0, 5000);
-  await captureOnText(page, "Bupivacaine", "publish-entries", {
-    hasLargeTextVariant: true,
-  });
+  await captureScreenWithText(page, "Bupivacaine", "publish-entries");
 
   await clickButton(page, /Bupivacaine/);
-  await captureOnText(page, "Edit medication", "publish-edit-item");
+  await captureScreenWithText(page, "Edit medication", "publish-edit-item");
   await clickButton(page, "Close");
 
   await clickButton(page, "Publish");
-  await captureOnText(page, "Edit specialty", "publish-missing-specialty");
+  await captureScreenWithText(page, "Edit specialty", "publish-missing-specialty");
   await clickButton(page, "General");
   await clickButton(page, "Save text");
 
   await clickButton(page, "Publish");
-  await captureOnText(page, "Withdraw from library", "preview-own");
+  await captureScreenWithText(page, "Withdraw from library", "preview-own");
 
   await clickButton(page, "Withdraw from library");
-  await captureOnText(page, "Withdraw this template?", "withdraw");
+  await captureScreenWithText(page, "Withdraw this template?", "withdraw");
   await clickButton(page, "Cancel");
 
   await clickButton(page, "Back");
   await clickButton(page, "Back");
   await openTab(page, "Library");
   await clickButton(page, "My templates");
-  await captureOnText(page, "In the public library", "my-templates");
+  await captureScreenWithText(page, "In the public library", "my-templates");
 });

@@ -1,4 +1,4 @@
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { getRow, openCase, recordMilestone } from "../support/cases";
 import { test } from "../support/caseScenario";
 import { clickButton } from "../support/controls";
@@ -6,14 +6,14 @@ import { clickButton } from "../support/controls";
 test("pick lists", async ({ page }) => {
   await openCase(page, "cholecystectomy");
   await getRow(page, "Pick list").click();
-  await capture(page, "case", { hasLargeTextVariant: true });
+  await captureScreen(page, "case");
   await page.getByRole("radio", { name: "Missing" }).click();
   await clickButton(page, "Mark Specimen bag not missing");
-  await capture(page, "nothing-missing");
+  await captureScreen(page, "nothing-missing");
   await clickButton(page, "Back");
   await clickButton(page, "Back");
   await clickButton(page, "Day pick list");
-  await capture(page, "day");
+  await captureScreen(page, "day");
 });
 
 test("review", async ({ page }) => {
@@ -22,8 +22,8 @@ test("review", async ({ page }) => {
   await clickButton(page, "Complete case");
   await getRow(page, "Review unused items").click();
   await page.getByRole("checkbox", { name: "Specimen bag" }).click();
-  await capture(page, "review", { hasLargeTextVariant: true });
+  await captureScreen(page, "review");
   await clickButton(page, "Save 1 unused item");
   await clickButton(page, "Open card");
-  await capture(page, "hold-suggestion");
+  await captureScreen(page, "hold-suggestion");
 });

@@ -1,4 +1,4 @@
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { getRow, recordMilestone } from "../support/cases";
 import { test } from "../support/caseScenario";
 import { clickButton, fillField, getVisibleText } from "../support/controls";
@@ -6,42 +6,39 @@ import { openTab, signInOnDevice } from "../support/devices";
 
 test("calendar", async ({ page }) => {
   await getRow(page, "Up next").waitFor();
-  await capture(page, "up-next", { hasLargeTextVariant: true });
+  await captureScreen(page, "up-next");
   await openTab(page, "Schedule");
-  await capture(page, "day", {
-    hasLargeTextVariant: true,
-    hasTabletVariant: true,
-  });
+  await captureScreen(page, "day");
   await page.getByRole("radio", { name: "January 13" }).click();
-  await capture(page, "day-empty");
+  await captureScreen(page, "day-empty");
   await page.getByRole("radio", { name: "January 14" }).click();
   await getRow(page, "Robotic").scrollIntoViewIfNeeded();
-  await capture(page, "day-long-text");
+  await captureScreen(page, "day-long-text");
 });
 
 test("editor", async ({ page }) => {
   await openTab(page, "Schedule");
   await getRow(page, "hernia").waitFor();
   await clickButton(page, "New case");
-  await capture(page, "editor-new", { hasLargeTextVariant: true });
+  await captureScreen(page, "editor-new");
   await clickButton(page, /^Date,/);
-  await capture(page, "date-picker", { hasLargeTextVariant: true });
+  await captureScreen(page, "date-picker");
   await clickButton(page, "Done");
   await fillField(page, "Duration in minutes", "2");
   await clickButton(page, "Save");
-  await capture(page, "editor-errors");
+  await captureScreen(page, "editor-errors");
 
   await getRow(page, "Link a card").click();
-  await capture(page, "editor-card-picker");
+  await captureScreen(page, "editor-card-picker");
   await getRow(page, "cholecystectomy").click();
   await clickButton(page, "OR 3");
   await getRow(page, "Your median").click();
-  await capture(page, "editor-overlap");
+  await captureScreen(page, "editor-overlap");
 
   await page.getByRole("radio", { name: "30 min before" }).click();
   await getRow(page, "Add Ana Silva").click();
   await getRow(page, "Save case").scrollIntoViewIfNeeded();
-  await capture(page, "editor-reminder-denied", { hasLargeTextVariant: true });
+  await captureScreen(page, "editor-reminder-denied");
 });
 
 test("first sync", async ({ account, openSignedOutDevice }) => {
@@ -51,16 +48,16 @@ test("first sync", async ({ account, openSignedOutDevice }) => {
   await signInOnDevice(page, account.email);
   await openTab(page, "Schedule");
   await page.getByRole("progressbar", { name: "Loading cases" }).waitFor();
-  await capture(page, "loading");
+  await captureScreen(page, "loading");
   await clickButton(page, "Case log");
-  await capture(page, "log-loading");
+  await captureScreen(page, "log-loading");
 
   await page.context().setOffline(true);
   await getRow(page, "Log a past case").waitFor();
-  await capture(page, "log-first-sync-offline");
+  await captureScreen(page, "log-first-sync-offline");
   await clickButton(page, "Back");
   await getVisibleText(page, "No cases scheduled").waitFor();
-  await capture(page, "first-sync-offline");
+  await captureScreen(page, "first-sync-offline");
 });
 
 /** Runs in the page. expo-localization reads the 12/24-hour setting from these options. */
@@ -76,9 +73,9 @@ test("12-hour clock", async ({ page }) => {
   await page.addInitScript(emulateTwelveHourClock);
   await page.reload();
   await getRow(page, "8:00 AM").waitFor();
-  await capture(page, "12-hour-up-next");
+  await captureScreen(page, "12-hour-up-next");
   await openTab(page, "Schedule");
-  await capture(page, "12-hour-day", { hasLargeTextVariant: true });
+  await captureScreen(page, "12-hour-day");
 
   await getRow(page, "hernia").click();
   await page.clock.setSystemTime("2027-01-12T09:02:00Z");
@@ -87,7 +84,7 @@ test("12-hour clock", async ({ page }) => {
   await recordMilestone(page, "Patient out");
   await page.clock.fastForward("01:00");
   await getRow(page, "Edit Patient out").scrollIntoViewIfNeeded();
-  await capture(page, "12-hour-timeline", { hasLargeTextVariant: true });
+  await captureScreen(page, "12-hour-timeline");
   await getRow(page, "Edit Patient out").click();
-  await capture(page, "12-hour-entry");
+  await captureScreen(page, "12-hour-entry");
 });

@@ -4,7 +4,7 @@ import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
 import { openAccountRow, openTeam } from "../support/account";
-import { capture } from "../support/capture";
+import { captureScreen } from "../support/captureScreen";
 import { chooseCardAction, openCard } from "../support/cards";
 import { clickButton, fillField } from "../support/controls";
 import { test } from "../support/fixtures";
@@ -12,11 +12,11 @@ import { test } from "../support/fixtures";
 test("first team", async ({ createAccount, openDevice }) => {
   const page = await openDevice(await createAccount({ plan: "premium" }));
   await openAccountRow(page, "Teams");
-  await capture(page, "list-empty", { hasLargeTextVariant: true });
+  await captureScreen(page, "list-empty");
 
   await clickButton(page, "New team");
   await clickButton(page, "Create team");
-  await capture(page, "create-errors");
+  await captureScreen(page, "create-errors");
   await clickButton(page, "Back");
 
   await clickButton(page, "Join a team");
@@ -24,7 +24,7 @@ test("first team", async ({ createAccount, openDevice }) => {
   await fillField(page, "Your name", "Sam Lee");
   await clickButton(page, "Join team");
   await page.getByText(/match a team/).waitFor();
-  await capture(page, "join-wrong-code", { hasLargeTextVariant: true });
+  await captureScreen(page, "join-wrong-code");
 });
 
 test("owner", async ({ createAccount, openDevice }) => {
@@ -47,24 +47,21 @@ test("owner", async ({ createAccount, openDevice }) => {
 
   await openAccountRow(page, /^Teams/);
   await page.getByText("Owner · 3 members").waitFor();
-  await capture(page, "list");
+  await captureScreen(page, "list");
 
   await clickButton(page, /^Main OR team/);
-  await capture(page, "detail", {
-    hasLargeTextVariant: true,
-    hasTabletVariant: true,
-  });
+  await captureScreen(page, "detail");
 
   await clickButton(page, /^Priya Nair/);
-  await capture(page, "member-menu");
+  await captureScreen(page, "member-menu");
   await clickButton(page, "Remove from team");
-  await capture(page, "remove-confirmation");
+  await captureScreen(page, "remove-confirmation");
   await clickButton(page, "Cancel");
 
   await clickButton(page, "Team actions");
-  await capture(page, "team-menu");
+  await captureScreen(page, "team-menu");
   await clickButton(page, "Dissolve team");
-  await capture(page, "dissolve-confirmation");
+  await captureScreen(page, "dissolve-confirmation");
 });
 
 test("member with an expired plan", async ({ createAccount, openDevice }) => {
@@ -80,11 +77,11 @@ test("member with an expired plan", async ({ createAccount, openDevice }) => {
   const page = await openDevice(member);
 
   await openTeam(page, name);
-  await capture(page, "detail-expired-long-name");
+  await captureScreen(page, "detail-expired-long-name");
 
   await owner.api.delete(`/teams/${team.id}`);
   await page.getByText("You’re no longer in this team").waitFor();
-  await capture(page, "detail-removed");
+  await captureScreen(page, "detail-removed");
 });
 
 test("unreachable server", async ({ createAccount, openDevice }) => {
@@ -95,12 +92,12 @@ test("unreachable server", async ({ createAccount, openDevice }) => {
   await page.route("**/teams", (route) => route.fulfill({ status: 503 }));
   await openAccountRow(page, "Teams Main OR team");
   await page.getByText("Couldn’t load your teams").waitFor();
-  await capture(page, "list-error");
+  await captureScreen(page, "list-error");
 
   await page.route("**/teams", () => undefined);
   await clickButton(page, "Back");
   await clickButton(page, /^Teams/);
-  await capture(page, "list-loading");
+  await captureScreen(page, "list-loading");
 });
 
 test("offline", async ({ createAccount, openDevice }) => {
@@ -112,7 +109,7 @@ test("offline", async ({ createAccount, openDevice }) => {
 
   await page.context().setOffline(true);
   await clickButton(page, /^Main OR team/);
-  await capture(page, "detail-offline");
+  await captureScreen(page, "detail-offline");
 });
 
 test("sharing", async ({ createAccount, openDevice }) => {
@@ -132,10 +129,10 @@ test("sharing", async ({ createAccount, openDevice }) => {
   const page = await openDevice(viewer);
 
   await openCard(page, "Appendectomy");
-  await capture(page, "card-read-only");
+  await captureScreen(page, "card-read-only");
   await clickButton(page, "Back");
 
   await openCard(page, "Knee arthroscopy");
   await chooseCardAction(page, "Share to team");
-  await capture(page, "share-menu");
+  await captureScreen(page, "share-menu");
 });

@@ -1,49 +1,43 @@
 import path from "node:path";
 
-import { type Page, test } from "@playwright/test";
+import { type Page, test, type ViewportSize } from "@playwright/test";
 
 import { REPOSITORY_ROOT } from "../../scripts/repositoryRoot";
 import { forEachColorScheme } from "./colorSchemes";
 import { VIEWPORTS } from "./viewports";
 import { waitForStableDom } from "./waitForStableDom";
 
-export interface ScreenshotOptions {
-  /** Adds pictures at tablet width. */
-  hasTabletVariant?: boolean;
-  /** Adds pictures with 200% text. */
-  hasLargeTextVariant?: boolean;
-}
-
-/** Writes `screenshots/<scenario file>/<name>.<variant>.<colour scheme>.png`. */
-export async function saveScreenshots(
-  page: Page,
-  name: string,
-  { hasTabletVariant, hasLargeTextVariant }: ScreenshotOptions,
-): Promise<void> {
-  await saveVariant(page, `${name}.phone`);
-  if (hasLargeTextVariant) {
-    const restoreHandle = await page.evaluateHandle(enlargeText);
-    await saveVariant(page, `${name}.large-text`);
-    await restoreHandle.evaluate((restoreText) => restoreText());
-  }
-  await page.setViewportSize(VIEWPORTS.smallPhone);
-  await saveVariant(page, `${name}.small`);
-  if (hasTabletVariant) {
-    await page.setViewportSize(VIEWPORTS.tablet);
-    await saveVariant(page, `${name}.tablet`);
-  }
-  await page.setViewportSize(VIEWPORTS.phone);
-  await waitForStableDom(page);
-}
-
-async function saveVariant(page: Page, fileStem: string): Promise<void> {
+/**
+ * Writes `screenshots/<scenario file>/<name>.<variant>.<colour scheme>.png`. The 200% text
+ * and tablet variants differ only in layout, so they are taken in one scheme.
+ */
+export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const feature = path.parse(test.info().file).name;
   const outputDirectory = path.join(REPOSITORY_ROOT, "screenshots", feature);
-  await forEachColorScheme(page, (colorScheme) =>
+  const saveScreenshot = (variant: string, colorScheme = "dark") =>
     page.screenshot({
-      path: path.join(outputDirectory, `${fileStem}.${colorScheme}.png`),
-    }),
-  );
+      path: path.join(outputDirectory, `${name}.${variant}.${colorScheme}.png`),
+    });
+
+  await forEachColorScheme(page, (scheme) => saveScreenshot("phone", scheme));
+
+  const restoreHandle = await page.evaluateHandle(enlargeText);
+  await waitForStableDom(page);
+  await saveScreenshot("large-text");
+  await restoreHandle.evaluate((restoreText) => restoreText());
+
+  await resizeViewport(page, VIEWPORTS.smallPhone);
+  await forEachColorScheme(page, (scheme) => saveScreenshot("small", scheme));
+
+  await resizeViewport(page, VIEWPORTS.tablet);
+  await saveScreenshot("tablet");
+
+  await resizeViewport(page, VIEWPORTS.phone);
+}
+
+async function resizeViewport(page: Page, size: ViewportSize): Promise<void> {
+  await page.setViewportSize(size);
+  await waitForStableDom(page);
 }
 
 /**
