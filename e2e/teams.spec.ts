@@ -3,9 +3,9 @@ import type { TestAccount } from "@test/server/accounts";
 import { pushRecords } from "@test/server/records";
 import { createTeamWithMembers } from "@test/server/teams";
 
-import { openAccountRow, openTeam } from "./support/account";
+import { joinTeam, openTeam, readInviteCode } from "./support/account";
 import { chooseCardAction, editCardField, openCard } from "./support/cards";
-import { clickButton, fillField, getVisibleText } from "./support/controls";
+import { clickButton, getVisibleText } from "./support/controls";
 import { expect, test as baseTest } from "./support/fixtures";
 
 const PROCEDURE = "Open inguinal hernia repair";
@@ -33,15 +33,9 @@ test("joining by code delivers the team's older cards", async ({
   const ownerPage = await openDevice(owner);
   const memberPage = await openDevice(member);
   await openTeam(ownerPage);
-  const shownCode = await getVisibleText(
-    ownerPage,
-    /^[A-Z\d]{4} [A-Z\d]{4}$/,
-  ).innerText();
+  const inviteCode = await readInviteCode(ownerPage);
 
-  await openAccountRow(memberPage, "Teams");
-  await clickButton(memberPage, "Join a team");
-  await fillField(memberPage, "Invite code", shownCode.toLowerCase());
-  await clickButton(memberPage, "Join team");
+  await joinTeam(memberPage, inviteCode.toLowerCase());
 
   await expect(getVisibleText(memberPage, "1 shared card")).toBeVisible();
   await expect(getVisibleText(ownerPage, "Priya Nair")).toBeVisible();

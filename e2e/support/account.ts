@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { clickButton } from "./controls";
+import { clickButton, fillField, getVisibleText } from "./controls";
 import { openTab } from "./devices";
 
 export async function openAccountRow(
@@ -18,6 +18,18 @@ export async function openTeam(
   await openAccountRow(page, /^Teams/);
   await clickButton(page, new RegExp(`^${name}`));
   await page.getByRole("heading", { name: "Members" }).waitFor();
+}
+
+/** Reads the code on the open team's screen. */
+export function readInviteCode(page: Page): Promise<string> {
+  return getVisibleText(page, /^[A-Z\d]{4} [A-Z\d]{4}$/).innerText();
+}
+
+export async function joinTeam(page: Page, inviteCode: string): Promise<void> {
+  await openAccountRow(page, "Teams");
+  await clickButton(page, "Join a team");
+  await fillField(page, "Invite code", inviteCode);
+  await clickButton(page, "Join team");
 }
 
 /** Sets how the billing stand-in ends the next purchases. */
