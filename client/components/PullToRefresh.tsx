@@ -19,7 +19,7 @@ export function PullToRefresh({
     <RefreshControl
       {...viewProps}
       refreshing={refresh.isRunning}
-      onRefresh={refresh.run}
+      onRefresh={refresh.runAction}
       tintColor={colors.textMuted}
       colors={[colors.accentText]}
       progressBackgroundColor={colors.surface}

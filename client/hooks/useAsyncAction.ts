@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 import { showErrorToast } from "@/stores/overlayStore";
 
 interface AsyncAction<Parameters extends unknown[]> {
-  run: (...parameters: Parameters) => void;
+  runAction: (...parameters: Parameters) => void;
   isRunning: boolean;
 }
 
@@ -16,7 +16,7 @@ export function useAsyncAction<Parameters extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  function run(...parameters: Parameters): void {
+  function runAction(...parameters: Parameters): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -28,5 +28,5 @@ export function useAsyncAction<Parameters extends unknown[]>(
       .catch(onError);
   }
 
-  return { run, isRunning };
+  return { runAction, isRunning };
 }

@@ -23,7 +23,7 @@ export function useBillingActions(): BillingActions {
     null,
   );
 
-  async function runAction(
+  async function runAndShowResult(
     action: typeof purchasePremium | typeof restorePurchases,
   ): Promise<void> {
     setResultMessage(null);
@@ -40,11 +40,11 @@ export function useBillingActions(): BillingActions {
   }
 
   const purchase = useAsyncAction(
-    () => runAction(purchasePremium),
+    () => runAndShowResult(purchasePremium),
     (error) => showFailure("The upgrade didn’t finish", error),
   );
   const restore = useAsyncAction(
-    () => runAction(restorePurchases),
+    () => runAndShowResult(restorePurchases),
     (error) => showFailure("Couldn’t restore purchases", error),
   );
   return { purchase, restore, resultMessage };

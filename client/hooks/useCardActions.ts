@@ -28,13 +28,13 @@ export function useCardActions(card: Card): CardActions {
   const navigation = useNavigation();
   const { haptics } = useServices();
 
-  const { run: openDuplicate } = useAsyncAction(async () => {
+  const { runAction: openDuplicate } = useAsyncAction(async () => {
     const cardId = await duplicateCard(card);
     navigation.dispatch(StackActions.replace("CardDetail", { cardId }));
     showToast({ message: "Duplicated. This is your own copy." });
   });
 
-  const { run: markChecked } = useAsyncAction(async () => {
+  const { runAction: markChecked } = useAsyncAction(async () => {
     await setVerifiedAt(card.id, new Date().toISOString());
     haptics.playSuccess();
     showUndoToast("Marked as checked", () =>
@@ -42,7 +42,7 @@ export function useCardActions(card: Card): CardActions {
     );
   });
 
-  const { run: confirmDelete } = useAsyncAction(async () => {
+  const { runAction: confirmDelete } = useAsyncAction(async () => {
     const audience = card.teamId ? " for the whole team" : "";
     const isConfirmed = await requestConfirmation({
       title: "Delete this card?",

@@ -91,5 +91,5 @@ export function useCardEditor(initialDraft: CardDraft): CardEditor {
   const save = useAsyncAction(() =>
     form.handleSubmit(storeCard, reportErrors)(),
   );
-  return { form, saveCard: save.run };
+  return { form, saveCard: save.runAction };
 }

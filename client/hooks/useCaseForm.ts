@@ -101,8 +101,8 @@ export function useCaseForm({
     if (errors.startAt) scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
-  const { run } = useAsyncAction(() =>
+  const { runAction } = useAsyncAction(() =>
     form.handleSubmit(storeCase, revealErrors)(),
   );
-  return { form, scrollViewRef, saveCase: run };
+  return { form, scrollViewRef, saveCase: runAction };
 }

@@ -51,5 +51,5 @@ export function useCaseReview(
     );
   }
 
-  return { unusedItemIds, toggleItem, saveReview: save.run };
+  return { unusedItemIds, toggleItem, saveReview: save.runAction };
 }

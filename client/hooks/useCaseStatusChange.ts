@@ -18,12 +18,12 @@ export function useCaseStatusChange(
   surgicalCase: Case,
 ): (action: StatusAction) => void {
   const { haptics } = useServices();
-  const { run } = useAsyncAction(async (action: StatusAction) => {
+  const { runAction } = useAsyncAction(async (action: StatusAction) => {
     await changeCaseStatus(surgicalCase.id, action);
     haptics.playSuccess();
     showUndoToast(TOAST_MESSAGES[action], () =>
       restoreCaseStatus(surgicalCase),
     );
   });
-  return run;
+  return runAction;
 }

@@ -27,8 +27,8 @@ interface DictationState {
 }
 
 export interface DictationControls extends DictationState {
-  start: () => void;
-  stop: () => void;
+  startListening: () => void;
+  stopListening: () => void;
   dismissError: () => void;
 }
 
@@ -79,7 +79,7 @@ export function useDictation({
   const listenerRef = useRef<DictationListener>(null);
   const isActive = state.status !== "idle";
 
-  function stop(): void {
+  function stopListening(): void {
     if (listenerRef.current && listenerRef.current === newestListener)
       dictation.stop();
   }
@@ -87,7 +87,7 @@ export function useDictation({
   const stopWithError = useEffectEvent(
     (errorReason: DictationErrorReason | null) => {
       if (errorReason) setState((current) => ({ ...current, errorReason }));
-      stop();
+      stopListening();
     },
   );
 
@@ -133,8 +133,8 @@ export function useDictation({
 
   return {
     ...state,
-    start: () => setState({ ...IDLE_STATE, status: "starting" }),
-    stop,
+    startListening: () => setState({ ...IDLE_STATE, status: "starting" }),
+    stopListening,
     dismissError: () =>
       setState((current) =>
         current.errorReason ? { ...current, errorReason: null } : current,

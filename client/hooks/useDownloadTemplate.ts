@@ -41,10 +41,10 @@ export function useDownloadTemplate(templateId: string): TemplateDownload {
     if (await showDoseReminder()) openCard();
   }
 
-  const { run, isRunning } = useAsyncAction(() =>
+  const { runAction, isRunning } = useAsyncAction(() =>
     runPaidAction("download-template", saveCopy),
   );
-  return { isRunning, isComplete, startDownload: run, openCard };
+  return { isRunning, isComplete, startDownload: runAction, openCard };
 }
 
 /** Resolves to whether the user wants to open the new card. */

@@ -57,7 +57,7 @@ export function useHandsFreeAdding(
   }
 
   function addItem(addition: ItemAddition): void {
-    const limitMessage = additions.add(addition);
+    const limitMessage = additions.addItem(addition);
     if (limitMessage)
       return showWarning({ type: "refused", message: limitMessage });
     haptics.playSuccess();
@@ -69,7 +69,7 @@ export function useHandsFreeAdding(
     const [addition, ...earlierAdditions] = history;
     if (!addition)
       return showWarning({ type: "refused", message: "Nothing to undo." });
-    additions.revert(addition);
+    additions.subtractItem(addition);
     haptics.playSelection();
     setHistory(earlierAdditions);
     setOutcome({ type: "removed", addition });
@@ -111,7 +111,7 @@ export function useHandsFreeAdding(
     silenceTimeoutMs: SILENCE_TIMEOUT_MS,
     onPhrase: handlePhrase,
   });
-  const startListening = useEffectEvent(dictation.start);
+  const startListening = useEffectEvent(dictation.startListening);
   const isListening = dictation.status !== "idle";
 
   useEffect(() => startListening(), []);

@@ -71,7 +71,7 @@ export function useImportFlow(): ImportFlow {
     description: TaskDescription,
     getNextState: (checkpoint: Checkpoint) => Promise<ImportState>,
   ): void {
-    task.start(description, async (checkpoint) => {
+    task.startTask(description, async (checkpoint) => {
       setState(await getNextState(checkpoint));
     });
   }
@@ -87,7 +87,7 @@ export function useImportFlow(): ImportFlow {
   function goBack(): void {
     if (task.progress?.canCancel === false) return;
     if (!task.progress) setState(getPreviousState);
-    task.reset();
+    task.resetTask();
   }
 
   return {

@@ -14,8 +14,8 @@ export type ChangeItems = (update: (items: CardItem[]) => CardItem[]) => void;
 export interface ItemAdditions {
   items: readonly CardItem[];
   /** Returns null, or the message of the limit that refused `addition`. */
-  add: (addition: ItemAddition) => string | null;
-  revert: (addition: ItemAddition) => void;
+  addItem: (addition: ItemAddition) => string | null;
+  subtractItem: (addition: ItemAddition) => void;
 }
 
 /** Connects the picker's taps and phrases to a card's `items`. */
@@ -26,7 +26,7 @@ export function useItemAdditions(
   const { createId } = useServices();
   const recordRecentItem = useRecordRecentItem();
 
-  function add(addition: ItemAddition): string | null {
+  function addItem(addition: ItemAddition): string | null {
     const limitMessage = findLimitMessage(items, addition);
     if (limitMessage) return limitMessage;
     const newItemId = createId();
@@ -35,9 +35,9 @@ export function useItemAdditions(
     return null;
   }
 
-  function revert(addition: ItemAddition): void {
+  function subtractItem(addition: ItemAddition): void {
     onChangeItems((current) => revertAddition(current, addition));
   }
 
-  return { items, add, revert };
+  return { items, addItem, subtractItem };
 }

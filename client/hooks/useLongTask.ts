@@ -17,12 +17,12 @@ export interface LongTask {
   progress: TaskProgress | null;
   /** Why the last task failed. */
   errorMessage: string | null;
-  start: (
+  startTask: (
     description: TaskDescription,
     task: (checkpoint: Checkpoint) => Promise<void>,
   ) => void;
   /** Stops the running task at its next checkpoint, and clears the error. */
-  reset: () => void;
+  resetTask: () => void;
 }
 
 /** Runs one task at a time and tracks its progress. Unmounting aborts it. */
@@ -39,7 +39,7 @@ export function useLongTask(): LongTask {
     setErrorMessage(message);
   }
 
-  const start: LongTask["start"] = (description, task) => {
+  const startTask: LongTask["startTask"] = (description, task) => {
     if (controllerRef.current) return;
     const controller = new AbortController();
     const { signal } = controller;
@@ -57,10 +57,10 @@ export function useLongTask(): LongTask {
     );
   };
 
-  function reset(): void {
+  function resetTask(): void {
     controllerRef.current?.abort();
     endTask(null);
   }
 
-  return { progress, errorMessage, start, reset };
+  return { progress, errorMessage, startTask, resetTask };
 }

@@ -146,5 +146,5 @@ export function useMilestoneRecorder({
     else await storeMilestone(draft, windowChoice === "move");
   }
 
-  return useAsyncAction(recordMilestone).run;
+  return useAsyncAction(recordMilestone).runAction;
 }

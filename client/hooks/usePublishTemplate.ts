@@ -16,7 +16,7 @@ import { useTemplateInvalidation } from "./useTemplates";
 interface TemplatePublication {
   isRunning: boolean;
   /** Publishes `content`, then replaces the screen with the template's preview. */
-  run: (content: TemplateContent) => void;
+  runAction: (content: TemplateContent) => void;
 }
 
 /** Until the template is published, leaving with `hasChanges` asks first. */

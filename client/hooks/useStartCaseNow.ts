@@ -7,7 +7,7 @@ import { useAsyncAction } from "./useAsyncAction";
 
 /** Returns an action that creates a case for `card` at the current time and opens it. */
 export function useStartCaseNow(card: Card): {
-  run: () => void;
+  runAction: () => void;
   isRunning: boolean;
 } {
   const navigation = useNavigation();

@@ -67,7 +67,7 @@ export function useTeamForm({
     if (navigation.isFocused()) onSuccess(team);
   }
 
-  const { run, isRunning } = useAsyncAction(
+  const { runAction, isRunning } = useAsyncAction(
     handleSubmit(({ value, displayName }) =>
       runPaidAction("teams", () => saveTeam(value, displayName)),
     ),
@@ -82,6 +82,6 @@ export function useTeamForm({
     hasNameField,
     requestError: errors.root?.message,
     isSubmitting: isRunning,
-    submitForm: () => run(),
+    submitForm: () => runAction(),
   };
 }

@@ -19,7 +19,7 @@ export function useWithdrawTemplate(
   const navigation = useNavigation();
   const invalidateTemplates = useTemplateInvalidation();
 
-  const { run, isRunning } = useAsyncAction(async () => {
+  const { runAction, isRunning } = useAsyncAction(async () => {
     await withdrawTemplate(getApiClient(), template.id);
     if (navigation.isFocused()) navigation.goBack();
     invalidateTemplates();
@@ -33,7 +33,7 @@ export function useWithdrawTemplate(
       confirmLabel: "Withdraw",
       isDestructive: true,
     });
-    if (isConfirmed) run();
+    if (isConfirmed) runAction();
   }
 
   return { isRunning, confirmWithdrawal };

@@ -35,7 +35,7 @@ function isCancellation(error: unknown): boolean {
 }
 
 export const devicePrinter: Printer = {
-  async print(document) {
+  async printDocument(document) {
     try {
       await printAsync(getPrintOptions(document));
     } catch (error) {

@@ -85,7 +85,7 @@ export interface PrintDocument {
 }
 
 export interface Printer {
-  print(document: PrintDocument): Promise<void>;
+  printDocument(document: PrintDocument): Promise<void>;
   sharePdf(document: PrintDocument): Promise<void>;
 }
 

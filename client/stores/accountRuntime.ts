@@ -63,11 +63,11 @@ export function startAccountRuntime(
   });
   const stopScheduler = startScheduler(services, scheduler);
 
-  function close(): Promise<void> {
+  function closeAccount(): Promise<void> {
     stopScheduler();
     return engine.close();
   }
-  return { userId, http: client.http, engine, scheduler, close };
+  return { userId, http: client.http, engine, scheduler, closeAccount };
 }
 
 function startScheduler(

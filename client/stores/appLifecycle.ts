@@ -24,6 +24,6 @@ export function startApp(services: Services): () => void {
   return () => {
     startup.abort();
     unsubscribe();
-    void findAccountRuntime()?.close();
+    void findAccountRuntime()?.closeAccount();
   };
 }

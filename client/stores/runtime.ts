@@ -11,7 +11,7 @@ export interface AccountRuntime {
   engine: SyncEngine;
   scheduler: SyncScheduler;
   /** Resolves once nothing of this account writes to storage any more. */
-  close(): Promise<void>;
+  closeAccount(): Promise<void>;
 }
 
 let currentServices: Services | null = null;

@@ -148,7 +148,7 @@ async function runWithAccountClosed(
   const { status, user, memberships } = useSessionStore.getState();
   const runtime = findAccountRuntime();
   setAccountRuntime(null);
-  await runtime?.close();
+  await runtime?.closeAccount();
   try {
     await operation();
   } catch (error) {

@@ -18,6 +18,6 @@ async function openPrintDialog(printDocument: PrintDocument): Promise<void> {
 
 /** A browser saves a PDF from its print dialog. */
 export const browserPrinter: Printer = {
-  print: openPrintDialog,
+  printDocument: openPrintDialog,
   sharePdf: openPrintDialog,
 };

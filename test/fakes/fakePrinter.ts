@@ -11,7 +11,7 @@ export function createFakePrinter(): FakePrinter {
   return {
     printedDocuments,
     sharedDocuments,
-    async print(document) {
+    async printDocument(document) {
       printedDocuments.push(document);
     },
     async sharePdf(document) {

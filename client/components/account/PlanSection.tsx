@@ -45,7 +45,7 @@ export function PlanSection(): ReactElement {
           leading={<IconTile icon={RefreshCw} />}
           title="Restore purchases"
           subtitle={restore.isRunning ? "Checking…" : null}
-          onPress={restore.run}
+          onPress={restore.runAction}
         />
       </ListGroup>
     </>

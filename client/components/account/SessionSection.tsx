@@ -21,7 +21,7 @@ export function SessionSection({ email }: { email: string }): ReactElement {
         leading={<IconTile icon={LogOut} color="textMuted" />}
         title="Sign out"
         subtitle={email}
-        onPress={signOutAction.run}
+        onPress={signOutAction.runAction}
       />
       <ListRow
         leading={<IconTile icon={UserX} color="danger" />}

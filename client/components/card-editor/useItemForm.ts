@@ -106,9 +106,9 @@ export function useItemForm(
     form,
     addedName,
     applyLabel,
-    saveAndClose: () => save.run(onClose),
-    saveAndContinue: () => save.run(startNextItem),
+    saveAndClose: () => save.runAction(onClose),
+    saveAndContinue: () => save.runAction(startNextItem),
     removeItem,
-    requestClose: close.run,
+    requestClose: close.runAction,
   };
 }

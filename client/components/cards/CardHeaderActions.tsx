@@ -13,9 +13,9 @@ import { IconButton } from "@/components/IconButton";
 import type { CardActions } from "@/hooks/useCardActions";
 import { useCardPermissions } from "@/hooks/useCardPermissions";
 import { useCardSharingActions } from "@/hooks/useCardSharingActions";
-import { useCardPrintActions } from "@/hooks/useDocumentActions";
 import { useHasPaidPlan } from "@/hooks/useHasPaidPlan";
 import { usePaidAction } from "@/hooks/usePaidAction";
+import { useCardPrintActions } from "@/hooks/usePrintActions";
 import { useStartCaseNow } from "@/hooks/useStartCaseNow";
 import type { Card } from "@/lib/cards/cardSchema";
 import { type MenuAction, showMenu } from "@/stores/overlayStore";
@@ -37,7 +37,7 @@ export function CardHeaderActions({
         variant="pill"
         icon={Play}
         label="Start now"
-        onPress={startCase.run}
+        onPress={startCase.runAction}
       />
       <IconButton
         icon={Ellipsis}

@@ -59,7 +59,7 @@ export function NoCardsView(): ReactElement {
           variant="secondary"
           label="Try again"
           isLoading={retry.isRunning}
-          onPress={retry.run}
+          onPress={retry.runAction}
         />
       </EmptyView>
     );

@@ -58,7 +58,7 @@ export function MilestoneSheet(props: MilestoneSheetProps): ReactElement {
     <Sheet
       title={getMilestoneLabel(props.draft)}
       canSwipeToClose={false}
-      onClose={requestClose.run}
+      onClose={requestClose.runAction}
     >
       <MilestoneForm
         {...props}
@@ -136,7 +136,7 @@ function MilestoneForm({
         <Button
           label="Save entry"
           isDisabled={!parsedLabel.success || !isTimeValid}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       </WrappingRow>
     </>
@@ -179,7 +179,7 @@ function DeleteButton({
   onDeleted,
   ...key
 }: DeleteButtonProps): ReactElement {
-  const { run } = useAsyncAction(async () => {
+  const { runAction } = useAsyncAction(async () => {
     await deleteMilestone(key);
     onDeleted();
     showUndoToast(`${label} deleted`, () => restoreMilestone(key));
@@ -190,7 +190,7 @@ function DeleteButton({
       icon={Trash}
       label="Delete"
       accessibilityLabel="Delete entry"
-      onPress={run}
+      onPress={runAction}
     />
   );
 }

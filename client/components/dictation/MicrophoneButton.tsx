@@ -27,8 +27,8 @@ export function MicrophoneButton({
 
   function toggleDictation(): void {
     haptics.playSelection();
-    if (isActive) dictation.stop();
-    else dictation.start();
+    if (isActive) dictation.stopListening();
+    else dictation.startListening();
   }
 
   return (

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { usePrintActions } from "@/hooks/useDocumentActions";
+import { usePrintActions } from "@/hooks/usePrintActions";
 import { createCheckpoint } from "@/lib/checkpoint";
 import { formatCount } from "@/lib/formatCount";
 import {
@@ -31,7 +31,7 @@ export function ExportCaseLogButton(caseLog: PrintableCaseLog): ReactElement {
         {
           label: "Export as CSV",
           icon: FileSpreadsheet,
-          onPress: () => csvExport.run(),
+          onPress: () => csvExport.runAction(),
         },
       ],
     });

@@ -25,7 +25,7 @@ export function ExportRow({
   noun,
   onExport,
 }: ExportRowProps): ReactElement {
-  const { run, isRunning } = useAsyncAction(onExport);
+  const { runAction, isRunning } = useAsyncAction(onExport);
   if (!count) {
     return (
       <ListRow
@@ -43,7 +43,7 @@ export function ExportRow({
       title={title}
       subtitle={isRunning ? "Preparing the file…" : formatCount(count, noun)}
       trailing={<Icon icon={Share} color="textMuted" />}
-      onPress={run}
+      onPress={runAction}
     />
   );
 }

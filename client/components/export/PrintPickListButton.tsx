@@ -2,7 +2,7 @@ import Printer from "lucide-react-native/icons/printer";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
-import { usePrintActions } from "@/hooks/useDocumentActions";
+import { usePrintActions } from "@/hooks/usePrintActions";
 import {
   buildPickListHtml,
   type PrintablePickList,

@@ -73,14 +73,14 @@ function SourceChoices({
         title="Choose a file"
         subtitle="Excel (.xlsx), CSV or TSV"
         hasChevron
-        onPress={fileSelection.run}
+        onPress={fileSelection.runAction}
       />
       <ListRow
         leading={<IconTile icon={ClipboardPaste} />}
         title="Paste rows"
         subtitle="Copied from a spreadsheet or a list"
         hasChevron
-        onPress={paste.run}
+        onPress={paste.runAction}
       />
     </ListGroup>
   );

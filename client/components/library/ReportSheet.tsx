@@ -86,7 +86,7 @@ export function ReportSheet({
       <Button
         label="Send report"
         isLoading={submission.isRunning}
-        onPress={submission.run}
+        onPress={submission.runAction}
       />
     </Sheet>
   );

@@ -42,7 +42,10 @@ export function HoldSuggestions({
             message={`Opened but not used in ${unusedCount} of your last ${reviewedCount} reviewed cases.`}
             action={
               canEdit
-                ? { label: "Move to hold", onPress: () => accept.run(item) }
+                ? {
+                    label: "Move to hold",
+                    onPress: () => accept.runAction(item),
+                  }
                 : undefined
             }
           />

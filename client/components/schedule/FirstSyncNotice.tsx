@@ -20,7 +20,7 @@ export function FirstSyncNotice(): ReactElement {
       icon={CloudOff}
       title="Waiting for a connection"
       message="Cases in your account arrive once you’re connected."
-      action={{ label: "Try again", onPress: retry.run }}
+      action={{ label: "Try again", onPress: retry.runAction }}
     />
   );
 }

@@ -51,7 +51,7 @@ export function HandsFreeView({
               <Button
                 icon={Mic}
                 label="Resume listening"
-                onPress={dictation.start}
+                onPress={dictation.startListening}
               />
             </DictationFeedback>
           ) : (

@@ -40,7 +40,7 @@ export function LibraryItemRow({
   const quantity = findCardItem(additions.items, addition)?.quantity ?? 0;
 
   const addOne = useStableCallback(() => {
-    const limitMessage = additions.add(addition);
+    const limitMessage = additions.addItem(addition);
     if (limitMessage) {
       haptics.playWarning();
       showToast({ message: limitMessage, isError: true });
@@ -52,7 +52,7 @@ export function LibraryItemRow({
 
   const removeOne = useStableCallback(() => {
     haptics.playSelection();
-    additions.revert(addition);
+    additions.subtractItem(addition);
     announceMessage(describeQuantity(item, quantity - 1));
   });
 

@@ -40,14 +40,14 @@ export function InviteCodePanel({ team }: { team: Team }): ReactElement {
           label="Copy"
           accessibilityLabel="Copy invite code"
           style={styles.button}
-          onPress={copy.run}
+          onPress={copy.runAction}
         />
         <Button
           icon={Share2}
           label="Share"
           accessibilityLabel="Share invite code"
           style={styles.button}
-          onPress={share.run}
+          onPress={share.runAction}
         />
       </View>
     </Panel>

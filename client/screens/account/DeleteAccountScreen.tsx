@@ -41,7 +41,7 @@ export function DeleteAccountScreen({
       cancelLabel: "Keep my account",
       isDestructive: true,
     });
-    if (isConfirmed) deletion.run();
+    if (isConfirmed) deletion.runAction();
   });
 
   return (
@@ -93,7 +93,7 @@ export function DeleteAccountScreen({
           variant="danger"
           label="Delete my account"
           isLoading={deletion.isRunning}
-          onPress={confirmation.run}
+          onPress={confirmation.runAction}
         />
       </BottomBar>
     </Screen>

@@ -91,7 +91,7 @@ export function ProfileScreen({
         <Button
           label="Save profile"
           isLoading={save.isRunning}
-          onPress={save.run}
+          onPress={save.runAction}
         />
       </FormScrollView>
     </Screen>

@@ -94,7 +94,7 @@ export function SyncStatusScreen({
             icon={RefreshCw}
             label="Sync now"
             isLoading={sync.isRunning}
-            onPress={sync.run}
+            onPress={sync.runAction}
           />
         )}
       </BottomBar>

@@ -82,14 +82,14 @@ export function UpgradeScreen({
             }
             isLoading={purchase.isRunning}
             isDisabled={restore.isRunning}
-            onPress={purchase.run}
+            onPress={purchase.runAction}
           />
           <Button
             variant="link"
             label="Restore purchases"
             isLoading={restore.isRunning}
             isDisabled={purchase.isRunning}
-            onPress={restore.run}
+            onPress={restore.runAction}
           />
         </BottomBar>
       )}

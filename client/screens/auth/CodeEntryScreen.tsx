@@ -43,11 +43,11 @@ export function CodeEntryScreen({
     if (nextCode === code) return;
     setCode(nextCode);
     setErrorMessage(undefined);
-    if (nextCode.length === CODE_LENGTH) verify.run(nextCode);
+    if (nextCode.length === CODE_LENGTH) verify.runAction(nextCode);
   }
 
   function handleSubmit(): void {
-    if (code.length === CODE_LENGTH) verify.run(code);
+    if (code.length === CODE_LENGTH) verify.runAction(code);
     else setErrorMessage(`Enter all ${CODE_LENGTH} digits.`);
   }
 
@@ -86,7 +86,7 @@ export function CodeEntryScreen({
           variant="link"
           label="Send a new code"
           isLoading={resend.isRunning}
-          onPress={resend.run}
+          onPress={resend.runAction}
         />
       </FormScrollView>
     </Screen>

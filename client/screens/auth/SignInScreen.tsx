@@ -67,12 +67,12 @@ export function SignInScreen({
             autoCorrect={false}
             inputMode="email"
             enterKeyHint="send"
-            onSubmitEditing={() => submit.run()}
+            onSubmitEditing={() => submit.runAction()}
           />
           <Button
             label="Email me a code"
             isLoading={submit.isRunning}
-            onPress={submit.run}
+            onPress={submit.runAction}
           />
           {expiredUser && (
             <Button

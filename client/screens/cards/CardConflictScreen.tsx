@@ -90,7 +90,7 @@ function Comparison({ original, copy }: ConflictProps): ReactElement {
 function ResolutionBar({ original, copy }: ConflictProps): ReactElement {
   const navigation = useNavigation();
   const { canEdit } = useCardPermissions(original);
-  const { run: resolveConflict } = useAsyncAction(
+  const { runAction: resolveConflict } = useAsyncAction(
     async (action: () => Promise<void>, message: string) => {
       // Leaving first keeps `MissingCardScreen` out of the closing transition.
       navigation.dispatch(

@@ -118,7 +118,7 @@ export function ReplaceItemScreen({
           label={`Replace on ${formatCount(selectedIds.length, "card")}`}
           isDisabled={selectedIds.length === 0}
           isLoading={submit.isRunning}
-          onPress={submit.run}
+          onPress={submit.runAction}
         />
       </BottomBar>
     </Screen>

@@ -40,12 +40,12 @@ export function ImportCardsScreen(): ReactElement {
             tone="danger"
             title={errorTitle}
             message={task.errorMessage}
-            onDismiss={task.reset}
+            onDismiss={task.resetTask}
           />
         </View>
       )}
       {task.progress ? (
-        <TaskProgressView progress={task.progress} onCancel={task.reset} />
+        <TaskProgressView progress={task.progress} onCancel={task.resetTask} />
       ) : (
         <CurrentStep flow={flow} />
       )}

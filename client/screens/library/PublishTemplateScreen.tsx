@@ -64,7 +64,7 @@ function PublishPreview({ card }: { card: Card }): ReactElement {
     } else if (invalidEntry) {
       setEditedEntry(invalidEntry);
     } else {
-      publication.run(buildTemplateContent(card, entries));
+      publication.runAction(buildTemplateContent(card, entries));
     }
   }
 

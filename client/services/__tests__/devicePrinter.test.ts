@@ -17,7 +17,7 @@ const document = {
 } as const;
 
 it("prints at the document's paper size", async () => {
-  await devicePrinter.print(document);
+  await devicePrinter.printDocument(document);
 
   expect(printAsync).toHaveBeenCalledWith(
     expect.objectContaining({ html: "<p>Card</p>", width: 595, height: 842 }),
@@ -31,7 +31,7 @@ it("resolves when the user closes the print dialog", async () => {
     }),
   );
 
-  await expect(devicePrinter.print(document)).resolves.toBeUndefined();
+  await expect(devicePrinter.printDocument(document)).resolves.toBeUndefined();
 });
 
 it("rejects when printing fails", async () => {
@@ -39,7 +39,7 @@ it("rejects when printing fails", async () => {
     .mocked(printAsync)
     .mockRejectedValueOnce(new Error("Printer is not available"));
 
-  await expect(devicePrinter.print(document)).rejects.toThrow(
+  await expect(devicePrinter.printDocument(document)).rejects.toThrow(
     "Printer is not available",
   );
 });

@@ -29,7 +29,10 @@ async function runTasks(
 ): Promise<DictationErrorReason | null> {
   while (!session.isStopped) {
     session.task = new RecognitionTask(session.listener);
-    const errorReason = await session.task.run(languageTag, session.options);
+    const errorReason = await session.task.recognizeSpeech(
+      languageTag,
+      session.options,
+    );
     const canRestart = errorReason === null || errorReason === "no-speech";
     if (!session.options.isContinuous || !canRestart) return errorReason;
   }
@@ -61,7 +64,7 @@ export function createDeviceDictation(): Dictation {
   function stop(): void {
     if (!currentSession) return;
     currentSession.isStopped = true;
-    currentSession.task?.stop();
+    currentSession.task?.stopRecognition();
   }
 
   function start(listener: DictationListener, options: DictationOptions): void {

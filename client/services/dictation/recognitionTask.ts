@@ -37,7 +37,7 @@ export class RecognitionTask {
   constructor(private readonly listener: DictationListener) {}
 
   /** Resolves when the recognizer has ended, to the reason of its error or null. */
-  async run(
+  async recognizeSpeech(
     languageTag: string,
     options: DictationOptions,
   ): Promise<DictationErrorReason | null> {
@@ -72,7 +72,7 @@ export class RecognitionTask {
     return errorReason;
   }
 
-  stop(): void {
+  stopRecognition(): void {
     if (this.isStopping) return;
     this.isStopping = true;
     clearTimeout(this.timer);
@@ -93,7 +93,10 @@ export class RecognitionTask {
     if (!this.isStopping) {
       clearTimeout(this.timer);
       if (!event.isFinal) {
-        this.timer = setTimeout(() => this.stop(), PHRASE_TIMEOUT_MS);
+        this.timer = setTimeout(
+          () => this.stopRecognition(),
+          PHRASE_TIMEOUT_MS,
+        );
       }
     }
     this.reportText(text, event.isFinal);

@@ -99,7 +99,7 @@ it("stops after 8 seconds of silence", () => {
     ),
   });
 
-  act(() => result.current.start());
+  act(() => result.current.startListening());
   act(() => jest.advanceTimersByTime(8000));
 
   expect(result.current).toMatchObject({

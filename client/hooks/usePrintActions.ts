@@ -12,7 +12,7 @@ import { useServices } from "./useServices";
 const MAX_FILE_NAME_LENGTH = 62;
 
 export interface PrintActions {
-  print: () => void;
+  printDocument: () => void;
   sharePdf: () => void;
   isRunning: boolean;
 }
@@ -23,19 +23,21 @@ export function usePrintActions(
   buildHtml: (context: PrintContext) => string | Promise<string>,
 ): PrintActions {
   const { printer, getLocaleSettings } = useServices();
-  const { run, isRunning } = useAsyncAction(async (method: keyof Printer) => {
-    const localeSettings = getLocaleSettings();
-    const html = await buildHtml({
-      now: new Date(),
-      dateFormat: getDateFormat(localeSettings),
-    });
-    const paperSize = getPaperSize(localeSettings.regionCode);
-    const fileName = [...title].slice(0, MAX_FILE_NAME_LENGTH).join("");
-    await printer[method]({ fileName, html, paperSize });
-  });
+  const { runAction, isRunning } = useAsyncAction(
+    async (method: keyof Printer) => {
+      const localeSettings = getLocaleSettings();
+      const html = await buildHtml({
+        now: new Date(),
+        dateFormat: getDateFormat(localeSettings),
+      });
+      const paperSize = getPaperSize(localeSettings.regionCode);
+      const fileName = [...title].slice(0, MAX_FILE_NAME_LENGTH).join("");
+      await printer[method]({ fileName, html, paperSize });
+    },
+  );
   return {
-    print: () => run("print"),
-    sharePdf: () => run("sharePdf"),
+    printDocument: () => runAction("printDocument"),
+    sharePdf: () => runAction("sharePdf"),
     isRunning,
   };
 }
