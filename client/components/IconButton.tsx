@@ -9,6 +9,7 @@ import { Touchable } from "./Touchable";
 const ICON_COLORS = {
   outlined: "text",
   accent: "onAccentFill",
+  inset: "onAccentFill",
   plain: "textMuted",
 } satisfies Record<string, ColorName>;
 
@@ -17,6 +18,7 @@ interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
+  /** "inset" is a smaller accent circle that fits inside a text field. */
   variant?: keyof typeof ICON_COLORS;
   isDisabled?: boolean;
 }
@@ -55,5 +57,10 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
   },
   accent: { backgroundColor: colors.accentFill },
+  inset: {
+    backgroundColor: colors.accentFill,
+    borderColor: colors.surface,
+    borderWidth: 6,
+  },
   plain: {},
 }));

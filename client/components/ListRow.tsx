@@ -9,7 +9,8 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 interface ListRowProps extends AccessibilityProps {
-  title: string;
+  /** Without it, `children` are the row's only text. */
+  title?: string;
   titleColor?: ColorName;
   subtitle?: string | null;
   leading?: ReactNode;
@@ -35,9 +36,11 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
-          {title}
-        </AppText>
+        {title !== undefined && (
+          <AppText variant="bodyStrong" color={titleColor}>
+            {title}
+          </AppText>
+        )}
         {Boolean(subtitle) && (
           <AppText variant="detail" color="textMuted">
             {subtitle}

@@ -9,7 +9,7 @@ import { MicrophoneButton } from "./dictation/MicrophoneButton";
 import { IconButton } from "./IconButton";
 import { InputBox } from "./InputBox";
 
-interface SearchFieldProps {
+export interface SearchFieldProps {
   /** Read by screen readers. */
   label: string;
   placeholder: string;

@@ -1,6 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
 import { use, useEffect, useEffectEvent, useRef, useState } from "react";
-import { AppState } from "react-native";
 
 import speechTerms from "@/data/supply-library/speech-terms.json";
 import type {
@@ -72,7 +71,7 @@ export function useDictation({
   isContinuous = false,
   silenceTimeoutMs = DEFAULT_SILENCE_TIMEOUT_MS,
 }: UseDictationOptions): DictationControls {
-  const { dictation } = useServices();
+  const { appState, dictation } = useServices();
   // Undefined inside a sheet.
   const navigation = use(NavigationContext);
   const [state, setState] = useState(IDLE_STATE);
@@ -122,14 +121,20 @@ export function useDictation({
       () => stopWithError(state.phraseCount === 0 ? "no-speech" : null),
       silenceTimeoutMs,
     );
-    const subscription = AppState.addEventListener("change", (appState) => {
-      if (appState === "background") stopWithError("interrupted");
+    const unsubscribe = appState.subscribe((isForeground) => {
+      if (!isForeground) stopWithError("interrupted");
     });
     return () => {
       clearTimeout(timer);
-      subscription.remove();
+      unsubscribe();
     };
-  }, [state.status, state.interimText, state.phraseCount, silenceTimeoutMs]);
+  }, [
+    appState,
+    state.status,
+    state.interimText,
+    state.phraseCount,
+    silenceTimeoutMs,
+  ]);
 
   return {
     ...state,

@@ -9,6 +9,7 @@ import {
 
 import { type DictationControls, useDictation } from "./useDictation";
 import type { ItemAdditions } from "./useItemAdditions";
+import { useScreenWakeLock } from "./useScreenWakeLock";
 import { useServices } from "./useServices";
 
 const SILENCE_TIMEOUT_MS = 90_000;
@@ -36,7 +37,7 @@ export function useHandsFreeAdding(
   additions: ItemAdditions,
   onDone: () => void,
 ): HandsFreeAdding {
-  const { haptics, screenWakeLock } = useServices();
+  const { haptics } = useServices();
   const [outcome, setOutcome] = useState<HandsFreeOutcome | null>(null);
   const [ignoredPhrase, setIgnoredPhrase] = useState<string | null>(null);
   const [history, setHistory] = useState<readonly ItemAddition[]>([]);
@@ -112,13 +113,9 @@ export function useHandsFreeAdding(
     onPhrase: handlePhrase,
   });
   const startListening = useEffectEvent(dictation.startListening);
-  const isListening = dictation.status !== "idle";
 
   useEffect(() => startListening(), []);
-  useEffect(
-    () => (isListening ? screenWakeLock.acquire() : undefined),
-    [isListening, screenWakeLock],
-  );
+  useScreenWakeLock(dictation.status !== "idle");
 
   return {
     dictation,

@@ -54,7 +54,10 @@ export async function updateCards(
   };
 }
 
-function setCardFields(id: string, fields: Partial<CardData>): Promise<void> {
+export function setCardFields(
+  id: string,
+  fields: Partial<CardData>,
+): Promise<void> {
   return writeRecords([{ type: "card", id, update: () => fields }]);
 }
 

@@ -1,14 +1,12 @@
+import { setCardFields } from "./cardActions";
 import { showUndoToast } from "./overlayStore";
-import { writeRecords } from "./recordStore";
 
 /** A `teamId` of null makes the card private. */
 export function setCardTeam(
   cardId: string,
   teamId: string | null,
 ): Promise<void> {
-  return writeRecords([
-    { type: "card", id: cardId, update: () => ({ teamId }) },
-  ]);
+  return setCardFields(cardId, { teamId });
 }
 
 export async function shareCard(

@@ -15,16 +15,15 @@ import {
 import { LIMITS } from "@/lib/limits";
 import { showUndoToast } from "@/stores/overlayStore";
 
+import type { MedicationSelection } from "../medication-lookup/LabelResults";
 import type { CardForm } from "./types";
 import { updateFormItems } from "./useItemEditing";
-
-export type MedicationLabel = Pick<CardItem, "name" | "labelSetId">;
 
 interface ItemForm {
   form: UseFormReturn<CardItem>;
   /** The name of the item that `saveAndContinue` added last. */
   addedName: string | undefined;
-  applyLabel: (label: MedicationLabel) => void;
+  applyLabel: (label: MedicationSelection) => void;
   saveAndClose: () => void;
   saveAndContinue: () => void;
   removeItem: () => void;
@@ -78,7 +77,7 @@ export function useItemForm(
     });
   }
 
-  function applyLabel({ name, labelSetId }: MedicationLabel): void {
+  function applyLabel({ name, labelSetId }: MedicationSelection): void {
     setLinkedName(name);
     form.setValue("name", name, { shouldDirty: true, shouldValidate: true });
     form.setValue("labelSetId", labelSetId, { shouldDirty: true });

@@ -1,11 +1,10 @@
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { EmptyView } from "@/components/EmptyView";
-import { SearchField } from "@/components/SearchField";
+import { FilterHeader } from "@/components/FilterHeader";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import {
   countSpecialties,
@@ -13,7 +12,6 @@ import {
   searchCards,
 } from "@/lib/cards/cardList";
 import type { Card } from "@/lib/cards/cardSchema";
-import { spacing } from "@/theme";
 
 import { GroupedCardList } from "./GroupedCardList";
 
@@ -54,13 +52,12 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
 
   return (
     <>
-      <View style={styles.filters}>
-        <SearchField
-          label="Search cards"
-          placeholder="Procedure or surgeon"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      <FilterHeader
+        label="Search cards"
+        placeholder="Procedure or surgeon"
+        value={searchText}
+        onChangeText={setSearchText}
+      >
         {specialties.length > 0 && (
           <ChipBar
             label="Specialty filter"
@@ -69,7 +66,7 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
             onChange={setSelectedKey}
           />
         )}
-      </View>
+      </FilterHeader>
       <GroupedCardList
         cards={visibleCards}
         filterKey={`${specialtyKey}:${query}`}
@@ -92,12 +89,3 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-});

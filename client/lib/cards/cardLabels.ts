@@ -69,6 +69,16 @@ export function listFilledFields(
   });
 }
 
+/** Returns "Dr. Rivera, Attending". */
+export function formatSurgeon({
+  surgeonName,
+  surgeonTitle,
+}: CardContent): string {
+  return [surgeonName ?? NO_SURGEON_LABEL, surgeonTitle]
+    .filter(Boolean)
+    .join(", ");
+}
+
 /** Returns "updated 3 days ago", and on a team card also "by Sam Lee". */
 export function formatLastUpdate(card: Card, now: Date): string {
   const author =

@@ -57,15 +57,16 @@ export interface CaseData extends CaseDetails {
 
 export type Case = RecordEnvelope & CaseData;
 
-/** The standard types in the order of a case, then `custom`. */
-export const MILESTONE_TYPES = [
+/** In the order of a case. */
+export const STANDARD_MILESTONE_TYPES = [
   "in_room",
   "time_out",
   "incision",
   "closure",
   "out_room",
-  "custom",
 ] as const;
+
+export const MILESTONE_TYPES = [...STANDARD_MILESTONE_TYPES, "custom"] as const;
 
 export const milestoneLabelSchema = createOptionalTextSchema(
   LIMITS.shortTextLength,

@@ -2,6 +2,7 @@ import {
   type Milestone,
   MILESTONE_TYPES,
   type MilestoneType,
+  STANDARD_MILESTONE_TYPES,
 } from "./caseSchema";
 
 /** Returns the non-deleted `milestones` in chronological order. */
@@ -29,9 +30,8 @@ export function findLatestMilestone(
 export function getNextMilestoneType(
   timeline: readonly Milestone[],
 ): MilestoneType | null {
-  const standardTypes = MILESTONE_TYPES.filter((type) => type !== "custom");
-  const furthestIndex = standardTypes.findLastIndex((type) =>
+  const furthestIndex = STANDARD_MILESTONE_TYPES.findLastIndex((type) =>
     timeline.some((milestone) => milestone.type === type),
   );
-  return standardTypes[furthestIndex + 1] ?? null;
+  return STANDARD_MILESTONE_TYPES[furthestIndex + 1] ?? null;
 }

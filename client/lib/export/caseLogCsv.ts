@@ -6,13 +6,11 @@ import { getMilestoneLabel, MILESTONE_LABELS } from "@/lib/cases/caseLabels";
 import {
   type CaseMember,
   type Milestone,
-  MILESTONE_TYPES,
+  STANDARD_MILESTONE_TYPES,
 } from "@/lib/cases/caseSchema";
 import { findLatestMilestone, getTimeline } from "@/lib/cases/timeline";
 import type { Checkpoint } from "@/lib/checkpoint";
 import { type CsvRow, writeCsv } from "@/lib/spreadsheet/writeCsv";
-
-const STANDARD_TYPES = MILESTONE_TYPES.filter((type) => type !== "custom");
 
 const HEADERS = [
   "Date",
@@ -24,7 +22,7 @@ const HEADERS = [
   "My role",
   "Duration (min)",
   "Planned (min)",
-  ...STANDARD_TYPES.map((type) => MILESTONE_LABELS[type]),
+  ...STANDARD_MILESTONE_TYPES.map((type) => MILESTONE_LABELS[type]),
   "Other milestones",
   "Team",
 ];
@@ -45,7 +43,7 @@ function getEntryRow({
   startTime,
 }: LogEntry): CsvRow {
   return [
-    toDayKey(new Date(startTime)),
+    toDayKey(startTime),
     lightFormat(startTime, "HH:mm"),
     surgicalCase.orName,
     surgicalCase.procedure,
@@ -61,7 +59,7 @@ function getEntryRow({
 
 function getMilestoneCells(timeline: readonly Milestone[]): string[] {
   // Like the duration, the columns run from the first `in_room` to the last `out_room`.
-  const standardMilestones = STANDARD_TYPES.map((type) =>
+  const standardMilestones = STANDARD_MILESTONE_TYPES.map((type) =>
     type === "out_room"
       ? findLatestMilestone(timeline, type)
       : timeline.find((milestone) => milestone.type === type),

@@ -4,6 +4,7 @@ import {
   cardItemSchema,
   type Hand,
   type ItemKind,
+  workflowStepSchema,
 } from "@/lib/cards/cardSchema";
 
 import { createAliasLookup } from "./aliasLookup";
@@ -17,8 +18,6 @@ import {
 import { describeSchemaError, type ProblemReporter } from "./importProblems";
 import { readItemCounts } from "./itemCounts";
 import { inferItemKind, type RowKind } from "./rowKinds";
-
-const stepSchema = cardContentSchema.shape.steps.element;
 
 const findHand = createAliasLookup<Hand>([
   ["left", "left, l, lh, left handed, left hand"],
@@ -101,7 +100,7 @@ function addStep(
   text: string,
   { createId, reportProblem }: RowContext,
 ): void {
-  const result = stepSchema.safeParse({
+  const result = workflowStepSchema.safeParse({
     id: createId(),
     order: card.steps.length,
     text,

@@ -1,9 +1,9 @@
 import { groupItemsByKind } from "@/lib/cards/cardItems";
 import {
   CARD_FIELD_LABELS,
+  formatSurgeon,
   ITEM_KIND_LABELS,
   listFilledFields,
-  NO_SURGEON_LABEL,
 } from "@/lib/cards/cardLabels";
 import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
@@ -27,14 +27,15 @@ import {
 
 export function buildCardHtml(card: Card, context: PrintContext): string {
   const { formatDate } = context.dateFormat;
-  const surgeon = [card.surgeonName ?? NO_SURGEON_LABEL, card.surgeonTitle]
-    .filter(Boolean)
-    .join(", ");
   return renderDocument(
     {
       documentType: "Preference card",
       title: card.procedure,
-      subtitle: joinDetails(surgeon, card.specialty, card.facilityName),
+      subtitle: joinDetails(
+        formatSurgeon(card),
+        card.specialty,
+        card.facilityName,
+      ),
       status: joinDetails(
         `Updated ${formatDate(card.updatedAt)}`,
         card.verifiedAt && `Checked ${formatDate(card.verifiedAt)}`,

@@ -1,13 +1,6 @@
 import { getJobTitle } from "../account/profile";
+import type { CaseMember } from "../cases/caseSchema";
 import type { Team, TeamMember } from "./teamSchema";
-
-export interface Teammate {
-  userId: string;
-  name: string;
-  /** A job title such as "Scrub nurse", or "". */
-  role: string;
-  teamName: string;
-}
 
 export function getMemberName(member: TeamMember): string {
   return member.displayName || "Unnamed member";
@@ -17,16 +10,14 @@ export function getMemberName(member: TeamMember): string {
 export function listTeammates(
   teams: readonly Team[],
   userId: string | undefined,
-): Teammate[] {
-  const teammatesById = new Map<string, Teammate>();
+): CaseMember[] {
+  const teammatesById = new Map<string, CaseMember>();
   for (const team of teams) {
     for (const member of team.members) {
       if (member.userId === userId || member.displayName === "") continue;
       teammatesById.set(member.userId, {
-        userId: member.userId,
         name: member.displayName,
         role: getJobTitle(member.userRole),
-        teamName: team.name,
       });
     }
   }

@@ -1,4 +1,5 @@
-import type { CardContent, CardItem } from "@/lib/cards/cardSchema";
+import { unlinkRenamedItem } from "@/lib/cards/cardForm";
+import type { CardContent } from "@/lib/cards/cardSchema";
 
 import type { PublicEntry } from "./templateDraft";
 import type { TemplateContent } from "./templateSchema";
@@ -27,7 +28,11 @@ export function buildTemplateContent(
       skinPreparation: getText("skinPreparation") || null,
       notes: getText("notes"),
       items: card.items.filter(isIncluded).map((item) => ({
-        ...renameItem(item, getText(item.id, "name")),
+        // A library id can spell out the old name.
+        ...unlinkRenamedItem(
+          { ...item, name: getText(item.id, "name") },
+          item.name,
+        ),
         dose: getText(item.id, "dose") || null,
         note: getText(item.id, "note") || null,
       })),
@@ -36,10 +41,4 @@ export function buildTemplateContent(
         .map(({ id }, order) => ({ id, order, text: getText(id) })),
     },
   };
-}
-
-/** A new name drops the item's references, since a library id can spell out the old name. */
-function renameItem(item: CardItem, name: string): CardItem {
-  if (name === item.name) return item;
-  return { ...item, name, libraryItemId: null, labelSetId: null };
 }

@@ -13,6 +13,7 @@ import {
   type CardItem,
   cardItemSchema,
   type WorkflowStep,
+  workflowStepSchema,
 } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { COMMON_SPECIALTIES } from "@/lib/specialties";
@@ -150,7 +151,7 @@ function buildItemEntry(item: CardItem): TemplateEntry {
 }
 
 function buildStepEntry(step: WorkflowStep, index: number): TemplateEntry {
-  const schema = cardContentSchema.shape.steps.element.shape.text;
+  const schema = workflowStepSchema.shape.text;
   return {
     key: step.id,
     type: "step",

@@ -25,7 +25,7 @@ import { useCardActions } from "@/hooks/useCardActions";
 import { useCardPermissions } from "@/hooks/useCardPermissions";
 import { useNow } from "@/hooks/useNow";
 import { useTeamName } from "@/hooks/useTeamName";
-import { formatLastUpdate, NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
+import { formatLastUpdate, formatSurgeon } from "@/lib/cards/cardLabels";
 import type { Card } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import type { RootScreenProps } from "@/navigation/types";
@@ -49,9 +49,6 @@ function CardDetail({ card }: { card: Card }): ReactElement {
   const { canEdit, readOnlyReason } = useCardPermissions(card);
   const actions = useCardActions(card);
   const cardId = card.id;
-  const surgeon = [card.surgeonName ?? NO_SURGEON_LABEL, card.surgeonTitle]
-    .filter(Boolean)
-    .join(", ");
 
   function openItemMenu(itemId: string): void {
     const item = card.items.find(({ id }) => id === itemId);
@@ -75,7 +72,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
       />
       <CardContentView
         card={card}
-        subtitle={joinDetails(surgeon, formatLastUpdate(card, now))}
+        subtitle={joinDetails(formatSurgeon(card), formatLastUpdate(card, now))}
         badges={
           <>
             {teamName !== undefined && <Badge icon={Users} label={teamName} />}

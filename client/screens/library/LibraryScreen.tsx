@@ -1,20 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { EmptyView } from "@/components/EmptyView";
+import { FilterHeader } from "@/components/FilterHeader";
 import { NoTemplatesView } from "@/components/library/NoTemplatesView";
 import { TemplateList } from "@/components/library/TemplateList";
 import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
-import { SearchField } from "@/components/SearchField";
 import { LIMITS } from "@/lib/limits";
 import { COMMON_SPECIALTIES } from "@/lib/specialties";
-import { spacing } from "@/theme";
 
 const SEARCH_DELAY_MS = 250;
 const SPECIALTY_OPTIONS = [
@@ -49,20 +47,19 @@ export function LibraryScreen(): ReactElement {
           />
         }
       />
-      <View style={styles.filters}>
-        <SearchField
-          label="Search templates"
-          placeholder="Search templates"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      <FilterHeader
+        label="Search templates"
+        placeholder="Search templates"
+        value={searchText}
+        onChangeText={setSearchText}
+      >
         <ChipBar
           label="Specialty filter"
           options={SPECIALTY_OPTIONS}
           value={specialty}
           onChange={setSpecialty}
         />
-      </View>
+      </FilterHeader>
       <TemplateList
         query={{ q: searchQuery, specialty }}
         heading="Most downloaded"
@@ -93,12 +90,3 @@ function NoMatchesView({ onClear }: { onClear: () => void }): ReactElement {
     </EmptyView>
   );
 }
-
-const styles = StyleSheet.create({
-  filters: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.sm,
-  },
-});

@@ -6,8 +6,8 @@ import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { CheckRow } from "@/components/CheckRow";
 import { GroupedList } from "@/components/GroupedList";
-import { NoItemsView } from "@/components/pick-lists/NoItemsView";
-import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { NoItemsScreen } from "@/components/pick-lists/NoItemsScreen";
+import { MissingCaseScreen } from "@/components/schedule/MissingCaseScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { SectionTitle } from "@/components/SectionTitle";
@@ -29,11 +29,11 @@ export function CaseReviewScreen({
 }: RootScreenProps<"CaseReview">): ReactElement {
   const surgicalCase = useCase(route.params.caseId);
   const card = useCard(surgicalCase?.cardId);
-  if (!surgicalCase) return <MissingCaseView />;
+  if (!surgicalCase) return <MissingCaseScreen />;
   const items = listReviewItems(card?.items ?? [], surgicalCase);
   if (items.length === 0) {
     return (
-      <NoItemsView
+      <NoItemsScreen
         screenTitle={TITLE}
         message="This case has no opened items to review."
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { PrintPickListButton } from "@/components/export/PrintPickListButton";
-import { NoItemsView } from "@/components/pick-lists/NoItemsView";
+import { NoItemsScreen } from "@/components/pick-lists/NoItemsScreen";
 import { PickListView } from "@/components/pick-lists/PickListView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -44,7 +44,7 @@ export function DayPickListScreen({
 
   if (lines.length === 0) {
     return (
-      <NoItemsView
+      <NoItemsScreen
         screenTitle={TITLE}
         message="No remaining case on this day has a card with items."
       />

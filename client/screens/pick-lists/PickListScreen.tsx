@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { PrintPickListButton } from "@/components/export/PrintPickListButton";
-import { NoItemsView } from "@/components/pick-lists/NoItemsView";
+import { NoItemsScreen } from "@/components/pick-lists/NoItemsScreen";
 import { PickListView } from "@/components/pick-lists/PickListView";
-import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { MissingCaseScreen } from "@/components/schedule/MissingCaseScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useCard } from "@/hooks/useCard";
@@ -25,10 +25,10 @@ export function PickListScreen({
 }: RootScreenProps<"PickList">): ReactElement {
   const surgicalCase = useCase(route.params.caseId);
   const card = useCard(surgicalCase?.cardId);
-  if (!surgicalCase) return <MissingCaseView />;
+  if (!surgicalCase) return <MissingCaseScreen />;
   if (!card || card.items.length === 0) {
     return (
-      <NoItemsView
+      <NoItemsScreen
         screenTitle={TITLE}
         message="Link a card that has items to get a pick list."
       />

@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import Check from "lucide-react-native/icons/check";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
@@ -13,7 +13,7 @@ import { CaseSummary } from "@/components/case-detail/CaseSummary";
 import { CaseTimeline } from "@/components/case-detail/CaseTimeline";
 import { MilestoneGrid } from "@/components/case-detail/MilestoneGrid";
 import { MilestoneSheet } from "@/components/case-detail/MilestoneSheet";
-import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { MissingCaseScreen } from "@/components/schedule/MissingCaseScreen";
 import { UpNextCard } from "@/components/schedule/UpNextCard";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
@@ -23,7 +23,7 @@ import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
 import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
-import { useServices } from "@/hooks/useServices";
+import { useScreenWakeLock } from "@/hooks/useScreenWakeLock";
 import { useTodayKey } from "@/hooks/useTodayKey";
 import { toDayKey } from "@/lib/cases/calendarDays";
 import { formatRoomAndTime } from "@/lib/cases/caseLabels";
@@ -37,7 +37,7 @@ export function CaseDetailScreen({
   route,
 }: RootScreenProps<"CaseDetail">): ReactElement {
   const surgicalCase = useDeferredWhileCovered(useCase(route.params.caseId));
-  if (!surgicalCase) return <MissingCaseView />;
+  if (!surgicalCase) return <MissingCaseScreen />;
   return <CaseDetail key={surgicalCase.id} surgicalCase={surgicalCase} />;
 }
 
@@ -58,7 +58,7 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
     timeline,
     onEdit: openMilestoneSheet,
   });
-  useScreenWakeLock(status === "in_progress");
+  useScreenWakeLock(useIsFocused() && status === "in_progress");
 
   return (
     <Screen>
@@ -150,15 +150,5 @@ function CaseActionBar({
         />
       )}
     </BottomBar>
-  );
-}
-
-/** Keeps the display on while `isEnabled` and this screen is focused. */
-function useScreenWakeLock(isEnabled: boolean): void {
-  const { screenWakeLock } = useServices();
-  const isHeld = useIsFocused() && isEnabled;
-  useEffect(
-    () => (isHeld ? screenWakeLock.acquire() : undefined),
-    [isHeld, screenWakeLock],
   );
 }

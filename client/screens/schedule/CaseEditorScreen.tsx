@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { CaseForm } from "@/components/case-editor/CaseForm";
-import { MissingCaseView } from "@/components/schedule/MissingCaseView";
+import { MissingCaseScreen } from "@/components/schedule/MissingCaseScreen";
 import { Screen } from "@/components/Screen";
 import { useCard } from "@/hooks/useCard";
 import { useCase } from "@/hooks/useCaseRecords";
@@ -29,7 +29,7 @@ export function CaseEditorScreen(props: Props): ReactElement {
   const draftName = `case-draft.${caseId ?? cardId ?? dayKey ?? "past"}`;
   const storedDraft = useStoredDraft(draftName, caseDraftSchema);
   const surgicalCase = useCase(caseId);
-  if (caseId && !surgicalCase) return <MissingCaseView />;
+  if (caseId && !surgicalCase) return <MissingCaseScreen />;
   if (storedDraft === undefined) return <Screen>{null}</Screen>;
   const hasEdits =
     storedDraft !== null && listEditedFields(storedDraft).length > 0;

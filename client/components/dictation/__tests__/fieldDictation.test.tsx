@@ -5,7 +5,6 @@ import {
   screen,
   waitFor,
 } from "@testing-library/react-native";
-import { AppState } from "react-native";
 
 import { useDictation } from "@/hooks/useDictation";
 import { ServicesContext } from "@/hooks/useServices";
@@ -80,11 +79,10 @@ it("stops when the screen is left", async () => {
 });
 
 it("stops when the app moves to the background", async () => {
-  const dictation = await startNotesDictation();
-  const [, handleAppStateChange] = jest.mocked(AppState.addEventListener).mock
-    .lastCall;
+  const { appState, dictation } = await renderEditor();
+  await pressButton("Dictate General notes");
 
-  act(() => handleAppStateChange("background"));
+  await act(async () => appState.setIsForeground(false));
 
   expect(dictation.getSessionOptions()).toBeNull();
 });

@@ -7,16 +7,16 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 
-interface NoItemsViewProps {
+interface NoItemsScreenProps {
   screenTitle: string;
   message: string;
 }
 
 /** The whole screen for a list whose items went away while it was open. */
-export function NoItemsView({
+export function NoItemsScreen({
   screenTitle,
   message,
-}: NoItemsViewProps): ReactElement {
+}: NoItemsScreenProps): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={screenTitle} />

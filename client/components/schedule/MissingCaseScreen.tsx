@@ -10,7 +10,7 @@ import { SkeletonList } from "@/components/SkeletonList";
 import { useIsLoadingCases } from "@/hooks/useCaseRecords";
 
 /** The whole screen for a route whose case is still loading or no longer exists. */
-export function MissingCaseView(): ReactElement {
+export function MissingCaseScreen(): ReactElement {
   const isLoading = useIsLoadingCases();
   return (
     <Screen>
