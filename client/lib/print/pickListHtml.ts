@@ -1,3 +1,4 @@
+import { compareStartAscending } from "@/lib/cases/caseInterval";
 import type { Case } from "@/lib/cases/caseSchema";
 import { formatOperatingRoom } from "@/lib/cases/operatingRoom";
 import type { DateFormat } from "@/lib/dateFormat";
@@ -5,7 +6,7 @@ import { formatCount } from "@/lib/formatCount";
 import { joinDetails } from "@/lib/joinDetails";
 import type { DayPickLine } from "@/lib/pick-lists/dayPickList";
 import {
-  formatPickProgress,
+  describePickProgress,
   getPickProgress,
   PICK_SECTION_LABELS,
   PICK_SECTIONS,
@@ -37,16 +38,12 @@ export function buildPickListHtml(
   context: PrintContext,
 ): string {
   const { title, subtitle, lines, alertText = null } = pickList;
-  const progress = getPickProgress(lines);
   return renderDocument(
     {
       documentType: "Pick list",
       title,
       subtitle,
-      status: joinDetails(
-        formatPickProgress(progress),
-        progress.missingCount > 0 && `${progress.missingCount} missing`,
-      ),
+      status: describePickProgress(getPickProgress(lines)),
       body: [
         renderAlert(alertText),
         renderCases(getSourceCases(lines), context.dateFormat),
@@ -62,7 +59,7 @@ function getSourceCases(lines: PrintablePickList["lines"]): Case[] {
     "sources" in line ? line.sources : [],
   );
   return [...new Set(sources.map((source) => source.surgicalCase))].sort(
-    (first, second) => Date.parse(first.startAt) - Date.parse(second.startAt),
+    compareStartAscending,
   );
 }
 
@@ -139,11 +136,11 @@ function renderLine(
 
 function renderSources({ sources }: DayPickLine, dateFormat: DateFormat): Html {
   const descriptions = sources.map(({ surgicalCase, line }) => {
-    const status =
-      line.status && html`<span class="muted">${line.status}</span>`;
+    const details = joinDetails(line.item.note, line.status);
     return html`<span class="source"
       >${formatCaseSlot(surgicalCase, dateFormat)}
-      <strong>×${line.quantity}</strong> ${status}</span
+      <strong>×${line.quantity}</strong>
+      <span class="muted">${details}</span></span
     >`;
   });
   return html`<div class="compact">${descriptions}</div>`;

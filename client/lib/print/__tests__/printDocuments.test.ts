@@ -143,6 +143,14 @@ describe("a pick list", () => {
     );
   });
 
+  it("shows each case's note on a day's item", () => {
+    const card = buildCard({ items: [{ ...trocar, note: "Bladeless" }] });
+
+    expect(getBodyText(printDay(card, [{}]))).toContain(
+      "08:00 OR 3 ×2 Bladeless",
+    );
+  });
+
   it("escapes all of its text", () => {
     expectEscaped(
       printDay(buildCard({ items: [MARKUP_ITEM] }), [
