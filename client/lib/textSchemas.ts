@@ -5,12 +5,15 @@ const UNSTORABLE_CODE_UNIT_PATTERN =
   /([\ud800-\udbff][\udc00-\udfff])|[\0\ud800-\udfff]/g;
 
 /** Trimmed text of at most `maxLength` characters, without the code units that the server rejects. */
-export function createTextSchema(maxLength: number): z.ZodString {
+export function createTextSchema(
+  maxLength: number,
+  tooLongMessage = `Use at most ${maxLength} characters.`,
+): z.ZodString {
   return z
     .string()
     .overwrite((text) => text.replace(UNSTORABLE_CODE_UNIT_PATTERN, "$1"))
     .trim()
-    .max(maxLength, `Use at most ${maxLength} characters.`);
+    .max(maxLength, tooLongMessage);
 }
 
 /** Like `createTextSchema`, and blank text fails with `emptyMessage`. */

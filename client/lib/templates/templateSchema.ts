@@ -1,16 +1,13 @@
-import { z } from "zod";
-
 import type { CardContent } from "@/lib/cards/cardSchema";
 import { LIMITS } from "@/lib/limits";
-import { createRequiredTextSchema } from "@/lib/textSchemas";
+import { createRequiredTextSchema, createTextSchema } from "@/lib/textSchemas";
 
 const titleMessage = `Use ${LIMITS.minTemplateTitleLength} to ${LIMITS.maxTemplateTitleLength} characters.`;
 
-export const templateTitleSchema = z
-  .string()
-  .trim()
-  .min(LIMITS.minTemplateTitleLength, titleMessage)
-  .max(LIMITS.maxTemplateTitleLength, titleMessage);
+export const templateTitleSchema = createTextSchema(
+  LIMITS.maxTemplateTitleLength,
+  titleMessage,
+).min(LIMITS.minTemplateTitleLength, titleMessage);
 
 export const templateSpecialtySchema = createRequiredTextSchema(
   LIMITS.shortTextLength,
