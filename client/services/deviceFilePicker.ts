@@ -9,6 +9,7 @@ const SPREADSHEET_MIME_TYPES = [
   "application/csv",
   "application/octet-stream",
   "application/vnd.ms-excel",
+  "application/vnd.ms-excel.sheet.macroenabled.12",
   "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet",
 ];
 

@@ -2,6 +2,7 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 
 import type { Reminder } from "@/lib/cases/reminders";
+import { TaskQueue } from "@/storage/taskQueue";
 
 import type { ReminderPermission, Reminders, Unsubscribe } from "./types";
 
@@ -106,13 +107,11 @@ export function createDeviceReminders(): Reminders {
     }),
   });
 
-  let lastReconciliation = Promise.resolve();
+  // Calls run in order, so that the last list wins.
+  const reconciliations = new TaskQueue();
 
-  // Calls run in order, whether or not the previous one failed, so that the last list wins.
   function replaceAll(reminders: readonly Reminder[]): Promise<void> {
-    const reconcile = () => reconcileNotifications(reminders);
-    lastReconciliation = lastReconciliation.then(reconcile, reconcile);
-    return lastReconciliation;
+    return reconciliations.enqueue(() => reconcileNotifications(reminders));
   }
 
   return { getPermission, requestPermission, replaceAll, subscribeToTaps };

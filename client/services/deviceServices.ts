@@ -28,7 +28,7 @@ export function createDeviceServices({
     billing,
     keyValueStore: deviceKeyValueStore,
     secureStore: deviceSecureStore,
-    connectivity: createDeviceConnectivity(),
+    connectivity: createDeviceConnectivity(deviceAppState),
     appState: deviceAppState,
     haptics: deviceHaptics,
     screenWakeLock: createDeviceScreenWakeLock(),

@@ -1,8 +1,8 @@
 import { format, isValid, parse } from "date-fns";
 import { type ReactElement, useState } from "react";
 
+import { mergePickedDate } from "@/services/date-time-picker/mergePickedDate";
 import { PickerFrame } from "@/services/date-time-picker/PickerFrame";
-import { mergePickedDate } from "@/services/mergePickedDate";
 import type { DateTimePickerProps } from "@/services/types";
 import { radii, spacing, textStyles, useColors } from "@/theme";
 

@@ -2,7 +2,7 @@ import { format, parse } from "date-fns";
 import { type ReactElement, useState } from "react";
 import { Button, TextInput, View } from "react-native";
 
-import { mergePickedDate } from "@/services/mergePickedDate";
+import { mergePickedDate } from "@/services/date-time-picker/mergePickedDate";
 import type { DateTimePickerProps } from "@/services/types";
 
 const INPUT_FORMATS = { date: "yyyy-MM-dd", time: "HH:mm" };

@@ -1,4 +1,10 @@
-import { addEventListener, configure } from "@react-native-community/netinfo";
+import {
+  addEventListener,
+  configure,
+  refresh,
+} from "@react-native-community/netinfo";
+
+import { createFakeAppState } from "@test/fakes/fakeAppState";
 
 import { createDeviceConnectivity } from "../deviceConnectivity";
 
@@ -7,7 +13,7 @@ jest.mock("@react-native-community/netinfo", () =>
 );
 
 it("turns the reachability probe off", () => {
-  createDeviceConnectivity();
+  createDeviceConnectivity(createFakeAppState());
 
   expect(
     jest.mocked(configure).mock.lastCall?.[0].reachabilityShouldRun?.(),
@@ -24,7 +30,17 @@ it.each([
   );
   const listener = jest.fn();
 
-  createDeviceConnectivity().subscribe(listener);
+  createDeviceConnectivity(createFakeAppState()).subscribe(listener);
 
   expect(listener).toHaveBeenCalledWith(expected);
+});
+
+it("reads the network state again when the app resumes", () => {
+  const appState = createFakeAppState();
+  createDeviceConnectivity(appState);
+
+  appState.setIsForeground(false);
+  appState.setIsForeground(true);
+
+  expect(refresh).toHaveBeenCalledTimes(1);
 });

@@ -26,3 +26,18 @@ it("reads a picked file whose provider reports no size", async () => {
   expect(pickedFile).toMatchObject({ name: "cards.csv", byteCount: 3 });
   expect(new TextDecoder().decode(await pickedFile?.readBytes())).toBe("a,b");
 });
+
+it.each([
+  ["xlsx", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"],
+  ["xlsm", "application/vnd.ms-excel.sheet.macroenabled.12"],
+])("offers %s workbooks", async (_extension, mimeType) => {
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: true, assets: null });
+
+  await deviceFilePicker.pickSpreadsheet();
+
+  expect(jest.mocked(getDocumentAsync).mock.lastCall[0].type).toContain(
+    mimeType,
+  );
+});

@@ -2,8 +2,8 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 
 import { getDeviceLocaleSettings } from "../deviceLocaleSettings";
-import { mergePickedDate } from "../mergePickedDate";
 import type { DateTimePickerProps } from "../types";
+import { mergePickedDate } from "./mergePickedDate";
 
 /** Opens the system dialog once: reopening it on a re-render would reset the user's selection. */
 export function AndroidDateTimePicker({

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 
 import { useActiveColorScheme, useColors } from "@/theme";
 
-import { mergePickedDate } from "../mergePickedDate";
 import type { DateTimePickerProps } from "../types";
+import { mergePickedDate } from "./mergePickedDate";
 import { PickerFrame } from "./PickerFrame";
 
 export function IosDateTimePicker({

@@ -12,8 +12,11 @@ import type {
 
 /** Before iOS 18, a continuous task reports no final result until it is stopped. */
 const PHRASE_TIMEOUT_MS = 1500;
-/** Android can leave `stop` unanswered when it has heard no speech. */
-const STOP_TIMEOUT_MS = 1000;
+/**
+ * The `end` event can be missing: on Android after `stop` when no speech was heard, and on iOS
+ * after the error of a recognizer that failed to initialize.
+ */
+const END_TIMEOUT_MS = 1000;
 
 const ERROR_REASONS: Partial<
   Record<ExpoSpeechRecognitionErrorCode, DictationErrorReason>
@@ -31,7 +34,8 @@ const ERROR_REASONS: Partial<
 export class RecognitionTask {
   private interimText = "";
   private lastFinalText = "";
-  private isStopping = false;
+  private errorReason: DictationErrorReason | null = null;
+  private isEnding = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly listener: DictationListener) {}
@@ -42,13 +46,10 @@ export class RecognitionTask {
     options: DictationOptions,
   ): Promise<DictationErrorReason | null> {
     const recognizer = ExpoSpeechRecognitionModule;
-    let errorReason: DictationErrorReason | null = null;
     const subscriptions = [
       recognizer.addListener("start", () => this.listener({ type: "start" })),
       recognizer.addListener("result", (event) => this.handleResult(event)),
-      recognizer.addListener("error", ({ error }) => {
-        if (!this.isStopping) errorReason = ERROR_REASONS[error] ?? "failed";
-      }),
+      recognizer.addListener("error", ({ error }) => this.handleError(error)),
     ];
     try {
       await new Promise((resolve) => {
@@ -69,28 +70,38 @@ export class RecognitionTask {
       subscriptions.forEach((subscription) => subscription.remove());
     }
     this.reportText(this.interimText, true);
-    return errorReason;
+    return this.errorReason;
   }
 
   stopRecognition(): void {
-    if (this.isStopping) return;
-    this.isStopping = true;
+    if (this.isEnding) return;
+    this.startEndTimeout();
+    ExpoSpeechRecognitionModule.stop();
+  }
+
+  private handleError(code: ExpoSpeechRecognitionErrorCode): void {
+    if (this.isEnding) return;
+    this.errorReason = ERROR_REASONS[code] ?? "failed";
+    this.startEndTimeout();
+  }
+
+  private startEndTimeout(): void {
+    this.isEnding = true;
     clearTimeout(this.timer);
     this.timer = setTimeout(
       () => ExpoSpeechRecognitionModule.abort(),
-      STOP_TIMEOUT_MS,
+      END_TIMEOUT_MS,
     );
-    ExpoSpeechRecognitionModule.stop();
   }
 
   private handleResult(event: ExpoSpeechRecognitionResultEvent): void {
     const text = event.results[0]?.transcript.trim() || this.interimText;
     // iOS 18 marks a result as final at a pause, and sends the task's own final result on `stop`.
     const isRepeated =
-      this.isStopping && this.interimText === "" && text === this.lastFinalText;
+      this.isEnding && this.interimText === "" && text === this.lastFinalText;
     if (isRepeated) return;
 
-    if (!this.isStopping) {
+    if (!this.isEnding) {
       clearTimeout(this.timer);
       if (!event.isFinal) {
         this.timer = setTimeout(

@@ -242,6 +242,19 @@ it("aborts a recognizer that does not answer stop", async () => {
   expect(recognizer.abort).toHaveBeenCalledTimes(1);
 });
 
+it("ends the session after an error that has no end event", async () => {
+  const { events } = await startSession();
+  recognizer.abort.mockImplementation(() => {
+    DeviceEventEmitter.emit("error", { error: "aborted" });
+    DeviceEventEmitter.emit("end");
+  });
+
+  await emitNativeEvent("error", { error: "not-allowed" });
+  await jest.advanceTimersByTimeAsync(1000);
+
+  expect(events).toEqual([{ type: "end", errorReason: "permission-denied" }]);
+});
+
 it("delivers a late result to the session that heard it", async () => {
   const first = await startSession();
   const second = await startSession({ dictation: first.dictation });

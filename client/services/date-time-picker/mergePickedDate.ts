@@ -1,6 +1,6 @@
 import { set } from "date-fns/set";
 
-import type { DateTimePickerProps } from "./types";
+import type { DateTimePickerProps } from "../types";
 
 /** Returns `value` with only the part that `mode` edits, the local day or the time, taken from `picked`. */
 export function mergePickedDate(
