@@ -1,17 +1,13 @@
-import { screen } from "@testing-library/react-native";
-
 import type { TeamRole } from "@/lib/teams/teamRoles";
 import type { Team } from "@/lib/teams/teamSchema";
 
 import { buildMembership, buildTeam } from "./factories/teams";
 import type { FakeApi } from "./fakes/fakeApi";
-import { pressButton } from "./interactions";
-import { renderApp } from "./renderApp";
-
-type RenderOptions = Parameters<typeof renderApp>[0];
+import { pressButton, selectTab } from "./interactions";
+import { renderApp, type RenderAppOptions } from "./renderApp";
 
 /** Renders the app with a `Billing` whose purchases also reach the fake server. */
-export async function renderAppWithBilling(options?: RenderOptions) {
+export async function renderAppWithBilling(options?: RenderAppOptions) {
   const device = await renderApp(options);
   device.services.billing.onPurchase = (plan) => {
     device.api.user = { ...device.api.user, plan, planExpiresAt: null };
@@ -21,14 +17,14 @@ export async function renderAppWithBilling(options?: RenderOptions) {
   return device;
 }
 
-export async function renderAccount(options?: RenderOptions) {
+export async function renderAccount(options?: RenderAppOptions) {
   const device = await renderAppWithBilling(options);
-  await device.user.press(screen.getByRole("tab", { name: "Account" }));
+  await selectTab("Account");
   return device;
 }
 
 /** Opens the detail screen of a team in which the user has `role`. */
-export async function renderTeam(role: TeamRole, options?: RenderOptions) {
+export async function renderTeam(role: TeamRole, options?: RenderAppOptions) {
   const device = await renderAccount({
     user: { plan: "premium" },
     memberships: [buildMembership(role)],
@@ -55,11 +51,4 @@ export function setTeamRoute(
     setServerTeams(api, storedTeam ? [storedTeam] : []);
     return storedTeam ? { data: storedTeam } : { status: 204 };
   });
-}
-
-/** Returns the bodies of the requests that `route` received. */
-export function getRequestBodies(api: FakeApi, route: string) {
-  return api.requests
-    .filter((request) => request.route === route)
-    .map(({ body }) => body);
 }

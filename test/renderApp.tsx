@@ -16,7 +16,7 @@ import {
 } from "./fakes/fakeApi";
 import { createFakeServices, type FakeServices } from "./fakes/fakeServices";
 
-interface RenderAppOptions extends FakeApiOptions {
+export interface RenderAppOptions extends FakeApiOptions {
   services?: Partial<FakeServices>;
 }
 

@@ -37,6 +37,8 @@ export interface FakeApi {
   isOffline: boolean;
   /** Scripts `route`, such as "GET /teams". A path segment of "*" matches any value. */
   setRoute(route: string, response: FakeHandler | FakeResponse): void;
+  /** Returns the bodies of the requests that matched `route`. */
+  listRequestBodies(route: string): FakeRequest["body"][];
 }
 
 /** Serves sign-in, the account and sync for one user. Other routes answer 404 until they are scripted. */
@@ -54,11 +56,15 @@ export function createFakeApi({
     isOffline: false,
     setRoute(route, response) {
       routes.unshift({
-        pattern: new RegExp(`^${route.replaceAll("*", "[^/]+")}$`),
+        pattern: toRoutePattern(route),
         handleRequest:
           typeof response === "function" ? response : () => response,
       });
     },
+    listRequestBodies: (route) =>
+      api.requests
+        .filter((request) => toRoutePattern(route).test(request.route))
+        .map(({ body }) => body),
     httpAdapter: createFakeHttpAdapter((request) => {
       if (api.isOffline) return NETWORK_FAILURE;
       api.requests.push(request);
@@ -89,6 +95,10 @@ export async function storeSignedInState(
   });
   await writeTokens(services, { userId: user.id, ...TOKENS });
   await writeAccount(services, { user, memberships });
+}
+
+function toRoutePattern(route: string): RegExp {
+  return new RegExp(`^${route.replaceAll("*", "[^/]+")}$`);
 }
 
 function addAccountRoutes(api: FakeApi): void {

@@ -1,4 +1,4 @@
-import { buildCard } from "@test/factories/cards";
+import { buildCard, toCardMap } from "@test/factories/cards";
 import { startStores } from "@test/startStores";
 
 import {
@@ -13,10 +13,6 @@ function buildEdit(version, updatedById) {
   return { ...seenCard, version, updatedById, music: "Opera" };
 }
 
-function toCardMap(card) {
-  return new Map([[card.id, card]]);
-}
-
 async function startWithSeenCard() {
   const { api } = await startStores();
   await loadSeenVersions();
@@ -29,8 +25,8 @@ it("reports a teammate's update after the user's own bulk edit", async () => {
   const ownEdit = buildEdit(3, userId);
 
   await preserveUnseenUpdates(
-    toCardMap(buildEdit(2, "teammate-id")),
-    toCardMap(ownEdit),
+    toCardMap([buildEdit(2, "teammate-id")]),
+    toCardMap([ownEdit]),
   );
 
   expect(await markCardSeen(ownEdit)).toMatchObject({ music: "Jazz" });
@@ -40,7 +36,7 @@ it("reports no update for the user's own bulk edit alone", async () => {
   const { userId } = await startWithSeenCard();
   const ownEdit = buildEdit(2, userId);
 
-  await preserveUnseenUpdates(toCardMap(seenCard), toCardMap(ownEdit));
+  await preserveUnseenUpdates(toCardMap([seenCard]), toCardMap([ownEdit]));
 
   expect(await markCardSeen(ownEdit)).toBeNull();
 });

@@ -1,8 +1,8 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { waitFor } from "@testing-library/react-native";
 
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCase, buildCompletedCase } from "@test/factories/cases";
-import { pressButton } from "@test/interactions";
+import { pressButton, selectTab } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 
 const card = buildCard({
@@ -41,8 +41,8 @@ it("prints the day's pick list", async () => {
   const cases = [
     buildCase({ cardId: card.id, startAt: new Date().toISOString() }),
   ];
-  const { services, user } = await renderApp({ cards: [card], cases });
-  await user.press(screen.getByRole("tab", { name: "Schedule" }));
+  const { services } = await renderApp({ cards: [card], cases });
+  await selectTab("Schedule");
   await pressButton("Day pick list");
 
   await pressButton("Print or share");
@@ -60,8 +60,8 @@ it("exports the case log as CSV", async () => {
       startAt: new Date().toISOString(),
     }),
   ];
-  const { services, user } = await renderApp({ cases });
-  await user.press(screen.getByRole("tab", { name: "Schedule" }));
+  const { services } = await renderApp({ cases });
+  await selectTab("Schedule");
   await pressButton("Case log");
 
   await pressButton("Print or export");

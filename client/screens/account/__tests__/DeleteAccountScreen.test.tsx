@@ -5,7 +5,7 @@ import { buildCard, TEST_USER_ID } from "@test/factories/cards";
 import { buildCase } from "@test/factories/cases";
 import { TEAMMATE_ID } from "@test/factories/teams";
 import { pressButton } from "@test/interactions";
-import { getRequestBodies, renderAccount } from "@test/renderAccount";
+import { renderAccount } from "@test/renderAccount";
 
 async function renderConfirmation() {
   const device = await renderAccount({
@@ -44,7 +44,7 @@ it("deletes the account and clears the phone", async () => {
   await pressButton("Delete everything");
 
   await screen.findByRole("button", { name: "Email me a code" });
-  expect(getRequestBodies(api, "DELETE /account")).toHaveLength(1);
+  expect(api.listRequestBodies("DELETE /account")).toHaveLength(1);
   expect((await services.keyValueStore.getAllKeys()).join()).not.toContain(
     TEST_USER_ID,
   );
@@ -56,7 +56,7 @@ it("deletes nothing when the user keeps the account", async () => {
 
   await pressButton("Keep my account");
 
-  expect(getRequestBodies(api, "DELETE /account")).toHaveLength(0);
+  expect(api.listRequestBodies("DELETE /account")).toHaveLength(0);
 });
 
 it("keeps the local records when the server cannot be reached", async () => {

@@ -1,5 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
+import { syncNow } from "@/stores/syncStore";
+import { buildCase } from "@test/factories/cases";
 import { pressButton } from "@test/interactions";
 import { renderAccount } from "@test/renderAccount";
 
@@ -74,4 +76,34 @@ it("does not restore a plan that only Billing reports", async () => {
   await pressButton("Restore purchases");
 
   expect(await screen.findByText(/No active plan was found/)).toBeOnTheScreen();
+});
+
+describe("a reminder tapped during an upgrade", () => {
+  async function grantPlanWhileCaseIsOpen() {
+    const surgicalCase = buildCase({ procedure: "Appendectomy" });
+    const { api, services } = await renderAccount({ cases: [surgicalCase] });
+    await pressButton("Teams");
+    await pressButton("Join a team");
+    await screen.findByText("Scrubset Premium");
+
+    await act(async () => services.reminders.emitTap(surgicalCase.id));
+    api.user = { ...api.user, plan: "premium" };
+    await act(syncNow);
+  }
+
+  it("keeps its case open when the plan arrives", async () => {
+    await grantPlanWhileCaseIsOpen();
+
+    expect(
+      screen.getByRole("heading", { name: "Appendectomy" }),
+    ).toBeOnTheScreen();
+  });
+
+  it("continues the paid action once its case is closed", async () => {
+    await grantPlanWhileCaseIsOpen();
+
+    await pressButton("Back");
+
+    expect(await screen.findByLabelText("Invite code")).toBeOnTheScreen();
+  });
 });

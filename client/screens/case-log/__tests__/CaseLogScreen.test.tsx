@@ -1,19 +1,19 @@
 import { screen } from "@testing-library/react-native";
 
 import { useRecordStore } from "@/stores/recordStore";
-import {
-  findButton,
-  getStoredCases,
-  renderSchedule,
-  selectOption,
-} from "@test/caseScreens";
+import { getStoredCases, renderSchedule } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import {
   buildCompletedCase,
   buildMilestone,
   buildRoomMilestones,
 } from "@test/factories/cases";
-import { fillField, pressButton } from "@test/interactions";
+import {
+  fillField,
+  findButton,
+  pressButton,
+  selectOption,
+} from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { setUpTimeZone } from "@test/timeZone";
 

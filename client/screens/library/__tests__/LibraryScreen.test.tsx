@@ -9,14 +9,9 @@ import {
   buildErrorResponse,
   NETWORK_FAILURE,
 } from "@test/fakes/fakeHttpAdapter";
-import { fillField, pressButton } from "@test/interactions";
+import { fillField, pressButton, selectTab } from "@test/interactions";
+import { buildPageResponse, serveTemplates } from "@test/libraryRoutes";
 import { renderApp } from "@test/renderApp";
-
-import {
-  buildPageResponse,
-  openLibraryTab,
-  serveTemplates,
-} from "./libraryHelpers";
 
 const appendectomy = buildTemplate({
   title: "Appendectomy",
@@ -33,7 +28,7 @@ const hipArthroplasty = buildTemplate({
 async function renderLibrary(templates = [appendectomy, hipArthroplasty]) {
   const app = await renderApp();
   serveTemplates(app.api, templates);
-  await openLibraryTab();
+  await selectTab("Library");
   return app;
 }
 
@@ -44,7 +39,7 @@ async function renderPagedLibrary(secondPageResponses) {
       ? secondPageResponses.shift()
       : buildPageResponse([appendectomy], "312.1"),
   );
-  await openLibraryTab();
+  await selectTab("Library");
 }
 
 it("lists a template with its size and download count", async () => {
@@ -121,7 +116,7 @@ it("retries a page that failed to load", async () => {
 it("retries after a server error", async () => {
   const { api } = await renderApp();
   api.setRoute("GET /templates", buildErrorResponse(500, "internal_error"));
-  await openLibraryTab();
+  await selectTab("Library");
   await screen.findByText("Couldn’t load templates");
   serveTemplates(api, [appendectomy]);
 
@@ -138,7 +133,7 @@ it("loads by itself when the connection returns", async () => {
   };
   serveTemplates(api, [appendectomy]);
   await setIsOnline(false);
-  await openLibraryTab();
+  await selectTab("Library");
   await screen.findByText("You’re offline");
 
   await setIsOnline(true);

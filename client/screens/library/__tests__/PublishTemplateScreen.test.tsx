@@ -6,9 +6,8 @@ import { buildCard, buildCardItem, buildSteps } from "@test/factories/cards";
 import { buildTemplate } from "@test/factories/templates";
 import { NETWORK_FAILURE } from "@test/fakes/fakeHttpAdapter";
 import { fillField, pressButton } from "@test/interactions";
+import { serveTemplates } from "@test/libraryRoutes";
 import { renderApp } from "@test/renderApp";
-
-import { listRequestBodies, serveTemplates } from "./libraryHelpers";
 
 const namedContent = {
   items: [buildCardItem({ kind: "instrument", name: "Kelly clamp" })],
@@ -42,7 +41,7 @@ async function renderPublishScreen(overrides = {}) {
 async function publishTemplate(api) {
   await pressButton("Publish");
   await screen.findByRole("button", { name: "Withdraw from library" });
-  return listRequestBodies(api, /^POST \/templates$/).at(-1);
+  return api.listRequestBodies("POST /templates").at(-1);
 }
 
 it("sends nothing until every name match is decided", async () => {
@@ -51,7 +50,7 @@ it("sends nothing until every name match is decided", async () => {
   await pressButton("Publish");
 
   expect(await screen.findByText(/Choose Replace or Keep/)).toBeOnTheScreen();
-  expect(listRequestBodies(api, /templates/)).toEqual([]);
+  expect(api.listRequestBodies("POST /templates")).toEqual([]);
 });
 
 it("keeps an instrument's name and replaces the remaining matches", async () => {
@@ -182,7 +181,7 @@ it("repeats the same request after a failure", async () => {
 
   const secondBody = await publishTemplate(api);
 
-  expect(listRequestBodies(api, /^POST \/templates$/)).toEqual([
+  expect(api.listRequestBodies("POST /templates")).toEqual([
     secondBody,
     secondBody,
   ]);

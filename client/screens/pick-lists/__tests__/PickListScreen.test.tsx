@@ -7,16 +7,14 @@ import {
 
 import { syncNow } from "@/stores/syncStore";
 import {
-  findButton,
   getStoredCases,
   renderCaseDetail,
   renderSchedule,
-  selectOption,
 } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCase } from "@test/factories/cases";
-import { pressButton } from "@test/interactions";
+import { findButton, pressButton, selectOption } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 

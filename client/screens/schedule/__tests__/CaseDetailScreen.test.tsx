@@ -1,7 +1,6 @@
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import {
-  findButton,
   getStoredCases,
   renderCaseDetail,
   selectCaseAction,
@@ -13,7 +12,7 @@ import {
   buildCompletedCase,
   buildRoomMilestones,
 } from "@test/factories/cases";
-import { pressButton } from "@test/interactions";
+import { findButton, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 

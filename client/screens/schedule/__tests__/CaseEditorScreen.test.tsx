@@ -2,12 +2,10 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { syncNow } from "@/stores/syncStore";
 import {
-  findButton,
   getStoredCases,
   renderCaseDetail,
   renderSchedule,
   selectCaseAction,
-  selectOption,
 } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCard } from "@test/factories/cards";
@@ -17,7 +15,13 @@ import {
   buildRoomMilestones,
 } from "@test/factories/cases";
 import { buildMembership, buildTeam } from "@test/factories/teams";
-import { fillField, pressButton } from "@test/interactions";
+import {
+  fillField,
+  findButton,
+  pressButton,
+  selectOption,
+  selectTab,
+} from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { setServerTeams } from "@test/renderAccount";
 import { restartApp } from "@test/renderApp";
@@ -191,7 +195,7 @@ it("asks before discarding changes", async () => {
 });
 
 it("restores the draft after a restart", async () => {
-  const { services, user } = await renderNewCase();
+  const { services } = await renderNewCase();
   await fillRequiredFields();
   await waitFor(() =>
     expect([...services.keyValueStore.values.values()].join()).toContain(
@@ -200,7 +204,7 @@ it("restores the draft after a restart", async () => {
   );
 
   await restartApp(services);
-  await user.press(screen.getByRole("tab", { name: "Schedule" }));
+  await selectTab("Schedule");
   await pressButton("New case");
 
   expect(await screen.findByText("Draft restored")).toBeOnTheScreen();

@@ -2,16 +2,11 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { signOut } from "@/stores/sessionStore";
 import { syncNow } from "@/stores/syncStore";
-import {
-  findButton,
-  renderCaseDetail,
-  selectCaseAction,
-  selectOption,
-} from "@test/caseScreens";
+import { renderCaseDetail, selectCaseAction } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase } from "@test/factories/cases";
 import type { FakeServices } from "@test/fakes/fakeServices";
-import { pressButton } from "@test/interactions";
+import { findButton, pressButton, selectOption } from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";

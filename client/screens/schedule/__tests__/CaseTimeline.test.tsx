@@ -2,14 +2,10 @@ import { act, screen } from "@testing-library/react-native";
 
 import type { MilestoneType } from "@/lib/cases/caseSchema";
 import { syncNow } from "@/stores/syncStore";
-import {
-  findButton,
-  getStoredCases,
-  renderCaseDetail,
-} from "@test/caseScreens";
+import { getStoredCases, renderCaseDetail } from "@test/caseScreens";
 import { setClock, setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { pressButton } from "@test/interactions";
+import { findButton, pressButton } from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 

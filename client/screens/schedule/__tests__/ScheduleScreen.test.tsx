@@ -1,10 +1,10 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { useSyncStore } from "@/stores/syncStore";
-import { findButton, renderSchedule, selectOption } from "@test/caseScreens";
+import { renderSchedule } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { pressButton } from "@test/interactions";
+import { findButton, pressButton, selectOption } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 

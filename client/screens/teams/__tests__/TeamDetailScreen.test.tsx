@@ -9,12 +9,7 @@ import {
   TEST_TEAM_ID,
 } from "@test/factories/teams";
 import { fillField, pressButton } from "@test/interactions";
-import {
-  getRequestBodies,
-  renderTeam,
-  setServerTeams,
-  setTeamRoute,
-} from "@test/renderAccount";
+import { renderTeam, setServerTeams, setTeamRoute } from "@test/renderAccount";
 
 const TEAM_PATH = `/teams/${TEST_TEAM_ID}`;
 const TEAMMATE_PATH = `${TEAM_PATH}/members/${TEAMMATE_ID}`;
@@ -74,7 +69,7 @@ describe("the owner", () => {
     expect(
       await screen.findByRole("heading", { name: "Ortho team" }),
     ).toBeOnTheScreen();
-    expect(getRequestBodies(api, `PATCH ${TEAM_PATH}`)).toEqual([
+    expect(api.listRequestBodies(`PATCH ${TEAM_PATH}`)).toEqual([
       { name: "Ortho team" },
     ]);
   });
@@ -91,7 +86,7 @@ describe("the owner", () => {
     await pressButton("Editor");
 
     expect(await screen.findByText("Editor · Scrub nurse")).toBeOnTheScreen();
-    expect(getRequestBodies(api, `PATCH ${TEAMMATE_PATH}`)).toEqual([
+    expect(api.listRequestBodies(`PATCH ${TEAMMATE_PATH}`)).toEqual([
       { role: "editor" },
     ]);
   });

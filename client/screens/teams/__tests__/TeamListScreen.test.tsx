@@ -5,9 +5,8 @@ import {
   buildErrorResponse,
   NETWORK_FAILURE,
 } from "@test/fakes/fakeHttpAdapter";
-import { fillField, pressButton } from "@test/interactions";
+import { fillField, pressButton, selectTab } from "@test/interactions";
 import {
-  getRequestBodies,
   renderAccount,
   renderTeam,
   setServerTeams,
@@ -58,11 +57,11 @@ it("retries a failed load", async () => {
 });
 
 it("shows the stored teams after an offline restart", async () => {
-  const { api, services, user } = await renderTeam("owner");
+  const { api, services } = await renderTeam("owner");
   api.isOffline = true;
   await restartApp(services);
 
-  await user.press(screen.getByRole("tab", { name: "Account" }));
+  await selectTab("Account");
   await pressButton(/^Teams/);
 
   expect(await screen.findByText("Owner · 2 members")).toBeOnTheScreen();
@@ -77,7 +76,7 @@ describe("creating", () => {
     await pressButton("Create team");
 
     expect(await screen.findByText(/Enter your name/)).toBeOnTheScreen();
-    expect(getRequestBodies(api, "POST /teams")).toEqual([]);
+    expect(api.listRequestBodies("POST /teams")).toEqual([]);
   });
 
   it("retries with the same id after a lost response", async () => {
@@ -91,7 +90,7 @@ describe("creating", () => {
     await pressButton("Create team");
 
     await screen.findByText("ACDE 3479");
-    const [firstBody, secondBody] = getRequestBodies(api, "POST /teams");
+    const [firstBody, secondBody] = api.listRequestBodies("POST /teams");
     expect(secondBody).toEqual(firstBody);
   });
 
@@ -120,7 +119,7 @@ describe("joining", () => {
     await pressButton("Join team");
 
     await screen.findByRole("heading", { name: "Main OR team" });
-    expect(getRequestBodies(api, "POST /teams/join")).toEqual([
+    expect(api.listRequestBodies("POST /teams/join")).toEqual([
       { inviteCode: "ACDE3479" },
     ]);
     expect(api.user.displayName).toBe("Sam Lee");

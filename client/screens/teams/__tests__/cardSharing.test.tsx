@@ -10,11 +10,7 @@ import {
   TEST_TEAM_ID,
 } from "@test/factories/teams";
 import { fillField, pressButton } from "@test/interactions";
-import {
-  getRequestBodies,
-  renderAppWithBilling,
-  setTeamRoute,
-} from "@test/renderAccount";
+import { renderAppWithBilling, setTeamRoute } from "@test/renderAccount";
 
 const card = buildCard();
 const sharedCard = { ...card, teamId: TEST_TEAM_ID };
@@ -60,7 +56,7 @@ it("continues through the upgrade and a new team to a shared card", async () => 
   await pressButton("Create team");
 
   expect(await screen.findByText("1 shared card")).toBeOnTheScreen();
-  expect(getStoredTeamId()).toBe(getRequestBodies(api, "POST /teams")[0].id);
+  expect(getStoredTeamId()).toBe(api.listRequestBodies("POST /teams")[0].id);
 });
 
 it("shares with an existing team while offline", async () => {

@@ -1,7 +1,4 @@
-import { screen, userEvent } from "@testing-library/react-native";
-
-import { buildErrorResponse } from "@test/fakes/fakeHttpAdapter";
-import { pressButton } from "@test/interactions";
+import { buildErrorResponse } from "./fakes/fakeHttpAdapter";
 
 /** Serves `templates` as one page. Later changes to the array are served too. */
 export function serveTemplates(api, templates) {
@@ -24,22 +21,4 @@ export function serveTemplates(api, templates) {
 
 export function buildPageResponse(templates, cursor = null) {
   return { data: { templates, cursor, hasMore: cursor !== null } };
-}
-
-export function listRequestBodies(api, routePattern) {
-  return api.requests
-    .filter(({ route }) => routePattern.test(route))
-    .map(({ body }) => body);
-}
-
-export async function openLibraryTab() {
-  await userEvent.press(screen.getByRole("tab", { name: "Library" }));
-}
-
-export async function upgradeToPremium({ api, services }) {
-  services.billing.onPurchase = () => {
-    api.user = { ...api.user, plan: "premium" };
-    return "purchased";
-  };
-  await pressButton("Upgrade to Premium");
 }
