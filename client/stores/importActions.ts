@@ -35,21 +35,20 @@ export async function saveImportedCards(
   checkpoint: Checkpoint,
 ): Promise<void> {
   const storedCards = useRecordStore.getState().cards;
-  const writes = cards
-    .filter((card) => !storedCards.has(card.id))
-    .map(({ id, content }): RecordWrite => ({
-      type: "card",
-      id,
-      create: buildCardData(content),
-    }));
+  const newCards = cards.filter((card) => !storedCards.has(card.id));
   const { engine, scheduler } = getAccountRuntime();
   try {
-    for (let start = 0; start < writes.length; start += SAVE_BATCH_SIZE) {
-      await checkpoint(start / writes.length);
-      await engine.writeRecords(writes.slice(start, start + SAVE_BATCH_SIZE));
+    for (let start = 0; start < newCards.length; start += SAVE_BATCH_SIZE) {
+      await checkpoint(start / newCards.length);
+      const batch = newCards.slice(start, start + SAVE_BATCH_SIZE);
+      await engine.writeRecords(batch.map(buildCardWrite));
     }
   } finally {
     // A sync rewrites each card three times, which the remaining batches would wait behind.
     void scheduler.requestSync();
   }
+}
+
+function buildCardWrite({ id, content }: PreviewCard): RecordWrite {
+  return { type: "card", id, create: buildCardData(content) };
 }

@@ -5,8 +5,9 @@ import type { Checkpoint } from "@/lib/checkpoint";
 
 import { SPREADSHEET_LIMITS, SpreadsheetError } from "./spreadsheetError";
 
-// Worksheet XML inflates about tenfold, which keeps the work per chunk within a frame.
 const CHUNK_BYTE_COUNT = 4 * 1024;
+// Repetitive XML inflates up to a thousandfold, so an inflated chunk is parsed in slices.
+const SLICE_BYTE_COUNT = 32 * 1024;
 const DEFLATE_METHOD = 8;
 
 export type XmlAttributes = Partial<Record<string, string>>;
@@ -61,23 +62,36 @@ export class XmlArchive {
     if (!entry) throw new Error(`The archive has no entry at path "${path}".`);
     const parser = createXmlParser(handlers);
     const decoder = new TextDecoder("utf-8", { fatal: true });
-    const parseBytes = (bytes: Uint8Array) => {
+    for (const { bytes, fraction } of inflateEntry(entry)) {
       this.inflatedByteCount += bytes.length;
       if (this.inflatedByteCount > SPREADSHEET_LIMITS.inflatedByteCount) {
         throw new SpreadsheetError("tooLargeInflated");
       }
       parser.write(decoder.decode(bytes, { stream: true }));
-    };
-    const inflate = new Inflate(parseBytes);
-    for (const [index, chunk] of entry.chunks.entries()) {
-      if (entry.isDeflated) {
-        inflate.push(chunk, index === entry.chunks.length - 1);
-      } else {
-        parseBytes(chunk);
-      }
-      await checkpoint(index / entry.chunks.length);
+      await checkpoint(fraction);
     }
     parser.close();
+  }
+}
+
+/** Yields the content of `entry` in slices, each with the fraction of the entry that precedes it. */
+function* inflateEntry({
+  isDeflated,
+  chunks,
+}: ArchiveEntry): Generator<{ bytes: Uint8Array; fraction: number }> {
+  const slices: Uint8Array[] = [];
+  const addSlices = (bytes: Uint8Array) => {
+    for (let start = 0; start < bytes.length; start += SLICE_BYTE_COUNT) {
+      slices.push(bytes.subarray(start, start + SLICE_BYTE_COUNT));
+    }
+  };
+  const inflate = new Inflate(addSlices);
+  for (const [index, chunk] of chunks.entries()) {
+    if (isDeflated) inflate.push(chunk, index === chunks.length - 1);
+    else addSlices(chunk);
+    for (const bytes of slices.splice(0)) {
+      yield { bytes, fraction: index / chunks.length };
+    }
   }
 }
 

@@ -24,7 +24,9 @@ export function ImportExportScreen({
   const cards = useRecordStore((state) => state.cards);
   const cases = useRecordStore((state) => state.cases);
   const hasLoadedCases = useRecordStore((state) => state.hasLoadedCases);
-  const activeCards = listActiveCards(cards);
+  const cardCount = [...cards.values()].filter(
+    (card) => card.deletedAt === null,
+  ).length;
   const loggedCaseCount = [...cases.values()].filter(isLoggedCase).length;
 
   return (
@@ -46,9 +48,9 @@ export function ImportExportScreen({
           <ExportRow
             icon={Layers}
             title="Export cards"
-            count={activeCards.length}
+            count={cardCount}
             noun="card"
-            onExport={() => shareCardsCsv(activeCards)}
+            onExport={() => shareCardsCsv(listActiveCards(cards))}
           />
           <ExportRow
             icon={ClipboardList}
