@@ -47,7 +47,7 @@ export async function readImportText(
 ): Promise<Sheet[]> {
   assertSizeWithinLimit(text.length);
   // The server cannot store NUL, and no text file in UTF-8 has one.
-  if (text.includes("\0")) throw new SpreadsheetError("invalidEncoding");
+  if (text.includes("\0")) throw new SpreadsheetError("nulCharacter");
   return readDelimitedText(text, detectDelimiter(text), checkpoint);
 }
 

@@ -24,6 +24,7 @@ import {
 } from "./sheetTables";
 
 const TOTAL_LABEL_PATTERN = /^(grand |sub)?totals?( items)?:?$/i;
+const TOTAL_VALUE_PATTERN = /^([\d\s.,$€£%]+$|=)/;
 const UNKNOWN_LABEL_REASON = "isn’t one of a card’s fields.";
 
 /**
@@ -157,6 +158,6 @@ function isTotalRow(cells: readonly string[]): boolean {
   const [label = "", ...totals] = cells.filter(Boolean);
   return (
     TOTAL_LABEL_PATTERN.test(label) &&
-    totals.every((total) => /^[\d\s.,$€£%]+$/.test(total))
+    totals.every((total) => TOTAL_VALUE_PATTERN.test(total))
   );
 }

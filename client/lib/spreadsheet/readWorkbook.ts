@@ -67,6 +67,9 @@ function createWorksheetHandlers(
       inlineString.handleCloseTag(name, text);
       if (name === "is") {
         cells[columnIndex] = inlineString.takeString();
+      } else if (name === "f" && cellAttributes.t !== "str") {
+        // A generated workbook may store no result. Its formula must not pass for an empty cell.
+        cells[columnIndex] = `=${text}`;
       } else if (name === "v" && text !== "") {
         cells[columnIndex] = formatCellValue(text, cellAttributes, parts);
       } else if (name === "row") {

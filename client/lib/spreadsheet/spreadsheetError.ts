@@ -23,6 +23,8 @@ const MESSAGES = {
     "This kind of file can’t be imported. Save it as an Excel workbook (.xlsx) or as CSV, or copy its rows and paste them.",
   invalidEncoding:
     "This file isn’t UTF-8 text, so characters such as µ or é would come out wrong. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).",
+  nulCharacter:
+    "This text has hidden NUL characters, as a UTF-16 or damaged file does. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).",
   invalidQuotes:
     "A cell starts with a quotation mark but doesn’t end with one. Remove the mark and try again.",
   invalidWorkbook:

@@ -60,6 +60,7 @@ it.each([
   ["an empty first column", CLEAN_CSV.replace(/^/gm, ",")],
   ["a repeated header", [HEADER, FIRST_ROW, HEADER, OTHER_ROWS].join("\n")],
   ["a total row", `${CLEAN_CSV},,Total,14,,`],
+  ["a total that is a formula", `${CLEAN_CSV},,Total,=SUM(D2:D4),,`],
   [
     "merged cells",
     CLEAN_CSV.replace("Dr. Müller,Lap chole,Specimen", ",,Specimen"),
@@ -93,6 +94,10 @@ it.each([
   ["UTF-8 cut inside a character", Buffer.from("Item\nµ").subarray(0, -1)],
 ])("refuses %s instead of garbling it", async (_description, bytes) => {
   await expect(readSheets(bytes, "cards.csv")).rejects.toThrow("CSV UTF-8");
+});
+
+it("names a NUL character as the cause of a refusal", async () => {
+  await expect(readSheets("Item\nGau\0ze")).rejects.toThrow("NUL characters");
 });
 
 it.each(["cards.xls", "cards.numbers", "Cards.PDF"])(

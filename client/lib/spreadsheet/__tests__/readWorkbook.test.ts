@@ -38,6 +38,24 @@ it.each([
   expect(sheet?.rows[0]?.cells).toEqual([expected]);
 });
 
+it.each([
+  ["no stored result", "<c><f>B1*2</f><v/></c>", "=B1*2"],
+  ["an empty text result", '<c t="str"><f>T(B1)</f><v/></c>', ""],
+])("reads a formula with %s", async (_description, xml, expected) => {
+  const [sheet] = await readSheets(buildWorkbook({ Sheet1: [[{ xml }, 3]] }));
+
+  expect(sheet?.rows[0]?.cells).toEqual([expected, "3"]);
+});
+
+it("reaches a checkpoint for every 32 KB of highly compressed XML", async () => {
+  const workbook = buildWorkbook({ Sheet1: [["a".repeat(50 * 32 * 1024)]] });
+  const checkpoint = jest.fn();
+
+  await readWorkbook(workbook, checkpoint);
+
+  expect(checkpoint.mock.calls.length).toBeGreaterThan(50);
+});
+
 it("reads dates that count from 1904", async () => {
   const rows = [[buildFormattedCell(35124, "monthAndYear")]];
 
