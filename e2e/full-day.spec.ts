@@ -97,7 +97,6 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
     await fillField(page, "Procedure", HERNIA_REPAIR);
     await clickButton(page, "Dr. Rivera");
     await clickButton(page, "Use these details");
-    await clickButton(page, "General");
     await addLibraryItems(page, [
       ["", "4-0 Monocryl, PS-2"],
       ["minor tray", "Minor tray"],
@@ -111,15 +110,13 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
   await test.step("make a third card from a duplicate", async () => {
     await openCard(page, CHOLECYSTECTOMY);
     await chooseCardAction(page, "Duplicate");
-    await getVisibleText(page, /^Duplicated/).waitFor();
-    await clickButton(page, "Edit");
     await fillField(page, "Procedure", APPENDECTOMY);
     await clickButton(page, /^Lap chole tray/);
     await clickButton(page, "Remove from card");
     await addLibraryItems(page, [["endoloop", "0 PDS ligating loop"]]);
     await saveCard(page, APPENDECTOMY);
 
-    await expect(page.getByRole("radio", { name: "All 3" })).toBeVisible();
+    await expect(page.getByRole("radio", { name: "General 3" })).toBeVisible();
   });
 
   await test.step("schedule tomorrow's cases", async () => {
@@ -131,7 +128,6 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
     await clickButton(page, "First scrub");
     await clickButton(page, "Save");
     await openNewCase(page, HERNIA_REPAIR);
-    await fillField(page, "OR", "3");
     await clickButton(page, "Save");
 
     await expect(getRow(page, HERNIA_REPAIR)).toContainText(/09:30.*OR 3/);
@@ -210,7 +206,6 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
     await openCard(page, CHOLECYSTECTOMY);
     await chooseCardAction(page, "Share to team");
     await clickButton(page, "Upgrade to Premium");
-    await clickButton(page, "New team");
     await fillField(page, "Team name", "Main OR team");
     await fillField(page, "Your name", "Sam Lee");
     await clickButton(page, "Create team");

@@ -39,7 +39,6 @@ test("sharing continues after an upgrade", async ({ account, openDevice }) => {
 
   await chooseCardAction(page, "Share to team");
   await clickButton(page, "Upgrade to Premium");
-  await clickButton(page, "New team");
   await fillField(page, "Team name", "Main OR team");
   await fillField(page, "Your name", "Sam Lee");
   await clickButton(page, "Create team");

@@ -31,6 +31,7 @@ export function useCardActions(card: Card): CardActions {
   const { runAction: openDuplicate } = useAsyncAction(async () => {
     const cardId = await duplicateCard(card);
     navigation.dispatch(StackActions.replace("CardDetail", { cardId }));
+    navigation.navigate("CardEditor", { cardId });
     showToast({ message: "Duplicated. This is your own copy." });
   });
 

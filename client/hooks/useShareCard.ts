@@ -16,14 +16,18 @@ export function useShareCard(): (cardId: string) => Promise<void> {
   const runPaidAction = usePaidAction();
   return (cardId) =>
     runPaidAction("share-card", () =>
-      showTeamMenu(cardId, () =>
+      promptForTeam(cardId, () =>
         navigation.navigate("CreateTeam", { cardIdToShare: cardId }),
       ),
     );
 }
 
-function showTeamMenu(cardId: string, onCreateTeam: () => void): void {
+function promptForTeam(cardId: string, onCreateTeam: () => void): void {
   const { memberships } = useSessionStore.getState();
+  if (memberships.length === 0) {
+    onCreateTeam();
+    return;
+  }
   showMenu({
     title: "Choose a team",
     actions: [

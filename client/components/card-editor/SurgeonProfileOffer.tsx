@@ -8,6 +8,7 @@ import type { Card } from "@/lib/cards/cardSchema";
 import {
   findSurgeonProfile,
   formatProfile,
+  PRACTICE_FIELDS,
   PROFILE_FIELDS,
 } from "@/lib/cards/surgeonProfiles";
 
@@ -17,20 +18,22 @@ interface SurgeonProfileOfferProps extends CardFormProps {
   recentCards: readonly Card[];
 }
 
-/** Offers the title, gloves, hand and music of a known surgeon who has just been entered. */
+/** Offers the profile of a known surgeon who has just been entered, with the practice fields that are still empty. */
 export function SurgeonProfileOffer({
   form,
   recentCards,
 }: SurgeonProfileOfferProps): ReactElement | null {
   const surgeonName = useWatch({ control: form.control, name: "surgeonName" });
+  const practiceValues = useWatch({ control: form.control, name: PRACTICE_FIELDS });
   const surgeonKey = toSurgeonKey(surgeonName);
   const [answeredSurgeonKey, setAnsweredSurgeonKey] = useState(surgeonKey);
   if (surgeonKey === answeredSurgeonKey) return null;
-  const profile = findSurgeonProfile(recentCards, surgeonName);
+  const fields = [...PROFILE_FIELDS, ...PRACTICE_FIELDS.filter((_, index) => !practiceValues[index])];
+  const profile = findSurgeonProfile(recentCards, surgeonName, fields);
   if (Object.keys(profile).length === 0) return null;
 
   function applyProfile(): void {
-    for (const field of PROFILE_FIELDS) {
+    for (const field of fields) {
       const value = profile[field];
       if (value !== undefined)
         form.setValue(field, value, { shouldDirty: true });

@@ -14,9 +14,14 @@ export const PROFILE_FIELDS = [
   "music",
 ] as const;
 
-export type SurgeonProfile = Partial<
-  Pick<CardContent, (typeof PROFILE_FIELDS)[number]>
->;
+/** The fields that a surgeon's cards usually share. An edit of one is not offered to the others. */
+export const PRACTICE_FIELDS = ["specialty", "facilityName"] as const;
+
+const SURGEON_FIELDS = [...PROFILE_FIELDS, ...PRACTICE_FIELDS];
+
+type SurgeonField = (typeof SURGEON_FIELDS)[number];
+
+export type SurgeonProfile = Partial<Pick<CardContent, SurgeonField>>;
 
 /** Returns the cards that are not deleted, the most recently updated first. */
 export function listRecentCards(cards: ReadonlyMap<string, Card>): Card[] {
@@ -34,14 +39,15 @@ export function filterBySurgeon(
   return cards.filter((card) => getCardKeys(card).surgeonKey === surgeonKey);
 }
 
-/** Returns the surgeon's latest value of each profile field that any of `recentCards` has. */
+/** Returns the surgeon's latest value of each of `fields` that any of `recentCards` has. */
 export function findSurgeonProfile(
   recentCards: readonly Card[],
   surgeonName: string | null,
+  fields: readonly SurgeonField[],
 ): SurgeonProfile {
   const surgeonCards = filterBySurgeon(recentCards, surgeonName);
   const profile: SurgeonProfile = {};
-  for (const field of PROFILE_FIELDS) {
+  for (const field of fields) {
     const card = surgeonCards.find((candidate) => candidate[field] !== null);
     if (card) Object.assign(profile, pickFields(card, [field]));
   }
@@ -74,7 +80,7 @@ export function matchesProfile(
 /** Returns "Gloves: 7.5 · Hand: Left". */
 export function formatProfile(profile: SurgeonProfile): string {
   return joinDetails(
-    ...PROFILE_FIELDS.filter((field) => field in profile).map(
+    ...SURGEON_FIELDS.filter((field) => field in profile).map(
       (field) =>
         `${CARD_FIELD_LABELS[field]}: ${formatCardField(profile, field) ?? "none"}`,
     ),

@@ -85,26 +85,35 @@ interface NewCaseOptions {
   dayCases?: readonly Case[];
 }
 
-/** Returns the planned end of the last of `dayCases`, or 08:00 if none ends later on `dayKey`. */
-function getNextStartOnDay(dayKey: string, dayCases: readonly Case[]): Date {
-  const endTimes = dayCases
+type StartAndRoom = Pick<CaseFormValues, "startAt" | "orName">;
+
+/** Returns the planned end and the OR of the last of `dayCases`, or 08:00 if none ends later on `dayKey`. */
+function getNextStartAndRoom(dayKey: string, dayCases: readonly Case[]): StartAndRoom {
+  const getEndTime = (dayCase: Case): number => getCaseInterval(dayCase).end;
+  const firstStart = setHours(parseDayKey(dayKey), FIRST_CASE_HOUR);
+  const lastCase = dayCases
     .filter(({ status }) => status !== "cancelled")
-    .map((dayCase) => getCaseInterval(dayCase).end)
-    .filter((endTime) => toDayKey(endTime) === dayKey);
-  return max([setHours(parseDayKey(dayKey), FIRST_CASE_HOUR), ...endTimes]);
+    .filter((dayCase) => toDayKey(getEndTime(dayCase)) === dayKey)
+    .sort((first, second) => getEndTime(first) - getEndTime(second))
+    .at(-1);
+  if (!lastCase) return { startAt: firstStart.toISOString(), orName: "" };
+  return {
+    startAt: max([firstStart, getEndTime(lastCase)]).toISOString(),
+    orName: toCaseFormValues(lastCase).orName,
+  };
 }
 
-function getDefaultStart(
+function getDefaultStartAndRoom(
   { dayKey, isPastCase, dayCases = [] }: NewCaseOptions,
   now: Date,
-): Date {
+): StartAndRoom {
   if (dayKey && dayKey !== toDayKey(now))
-    return getNextStartOnDay(dayKey, dayCases);
-  const start = isPastCase ? subMinutes(now, DEFAULT_DURATION_MIN) : now;
-  return roundToNearestMinutes(start, {
-    nearestTo: START_STEP_MIN,
-    roundingMethod: "ceil",
-  });
+    return getNextStartAndRoom(dayKey, dayCases);
+  const start = roundToNearestMinutes(
+    isPastCase ? subMinutes(now, DEFAULT_DURATION_MIN) : now,
+    { nearestTo: START_STEP_MIN, roundingMethod: "ceil" },
+  );
+  return { startAt: start.toISOString(), orName: "" };
 }
 
 /** A case starts at the next quarter hour today, after the last case on another day, or an hour ago if it is past. */
@@ -119,9 +128,8 @@ export function buildNewCaseValues(
     specialty: null,
     ...(options.card && getLinkedCardFields(options.card)),
     ownerRole: options.ownerRole ?? null,
-    startAt: getDefaultStart(options, now).toISOString(),
+    ...getDefaultStartAndRoom(options, now),
     durationMin: String(DEFAULT_DURATION_MIN),
-    orName: "",
     reminderMin: null,
     members: [],
   };

@@ -2,6 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import { isLoggedCase } from "@/lib/case-log/logEntries";
 
+import { findCasesOnDay, toDayKey } from "./calendarDays";
 import { compareStartAscending, getCaseInterval } from "./caseInterval";
 import type { Case, CaseRecords } from "./caseSchema";
 import { getCaseStatus, isActiveStatus } from "./caseStatus";
@@ -25,6 +26,14 @@ export function findActiveCases(
           status,
     )
     .sort(compareStartAscending);
+}
+
+/** Returns the earliest scheduled or running case of `cardId` on the day of `now`. */
+export function findActiveCaseOfCard(cases: Iterable<Case>, cardId: string, now: Date): Case | undefined {
+  const activeCases = Array.from(cases).filter(
+    (candidate) => candidate.cardId === cardId && isActiveStatus(candidate.status),
+  );
+  return findCasesOnDay(activeCases, toDayKey(now))[0];
 }
 
 /** Returns the latest planned start of the completed cases with a milestone after `cutoffTime`. */

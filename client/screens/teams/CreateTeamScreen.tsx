@@ -16,6 +16,9 @@ export function CreateTeamScreen({
   // One id for every attempt, so that a retry after a lost response creates no second team.
   const [teamId] = useState(useServices().createId);
   const cardId = route.params?.cardIdToShare;
+  const privacyNote = cardId
+    ? "The team gets this card, and your others stay private."
+    : "Your cards stay private until you share them.";
 
   function handleSuccess(team: Team): void {
     navigation.replace("TeamDetail", { teamId });
@@ -25,7 +28,7 @@ export function CreateTeamScreen({
   return (
     <TeamForm
       title="New team"
-      description="You’ll get a code to invite people with. Your cards stay private until you share them."
+      description={`You’ll get a code to invite people with. ${privacyNote}`}
       submitLabel="Create team"
       field={{ label: "Team name", placeholder: "Main OR team" }}
       fieldSchema={teamNameSchema}

@@ -4,6 +4,7 @@ import {
   findSurgeonProfile,
   getProfileChanges,
   listRecentCards,
+  PROFILE_FIELDS,
 } from "../surgeonProfiles";
 
 it("takes each field from the surgeon's latest card that has it", () => {
@@ -17,7 +18,7 @@ it("takes each field from the surgeon's latest card that has it", () => {
     buildCard({ surgeonName: "Dr. Tanaka", hand: "left" }),
   ]);
 
-  expect(findSurgeonProfile(listRecentCards(cards), "rivera")).toEqual({
+  expect(findSurgeonProfile(listRecentCards(cards), "rivera", PROFILE_FIELDS)).toEqual({
     gloveSize: "7.5",
     music: "Jazz",
   });
@@ -25,7 +26,7 @@ it("takes each field from the surgeon's latest card that has it", () => {
 
 it("does not treat cards without a surgeon as one surgeon's", () => {
   expect(
-    findSurgeonProfile([buildCard({ surgeonName: null, gloveSize: "7" })], ""),
+    findSurgeonProfile([buildCard({ surgeonName: null, gloveSize: "7" })], "", PROFILE_FIELDS),
   ).toEqual({});
 });
 

@@ -79,6 +79,19 @@ it.each([
   },
 );
 
+it("puts a new case in the OR of the case that it follows", () => {
+  const dayKey = "2027-01-20";
+  const startAt = toTimestamp(`${dayKey}T08:00`);
+  const dayCases = [
+    buildCase({ startAt, orName: "OR 5", durationMin: 180 }),
+    buildCase({ startAt, orName: "OR 3", durationMin: 60 }),
+  ];
+
+  const { orName } = buildNewCaseValues({ dayKey, dayCases }, new Date("2027-01-12T09:05"));
+
+  expect(orName).toBe("OR 5");
+});
+
 it("shows an unassigned OR as an empty field", () => {
   expect(
     toCaseFormValues(buildCaseDetails({ orName: UNASSIGNED_OR_NAME })).orName,

@@ -1,4 +1,4 @@
-import { findUpNextCase } from "@/lib/cases/upcomingCases";
+import { findActiveCaseOfCard, findUpNextCase } from "@/lib/cases/upcomingCases";
 import {
   buildCase,
   buildCaseRecords,
@@ -6,6 +6,9 @@ import {
   buildMilestone,
   buildRoomMilestones,
 } from "@test/factories/cases";
+import { setUpTimeZone } from "@test/timeZone";
+
+setUpTimeZone("UTC");
 
 const NOW = new Date("2027-01-12T10:00:00.000Z");
 const afternoonCase = buildCase({ startAt: "2027-01-12T13:00:00.000Z" });
@@ -81,4 +84,14 @@ it("ignores completed, cancelled and deleted cases", () => {
   ]);
 
   expect(findUpNextCase(records, NOW)).toBeUndefined();
+});
+
+it.each([
+  ["of another card", { cardId: "other-card" }],
+  ["that is completed", { status: "completed" }],
+  ["on another day", { startAt: "2027-01-13T08:00:00.000Z" }],
+] as const)("finds no active case of a card in a case %s", (_, overrides) => {
+  const cases = [buildCase({ cardId: "card", ...overrides })];
+
+  expect(findActiveCaseOfCard(cases, "card", NOW)).toBeUndefined();
 });

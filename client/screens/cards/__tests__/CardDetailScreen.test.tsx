@@ -24,15 +24,22 @@ it("hides empty sections", async () => {
   expect(screen.queryByText("Medications")).not.toBeOnTheScreen();
 });
 
-it("opens a duplicate", async () => {
-  await openDetail(buildCard({ procedure: "Appendectomy" }));
+describe("Duplicate", () => {
+  beforeEach(async () => {
+    await openDetail(buildCard({ procedure: "Appendectomy" }));
+    await pressButton("Card actions");
+    await pressButton("Duplicate");
+  });
 
-  await pressButton("Card actions");
-  await pressButton("Duplicate");
+  it("opens the copy in the editor", async () => {
+    expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue("Appendectomy (copy)");
+  });
 
-  expect(
-    await screen.findByRole("heading", { name: "Appendectomy (copy)" }),
-  ).toBeOnTheScreen();
+  it("shows the copy when the editor closes", async () => {
+    await pressButton("Cancel");
+
+    expect(await screen.findByRole("heading", { name: "Appendectomy (copy)" })).toBeOnTheScreen();
+  });
 });
 
 it("lists a deleted card with its days left", async () => {

@@ -250,6 +250,19 @@ describe("a surgeon's details", () => {
     expect(screen.getByRole("radio", { name: "Left" })).toBeChecked();
   });
 
+  it("fill the specialty and the facility only where empty", async () => {
+    await openNewCard({
+      cards: [buildCard({ specialty: "General", facilityName: "Riverside" })],
+    });
+    await pressButton("Dr. Rivera");
+    await fillField("Facility", "Mercy West");
+
+    await pressButton("Use these details");
+
+    expect(screen.getByLabelText("Specialty")).toHaveDisplayValue("General");
+    expect(screen.getByLabelText("Facility")).toHaveDisplayValue("Mercy West");
+  });
+
   it("can be applied to the surgeon's other cards", async () => {
     await openEditor({ gloveSize: "7" }, [
       buildCard({ procedure: "Appendectomy", gloveSize: "7" }),

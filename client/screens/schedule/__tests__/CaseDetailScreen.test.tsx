@@ -34,6 +34,29 @@ it("creates one case for a double tap on Start now", async () => {
   expect(getStoredCases()).toHaveLength(1);
 });
 
+describe("Start now on a card with a case today", () => {
+  beforeEach(async () => {
+    const card = buildCard();
+    await renderCaseDetail(buildCase({ cardId: card.id }), { cards: [card] });
+    await pressButton("Open card");
+    await pressButton("Start now");
+  });
+
+  it("opens that case", async () => {
+    await pressButton("Open that case");
+
+    expect(await screen.findByRole("heading", { name: "OR 3 · 08:00" })).toBeOnTheScreen();
+    expect(getStoredCases()).toHaveLength(1);
+  });
+
+  it("creates another case on request", async () => {
+    await pressButton("Start another");
+
+    expect(await screen.findByRole("heading", { name: "OR 3 · 10:20" })).toBeOnTheScreen();
+    expect(getStoredCases()).toHaveLength(2);
+  });
+});
+
 it("disables Complete case before the first milestone", async () => {
   await renderCaseDetail(buildCase());
 

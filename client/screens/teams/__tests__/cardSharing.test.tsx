@@ -51,7 +51,6 @@ it("continues through the upgrade and a new team to a shared card", async () => 
 
   await chooseCardAction("Share to team");
   await pressButton("Upgrade to Premium");
-  await pressButton("New team");
   await fillField("Team name", "Main OR team");
   await pressButton("Create team");
 
