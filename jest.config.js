@@ -10,7 +10,6 @@ const untranspiledPackages = [
   "@expo",
   "@react-navigation",
   "standard-navigation",
-  "@gorhom",
   "lucide-react-native",
 ];
 
@@ -23,11 +22,7 @@ function createPhoneProject(platform) {
       "<rootDir>/client/services/**/__tests__/*.test.ts",
     ],
     resolver: "react-native-worklets/jest/resolver",
-    moduleNameMapper: {
-      ...moduleNameMapper,
-      // The compiled build lacks the worklet metadata that Reanimated needs in Jest.
-      "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts",
-    },
+    moduleNameMapper,
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!(${untranspiledPackages.join("|")}))`,

@@ -4,6 +4,7 @@ import { format } from "node:util";
 
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
+import { View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("react-native-keyboard-controller", () =>
@@ -17,6 +18,11 @@ jest.mock(
 setUpTests();
 // The first render of a test file also loads the app's modules.
 configure({ asyncUtilTimeout: 15_000 });
+
+// Views have no size in Jest, and FlashList would mount every row of zero height.
+jest
+  .mocked(View.prototype.measureLayout)
+  .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 0, 390, 100));
 
 // An unused query is collected after five minutes, and that timer would keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -33,10 +39,8 @@ function ignoreConsoleOutput(method: "error" | "warn", pattern: RegExp): void {
   };
 }
 
-// The test renderer has no native views for a sheet to find.
-ignoreConsoleOutput("warn", /^Couldn't find the scrollable node handle id/);
 // These library components update themselves from timers that a test cannot wrap.
 ignoreConsoleOutput(
   "error",
-  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView|BottomSheetBackdropComponent) inside a test/,
+  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView) inside a test/,
 );

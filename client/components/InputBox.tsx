@@ -1,12 +1,5 @@
-import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import type { LucideIcon } from "lucide-react-native";
-import {
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-  use,
-  useState,
-} from "react";
+import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import {
@@ -21,7 +14,6 @@ import {
 } from "@/theme";
 
 import { Icon } from "./Icon";
-import { IsInSheetContext } from "./sheetContext";
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -32,9 +24,6 @@ export interface InputBoxProps extends TextInputProps {
   /** Shows the focus border without keyboard focus. */
   isHighlighted?: boolean;
 }
-
-// The sheet's input takes the same props, and also moves its sheet above the keyboard.
-const SheetTextInput = BottomSheetTextInput as unknown as typeof TextInput;
 
 /** The bordered text input that `TextField` and `SearchField` share. */
 export function InputBox({
@@ -51,7 +40,6 @@ export function InputBox({
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
   return (
     <View
       style={[
@@ -65,7 +53,7 @@ export function InputBox({
           <Icon icon={icon} color="textMuted" />
         </View>
       )}
-      <Input
+      <TextInput
         cursorColor={colors.accentText}
         keyboardAppearance={colorScheme}
         maxFontSizeMultiplier={MAX_FONT_SCALE}

@@ -7,6 +7,8 @@ import type { ReactElement, Ref } from "react";
 
 /** The height of the rows that are rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;
+// By default the first screenful mounts two rows at a time, with a layout pass after each pair.
+const INITIAL_BATCH = { initialDrawBatchSize: 12 };
 // Anchoring to a row would scroll the header away when a filter changes the rows.
 const NO_SCROLL_ANCHORING = { disabled: true };
 
@@ -22,6 +24,7 @@ export function VirtualList<Row>(
     <FlashList
       drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
+      overrideProps={INITIAL_BATCH}
       {...props}
     />
   );

@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler, Platform } from "react-native";
 
-/** Sends Android's Back to `onBack` while mounted. The component mounted last receives it. */
-export function useAndroidBack(onBack: () => void): void {
+/** Sends Android's Back to `onBack` while `isEnabled`. The handler enabled last receives it. */
+export function useAndroidBack(
+  onBack: () => void,
+  { isEnabled = true } = {},
+): void {
   const handleBack = useEffectEvent(onBack);
 
   useEffect(() => {
-    if (Platform.OS !== "android") return undefined;
+    if (!isEnabled || Platform.OS !== "android") return undefined;
     const subscription = BackHandler.addEventListener(
       "hardwareBackPress",
       () => {
@@ -15,5 +18,5 @@ export function useAndroidBack(onBack: () => void): void {
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isEnabled]);
 }

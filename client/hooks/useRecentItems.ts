@@ -1,7 +1,7 @@
 import { queryOptions, useQuery, useQueryClient } from "@tanstack/react-query";
 import { z } from "zod";
 
-import { prependRecentId } from "@/lib/supply-library/pickerRows";
+import { prependRecentId } from "@/lib/supply-library/pickerSections";
 import { runAndReportError } from "@/stores/overlayStore";
 import { readUserValue, writeUserValue } from "@/stores/userValues";
 

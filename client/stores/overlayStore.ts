@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import { create } from "zustand";
 
 import { getErrorMessage } from "./errorMessages";
+import { closeSheets } from "./sheetStore";
 
 /** May return a promise; a failure is shown in an error toast. */
 type Action = () => unknown;
@@ -41,15 +42,12 @@ interface OverlayState {
   toast: Toast | null;
   dialog: Dialog | null;
   menu: Menu | null;
-  /** The topmost sheet is last. */
-  openSheetIds: readonly string[];
 }
 
 export const useOverlayStore = create<OverlayState>()(() => ({
   toast: null,
   dialog: null,
   menu: null,
-  openSheetIds: [],
 }));
 
 export function showToast(toast: Toast): void {
@@ -136,25 +134,8 @@ export function closeMenu(): boolean {
   return wasOpen;
 }
 
-/** Lists a sheet as open until the returned function is called. */
-export function registerOpenSheet(sheetId: string): () => void {
-  useOverlayStore.setState(({ openSheetIds }) => ({
-    openSheetIds: [...openSheetIds, sheetId],
-  }));
-  return () =>
-    useOverlayStore.setState(({ openSheetIds }) => ({
-      openSheetIds: openSheetIds.filter((id) => id !== sheetId),
-    }));
-}
-
-/** Returns whether another sheet is open on top of this one. */
-export function useIsSheetCovered(sheetId: string): boolean {
-  return useOverlayStore(({ openSheetIds }) =>
-    openSheetIds.slice(0, -1).includes(sheetId),
-  );
-}
-
 export function closeAllOverlays(): void {
   useOverlayStore.getState().dialog?.onCancel();
   useOverlayStore.setState({ toast: null, menu: null });
+  closeSheets();
 }

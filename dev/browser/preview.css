@@ -19,6 +19,11 @@ textarea {
   visibility: hidden;
 }
 
+/* A sheet that waits below the screen cannot take the focus. */
+[role="dialog"][aria-modal="false"] {
+  visibility: hidden;
+}
+
 /*
  * A view with `overflow: hidden` never scrolls on a phone. The browser scrolls it to reveal a
  * focused control, which displaces a sheet that is still sliding in.

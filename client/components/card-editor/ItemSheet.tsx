@@ -39,7 +39,7 @@ export function ItemSheet({
     <>
       <Sheet
         title={`${isNew ? "New" : "Edit"} ${noun}`}
-        canSwipeToClose={false}
+        isForm
         onClose={actions.requestClose}
       >
         <FormTextField

@@ -1,27 +1,22 @@
-import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useState } from "react";
-import { useWatch } from "react-hook-form";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
-import { Button } from "@/components/Button";
 import { ItemList } from "@/components/cards/ItemList";
 import { SectionTitle } from "@/components/SectionTitle";
-import { SupplyPickerSheet } from "@/components/supply-picker/SupplyPickerSheet";
 import { groupItemsByKind } from "@/lib/cards/cardItems";
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
-import type { ItemKind } from "@/lib/cards/cardSchema";
 import { spacing } from "@/theme";
 
+import { AddItemsButton } from "./AddItemsButton";
 import { ItemSheet } from "./ItemSheet";
 import type { CardFormProps } from "./types";
-import { updateFormItems, useItemEditing } from "./useItemEditing";
+import { useItemEditing } from "./useItemEditing";
 
 /** Every kind of item but medications. */
 export function SupplyFields({ form }: CardFormProps): ReactElement {
   const { items, openedItem, openItem, openNewItem, closeItem } =
     useItemEditing(form);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const groups = groupItemsByKind(items).filter(
     ({ kind }) => kind !== "medication",
   );
@@ -33,12 +28,7 @@ export function SupplyFields({ form }: CardFormProps): ReactElement {
           dressings and implants.
         </AppText>
       )}
-      <Button
-        variant="secondary"
-        icon={Plus}
-        label="Add items"
-        onPress={() => setIsPickerOpen(true)}
-      />
+      <AddItemsButton form={form} onCustomItem={openNewItem} />
       {groups.map((group) => (
         <View key={group.kind} style={styles.group}>
           <SectionTitle
@@ -48,37 +38,10 @@ export function SupplyFields({ form }: CardFormProps): ReactElement {
           <ItemList items={group.items} onPressItem={openItem} />
         </View>
       ))}
-      {isPickerOpen && (
-        <FormSupplyPicker
-          form={form}
-          onCustomItem={openNewItem}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
       {openedItem && (
         <ItemSheet cardForm={form} item={openedItem} onClose={closeItem} />
       )}
     </>
-  );
-}
-
-interface FormSupplyPickerProps extends CardFormProps {
-  onCustomItem: (name: string, kind: ItemKind) => void;
-  onClose: () => void;
-}
-
-function FormSupplyPicker({
-  form,
-  ...pickerProps
-}: FormSupplyPickerProps): ReactElement {
-  const items = useWatch({ control: form.control, name: "items" });
-  return (
-    <SupplyPickerSheet
-      initialKind={null}
-      items={items}
-      onChangeItems={(update) => updateFormItems(form, update)}
-      {...pickerProps}
-    />
   );
 }
 

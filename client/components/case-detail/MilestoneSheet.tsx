@@ -57,7 +57,7 @@ export function MilestoneSheet(props: MilestoneSheetProps): ReactElement {
   return (
     <Sheet
       title={getMilestoneLabel(props.draft)}
-      canSwipeToClose={false}
+      isForm
       onClose={requestClose.runAction}
     >
       <MilestoneForm

@@ -1,13 +1,11 @@
-import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { EmptyView } from "@/components/EmptyView";
+import { FilterHeader } from "@/components/FilterHeader";
 import { IconTile } from "@/components/IconTile";
 import { ListGroupCell } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
-import { SearchField } from "@/components/SearchField";
 import { Sheet } from "@/components/Sheet";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { VirtualList } from "@/components/VirtualList";
@@ -36,7 +34,6 @@ export function CardPickerSheet({
 }
 
 function CardPicker({ onSelect }: CardPickerProps): ReactElement {
-  const scrollComponent = useBottomSheetScrollableCreator();
   const paddingBottom = useBottomPadding();
   const cards = listActiveCards(useRecordStore((state) => state.cards));
   const [query, setQuery] = useState("");
@@ -52,14 +49,12 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
   }
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label="Search cards"
-          placeholder="Procedure or surgeon"
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
+      <FilterHeader
+        label="Search cards"
+        placeholder="Procedure or surgeon"
+        value={query}
+        onChangeText={setQuery}
+      />
       <VirtualList
         data={matches}
         keyExtractor={(card) => card.id}
@@ -87,18 +82,9 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
             message="Try another procedure or surgeon."
           />
         }
-        renderScrollComponent={scrollComponent}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-});

@@ -65,7 +65,7 @@ export function EntrySheet({
   return (
     <Sheet
       title={`Edit ${entry.label.toLowerCase()}`}
-      canSwipeToClose={false}
+      isForm
       onClose={requestClose}
     >
       <AppText color="textMuted">

@@ -56,11 +56,7 @@ export function ReportSheet({
   }
 
   return (
-    <Sheet
-      title="Report template"
-      canSwipeToClose={false}
-      onClose={requestClose}
-    >
+    <Sheet title="Report template" isForm onClose={requestClose}>
       <AppText color="textMuted">The author won’t see who reported it.</AppText>
       <ChoiceField
         label="What is wrong?"

@@ -1,13 +1,10 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { type ReactElement, useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
 
 import { AppText } from "@/components/AppText";
-import { SearchField } from "@/components/SearchField";
+import { FilterHeader } from "@/components/FilterHeader";
+import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { Sheet } from "@/components/Sheet";
-import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { spacing } from "@/theme";
 
 import { LabelResults, type MedicationSelection } from "./LabelResults";
 
@@ -36,38 +33,21 @@ function MedicationSearch({
 }: MedicationSearchProps): ReactElement {
   const [searchText, setSearchText] = useState(initialQuery);
   const [query] = useDebounce(searchText.trim(), SEARCH_DELAY_MS);
-  const paddingBottom = useBottomPadding();
   return (
     <>
-      <View style={styles.search}>
-        <SearchField
-          label="Search medications"
-          placeholder="Generic or brand name"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
-      </View>
-      <BottomSheetScrollView
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-      >
-        <View style={[styles.content, { paddingBottom }]}>
-          <LabelResults query={query} onSelect={onSelect} />
-          <AppText variant="detail" color="textMuted" isCentered>
-            Data from the US FDA and the National Library of Medicine. Always
-            check the vial.
-          </AppText>
-        </View>
-      </BottomSheetScrollView>
+      <FilterHeader
+        label="Search medications"
+        placeholder="Generic or brand name"
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <ScreenScrollView keyboardDismissMode="on-drag">
+        <LabelResults query={query} onSelect={onSelect} />
+        <AppText variant="detail" color="textMuted" isCentered>
+          Data from the US FDA and the National Library of Medicine. Always
+          check the vial.
+        </AppText>
+      </ScreenScrollView>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
-  },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
-});

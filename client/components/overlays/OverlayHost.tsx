@@ -1,11 +1,12 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useOverlayStore } from "@/stores/overlayStore";
+import { useTopSheetId } from "@/stores/sheetStore";
 
 import { DialogView } from "./DialogView";
 import { MenuSheet } from "./MenuSheet";
+import { SheetStack } from "./SheetStack";
 import { ToastView } from "./ToastView";
 
 /**
@@ -18,7 +19,8 @@ export function OverlayHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { toast, dialog, menu, openSheetIds } = useOverlayStore();
+  const { toast, dialog, menu } = useOverlayStore();
+  const hasSheet = useTopSheetId() !== undefined;
   return (
     <>
       <View
@@ -26,17 +28,16 @@ export function OverlayHost({
         collapsable={false}
         style={styles.layer}
       >
-        <BottomSheetModalProvider>
-          <View
-            role="main"
-            aria-hidden={openSheetIds.length > 0}
-            collapsable={false}
-            style={styles.layer}
-          >
-            {children}
-          </View>
-          {menu && <MenuSheet key={menu.title} menu={menu} />}
-        </BottomSheetModalProvider>
+        <View
+          role="main"
+          aria-hidden={hasSheet}
+          collapsable={false}
+          style={styles.layer}
+        >
+          {children}
+        </View>
+        {menu && <MenuSheet key={menu.title} menu={menu} />}
+        <SheetStack />
         {toast && <ToastView toast={toast} />}
       </View>
       {dialog && <DialogView dialog={dialog} />}

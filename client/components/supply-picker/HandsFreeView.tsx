@@ -1,9 +1,8 @@
-import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import List from "lucide-react-native/icons/list";
 import Mic from "lucide-react-native/icons/mic";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { BottomBar } from "@/components/BottomBar";
@@ -44,56 +43,54 @@ export function HandsFreeView({
   } = useHandsFreeAdding(additions, onDone);
   return (
     <>
-      <BottomSheetScrollView>
-        <View style={styles.content}>
-          {dictation.status === "idle" ? (
-            <DictationFeedback dictation={dictation}>
-              <Button
-                icon={Mic}
-                label="Resume listening"
-                onPress={dictation.startListening}
-              />
-            </DictationFeedback>
-          ) : (
-            <Panel style={{ borderColor: colors.accentText }}>
-              <ListeningIndicator dictation={dictation} />
-            </Panel>
-          )}
-          <HandsFreeOutcomeView outcome={outcome} onCommand={runCommand} />
-          {ignoredPhrase !== null && (
-            <AppText variant="detail" color="textMuted">
-              Ignored “{ignoredPhrase}”
-            </AppText>
-          )}
-          {unansweredPrompts.length > 0 && (
-            <>
-              <SectionTitle variant="overline" title="Not added yet" />
-              <ListGroup>
-                {unansweredPrompts.map((prompt) => (
-                  <ListRow
-                    key={prompt.phrase}
-                    title={`“${prompt.phrase}”`}
-                    subtitle="Needs a choice"
-                    hasChevron
-                    onPress={() => runCommand({ type: "prompt", prompt })}
-                  />
-                ))}
-              </ListGroup>
-            </>
-          )}
-          {history.length > 0 && (
-            <SectionTitle variant="overline" title="Added by voice" />
-          )}
-          <ListGroup>
-            {history.map((addition, index) => (
-              <ItemRow
-                key={history.length - index}
-                item={toCardItem(addition, String(index))}
-              />
-            ))}
-          </ListGroup>
-        </View>
-      </BottomSheetScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
+        {dictation.status === "idle" ? (
+          <DictationFeedback dictation={dictation}>
+            <Button
+              icon={Mic}
+              label="Resume listening"
+              onPress={dictation.startListening}
+            />
+          </DictationFeedback>
+        ) : (
+          <Panel style={{ borderColor: colors.accentText }}>
+            <ListeningIndicator dictation={dictation} />
+          </Panel>
+        )}
+        <HandsFreeOutcomeView outcome={outcome} onCommand={runCommand} />
+        {ignoredPhrase !== null && (
+          <AppText variant="detail" color="textMuted">
+            Ignored “{ignoredPhrase}”
+          </AppText>
+        )}
+        {unansweredPrompts.length > 0 && (
+          <>
+            <SectionTitle variant="overline" title="Not added yet" />
+            <ListGroup>
+              {unansweredPrompts.map((prompt) => (
+                <ListRow
+                  key={prompt.phrase}
+                  title={`“${prompt.phrase}”`}
+                  subtitle="Needs a choice"
+                  hasChevron
+                  onPress={() => runCommand({ type: "prompt", prompt })}
+                />
+              ))}
+            </ListGroup>
+          </>
+        )}
+        {history.length > 0 && (
+          <SectionTitle variant="overline" title="Added by voice" />
+        )}
+        <ListGroup>
+          {history.map((addition, index) => (
+            <ItemRow
+              key={history.length - index}
+              item={toCardItem(addition, String(index))}
+            />
+          ))}
+        </ListGroup>
+      </ScrollView>
       <BottomBar
         secondary={
           <Button

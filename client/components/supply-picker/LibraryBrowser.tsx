@@ -6,17 +6,17 @@ import { StyleSheet, View } from "react-native";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
-import { SearchField } from "@/components/SearchField";
+import { FilterHeader } from "@/components/FilterHeader";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
 import type { ItemKind } from "@/lib/cards/cardSchema";
 import { LIBRARY_CATEGORIES } from "@/lib/supply-library/libraryItems";
 import {
-  buildBrowseRows,
-  buildSearchRows,
+  buildBrowseSections,
+  buildSearchSections,
   type PickerFilter,
-} from "@/lib/supply-library/pickerRows";
+} from "@/lib/supply-library/pickerSections";
 import { spacing } from "@/theme";
 
 import { LibraryList } from "./LibraryList";
@@ -30,7 +30,6 @@ const FILTER_OPTIONS: { value: PickerFilter; label: string }[] = [
 ];
 
 interface LibraryBrowserProps {
-  initialKind: ItemKind | null;
   latestRecentIds: readonly string[];
   additions: ItemAdditions;
   onCustomItem: (name: string, kind: ItemKind) => void;
@@ -38,7 +37,6 @@ interface LibraryBrowserProps {
 }
 
 export function LibraryBrowser({
-  initialKind,
   latestRecentIds,
   additions,
   onCustomItem,
@@ -47,7 +45,7 @@ export function LibraryBrowser({
   // Rows must not move between two taps, so the order of recent items changes only with the filter.
   const [recentIds, setRecentIds] = useState(latestRecentIds);
   const [selectedFilter, setSelectedFilter] = useState<PickerFilter | null>(
-    initialKind === "medication" ? null : initialKind,
+    null,
   );
   const [searchText, setSearchText] = useState("");
   const query = useSearchQuery(searchText);
@@ -56,10 +54,10 @@ export function LibraryBrowser({
   const selectedCategory = LIBRARY_CATEGORIES.find(
     (category) => category === selectedFilter,
   );
-  const rows =
+  const sections =
     query === ""
-      ? buildBrowseRows(filter, recentIds)
-      : buildSearchRows(query, selectedCategory);
+      ? buildBrowseSections(filter, recentIds)
+      : buildSearchSections(query, selectedCategory);
 
   function selectFilter(nextFilter: PickerFilter): void {
     setRecentIds(latestRecentIds);
@@ -69,13 +67,12 @@ export function LibraryBrowser({
 
   return (
     <>
-      <View style={styles.controls}>
-        <SearchField
-          label="Search supplies and sutures"
-          placeholder="Search items"
-          value={searchText}
-          onChangeText={setSearchText}
-        />
+      <FilterHeader
+        label="Search supplies and sutures"
+        placeholder="Search items"
+        value={searchText}
+        onChangeText={setSearchText}
+      >
         {query === "" && (
           <ChipBar
             label="Category"
@@ -84,11 +81,11 @@ export function LibraryBrowser({
             onChange={selectFilter}
           />
         )}
-      </View>
+      </FilterHeader>
       <LibraryList
         // A new list starts at its top, whatever the previous one was scrolling to.
         key={query === "" ? filter : "search"}
-        rows={rows}
+        sections={sections}
         query={query}
         additions={additions}
       />
@@ -116,11 +113,6 @@ export function LibraryBrowser({
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xs,
-  },
   buttons: { flexDirection: "row", gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

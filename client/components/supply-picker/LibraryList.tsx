@@ -1,4 +1,3 @@
-import { useBottomSheetScrollableCreator } from "@gorhom/bottom-sheet";
 import type { FlashListRef } from "@shopify/flash-list";
 import Clock from "lucide-react-native/icons/clock";
 import SearchX from "lucide-react-native/icons/search-x";
@@ -11,41 +10,46 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { VirtualList } from "@/components/VirtualList";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import {
-  getItemSubtitle,
-  type PickerRow,
-} from "@/lib/supply-library/pickerRows";
+  type ListSection,
+  type SectionRow,
+  toSectionRows,
+} from "@/lib/sectionRows";
+import type { LibraryItem } from "@/lib/supply-library/libraryItems";
+import { getItemSubtitle } from "@/lib/supply-library/pickerSections";
 import { showMenu } from "@/stores/overlayStore";
 import { spacing } from "@/theme";
 
 import { LibraryItemRow } from "./LibraryItemRow";
 import { SectionJumpHeader } from "./SectionJumpHeader";
 
+type PickerRow = SectionRow<LibraryItem>;
+
 interface LibraryListProps {
-  rows: readonly PickerRow[];
+  sections: readonly ListSection<LibraryItem>[];
   query: string;
   additions: ItemAdditions;
 }
 
 export function LibraryList({
-  rows,
+  sections,
   query,
   additions,
 }: LibraryListProps): ReactElement {
   const listRef = useRef<FlashListRef<PickerRow>>(null);
-  const SheetScrollable = useBottomSheetScrollableCreator();
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [query]);
 
-  const sections = rows.flatMap((row, index) =>
-    row.type === "header" ? { title: row.title, index } : [],
+  const rows = toSectionRows(sections);
+  const titleRows = rows.flatMap((row, index) =>
+    row.type === "title" ? { title: row.section.title, index } : [],
   );
 
   function showSectionMenu(): void {
     showMenu({
       title: "Jump to",
-      actions: sections.map(({ title, index }) => ({
+      actions: titleRows.map(({ title, index }) => ({
         label: title,
         onPress: () => listRef.current?.scrollToIndex({ index }),
       })),
@@ -53,12 +57,13 @@ export function LibraryList({
   }
 
   function renderRow({ item: row }: { item: PickerRow }): ReactElement {
-    if (row.type === "header") {
-      return sections.length > 1 ? (
-        <SectionJumpHeader title={row.title} onPress={showSectionMenu} />
+    if (row.type === "title") {
+      const { title } = row.section;
+      return titleRows.length > 1 ? (
+        <SectionJumpHeader title={title} onPress={showSectionMenu} />
       ) : (
         <View style={styles.header}>
-          <SectionTitle variant="overline" title={row.title} />
+          <SectionTitle variant="overline" title={title} />
         </View>
       );
     }
@@ -78,9 +83,7 @@ export function LibraryList({
       ref={listRef}
       data={rows}
       renderItem={renderRow}
-      keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      renderScrollComponent={SheetScrollable}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

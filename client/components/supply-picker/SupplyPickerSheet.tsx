@@ -5,15 +5,14 @@ import { type ChangeItems, useItemAdditions } from "@/hooks/useItemAdditions";
 import { useRecentItemIds } from "@/hooks/useRecentItems";
 import type { CardItem, ItemKind } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
-import { countAddedItems } from "@/lib/supply-library/itemAdditions";
 
 import { HandsFreeView } from "./HandsFreeView";
 import { LibraryBrowser } from "./LibraryBrowser";
 
 interface SupplyPickerSheetProps {
-  /** Null opens on the recent items. */
-  initialKind: ItemKind | null;
+  isHidden: boolean;
   items: readonly CardItem[];
+  addedCount: number;
   onChangeItems: ChangeItems;
   onCustomItem: (name: string, kind: ItemKind) => void;
   onClose: () => void;
@@ -21,21 +20,21 @@ interface SupplyPickerSheetProps {
 
 /** Adds library items to a card, by tap or by voice. */
 export function SupplyPickerSheet({
-  initialKind,
+  isHidden,
   items,
+  addedCount,
   onChangeItems,
   onCustomItem,
   onClose,
 }: SupplyPickerSheetProps): ReactElement {
-  const [initialItems] = useState(items);
   const [isHandsFree, setIsHandsFree] = useState(false);
   const additions = useItemAdditions(items, onChangeItems);
   const recentIds = useRecentItemIds();
-  const addedCount = countAddedItems(initialItems, items);
 
   return (
     <Sheet
       isFullHeight
+      isHidden={isHidden}
       title="Add items"
       closeLabel={joinDetails("Done", addedCount > 0 && `${addedCount} added`)}
       onClose={onClose}
@@ -49,7 +48,6 @@ export function SupplyPickerSheet({
       )}
       {!isHandsFree && recentIds && (
         <LibraryBrowser
-          initialKind={initialKind}
           latestRecentIds={recentIds}
           additions={additions}
           onCustomItem={onCustomItem}

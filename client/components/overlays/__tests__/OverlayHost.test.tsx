@@ -8,7 +8,7 @@ import {
 } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 
-import { showToast } from "@/stores/overlayStore";
+import { closeAllOverlays, showToast } from "@/stores/overlayStore";
 import { fillField, pressButton } from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { recordAnnouncements } from "@test/screenReader";
@@ -82,6 +82,24 @@ describe("system Back", () => {
 
     expect(screen.queryByRole("searchbox")).not.toBeOnTheScreen();
     expect(screen.getByLabelText("Dose")).toBeOnTheScreen();
+  });
+});
+
+describe("closeAllOverlays", () => {
+  it("closes a picker", async () => {
+    await pressButton("Add items");
+
+    act(closeAllOverlays);
+
+    expect(screen.queryByRole("searchbox")).not.toBeOnTheScreen();
+  });
+
+  it("keeps a form", async () => {
+    await pressButton("Add medication");
+
+    await act(async () => closeAllOverlays());
+
+    expect(screen.getByText("New medication")).toBeOnTheScreen();
   });
 });
 

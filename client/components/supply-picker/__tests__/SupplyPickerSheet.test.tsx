@@ -1,5 +1,4 @@
 import { act, screen } from "@testing-library/react-native";
-import { View } from "react-native";
 
 import { buildCard, buildCardItem } from "@test/factories/cards";
 import {
@@ -27,13 +26,6 @@ async function renderPicker({ items = [], services = {} } = {}) {
   await openPicker();
   return device.services;
 }
-
-// Views have no size in Jest, and FlashList would mount every row of zero height.
-beforeAll(() => {
-  jest
-    .mocked(View.prototype.measureLayout)
-    .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 0, 390, 100));
-});
 
 describe("browsing", () => {
   it("announces the new quantity", async () => {
@@ -110,6 +102,18 @@ describe("browsing", () => {
     expect(
       await screen.findByRole("button", { name: "Add Bone wax" }),
     ).toBeOnTheScreen();
+  });
+
+  it("starts afresh when it is opened again", async () => {
+    await renderPicker();
+    await fillField(SEARCH_LABEL, "bone wax");
+    await pressButton("Add Bone wax");
+    await pressButton("Done · 1 added");
+
+    await pressButton("Add items");
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue("");
+    expect(screen.getByRole("button", { name: "Done" })).toBeOnTheScreen();
   });
 
   it("names the limit at a quantity of 99", async () => {

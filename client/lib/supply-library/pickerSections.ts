@@ -1,6 +1,7 @@
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
 import { joinDetails } from "@/lib/joinDetails";
 import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
+import type { ListSection } from "@/lib/sectionRows";
 
 import {
   findLibraryItem,
@@ -10,20 +11,11 @@ import {
 } from "./libraryItems";
 import { searchLibrary } from "./searchLibrary";
 
+const RECENT_TITLE = "Recently added";
 const MAX_RECENT_ITEM_COUNT = 40;
 const MAX_RECENT_ITEMS_PER_CATEGORY = 4;
 
 export type PickerFilter = LibraryCategory | "recent";
-
-export type PickerRow =
-  | { type: "header"; key: string; title: string }
-  | {
-      type: "item";
-      key: string;
-      item: LibraryItem;
-      isFirst: boolean;
-      isLast: boolean;
-    };
 
 export function prependRecentId(
   recentIds: readonly string[],
@@ -32,55 +24,39 @@ export function prependRecentId(
   return [...new Set([id, ...recentIds])].slice(0, MAX_RECENT_ITEM_COUNT);
 }
 
-function buildSection(
-  title: string,
-  items: readonly LibraryItem[],
-): PickerRow[] {
-  if (items.length === 0) return [];
-  const itemRows = items.map((item, index): PickerRow => ({
-    type: "item",
-    key: `${title}/${item.id}`,
-    item,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
-  return [{ type: "header", key: title, title }, ...itemRows];
-}
-
 /** Returns the recent items of `filter`, then its items by subcategory. */
-export function buildBrowseRows(
+export function buildBrowseSections(
   filter: PickerFilter,
   recentIds: readonly string[],
-): PickerRow[] {
+): ListSection<LibraryItem>[] {
   const recentItems = recentIds.flatMap((id) => findLibraryItem(id) ?? []);
-  if (filter === "recent") return buildSection("Recently added", recentItems);
+  if (filter === "recent") return [{ title: RECENT_TITLE, items: recentItems }];
 
   const isInCategory = (item: LibraryItem): boolean => item.category === filter;
   const items = LIBRARY_ITEMS.filter(isInCategory);
   const subcategories = [...new Set(items.map((item) => item.subcategory))];
   return [
-    ...buildSection(
-      "Recently added",
-      recentItems.filter(isInCategory).slice(0, MAX_RECENT_ITEMS_PER_CATEGORY),
-    ),
-    ...subcategories.flatMap((subcategory) =>
-      buildSection(
-        subcategory,
-        items.filter((item) => item.subcategory === subcategory),
-      ),
-    ),
+    {
+      title: RECENT_TITLE,
+      items: recentItems
+        .filter(isInCategory)
+        .slice(0, MAX_RECENT_ITEMS_PER_CATEGORY),
+    },
+    ...subcategories.map((subcategory) => ({
+      title: subcategory,
+      items: items.filter((item) => item.subcategory === subcategory),
+    })),
   ];
 }
 
-export function buildSearchRows(
+export function buildSearchSections(
   query: string,
   preferredCategory?: LibraryCategory,
-): PickerRow[] {
+): ListSection<LibraryItem>[] {
   const { items, isPartial } = searchLibrary(query, preferredCategory);
-  return buildSection(
-    isPartial ? "No exact match · closest items" : "Matches",
-    items,
-  );
+  return [
+    { title: isPartial ? "No exact match · closest items" : "Matches", items },
+  ];
 }
 
 /** Returns the first alias that has a word of `query` which the item's name lacks. */

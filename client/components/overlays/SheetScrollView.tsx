@@ -1,23 +1,16 @@
-import {
-  BottomSheetScrollView,
-  type BottomSheetScrollViewMethods,
-} from "@gorhom/bottom-sheet";
 import { type ReactElement, type ReactNode, useRef } from "react";
-import { TextInput, View } from "react-native";
+import { ScrollView, TextInput, View } from "react-native";
 
 // Leaves room for the input's label above it and its error below it.
 const INPUT_MARGIN = 32;
 
-/**
- * A sheet's scrolling body. The library shrinks a tall sheet to fit above the
- * keyboard but does not scroll it, so this keeps the focused input in view.
- */
+/** A sheet's scrolling body. It keeps the focused input in view when the keyboard shrinks the sheet. */
 export function SheetScrollView({
   children,
 }: {
   children: ReactNode;
 }): ReactElement {
-  const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
   const viewportHeightRef = useRef(Infinity);
@@ -37,8 +30,10 @@ export function SheetScrollView({
   }
 
   return (
-    <BottomSheetScrollView
+    <ScrollView
       ref={scrollViewRef}
+      // Content that fits leaves a drag to the sheet.
+      alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => {
         viewportHeightRef.current = nativeEvent.layout.height;
@@ -51,6 +46,6 @@ export function SheetScrollView({
       <View ref={contentRef} onFocus={scrollToFocusedInput}>
         {children}
       </View>
-    </BottomSheetScrollView>
+    </ScrollView>
   );
 }

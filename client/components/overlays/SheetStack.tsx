@@ -1,0 +1,14 @@
+import type { ReactElement } from "react";
+
+import { useSheetStore, useTopSheetId } from "@/stores/sheetStore";
+
+import { SheetView } from "./SheetView";
+
+/** Renders every mounted `Sheet`. */
+export function SheetStack(): ReactElement[] {
+  const sheetsById = useSheetStore((state) => state.sheetsById);
+  const topSheetId = useTopSheetId();
+  return Array.from(sheetsById, ([sheetId, props]) => (
+    <SheetView key={sheetId} isTopmost={sheetId === topSheetId} {...props} />
+  ));
+}

@@ -1,0 +1,101 @@
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { useAndroidBack } from "@/hooks/useAndroidBack";
+import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useHasPainted } from "@/hooks/useHasPainted";
+import type { SheetProps } from "@/stores/sheetStore";
+import { sizes, spacing } from "@/theme";
+
+import { SheetFrame } from "./SheetFrame";
+import { SheetScrollView } from "./SheetScrollView";
+
+/** A sheet's dialog: its title, close button and content. */
+export function SheetView({
+  title,
+  onClose,
+  closeLabel = "Close",
+  isHidden = false,
+  isFullHeight = false,
+  isForm = false,
+  isTopmost,
+  children,
+}: SheetProps & { isTopmost: boolean }): ReactElement | null {
+  const paddingBottom = useBottomPadding();
+  const hasPainted = useHasPainted();
+  useAndroidBack(onClose, { isEnabled: !isHidden });
+  useAnnouncement(isHidden ? undefined : title);
+  useEffect(() => {
+    if (!isHidden) Keyboard.dismiss();
+  }, [isHidden]);
+
+  if (isHidden && !hasPainted) return null;
+
+  const header = (
+    <View style={styles.header}>
+      <AppText role="heading" variant="section" style={styles.title}>
+        {title}
+      </AppText>
+      <Button variant="link" label={closeLabel} onPress={onClose} />
+    </View>
+  );
+  return (
+    <SheetFrame
+      isHidden={isHidden}
+      isFullHeight={isFullHeight}
+      canDismiss={!isForm}
+      onDismiss={onClose}
+    >
+      <View
+        role="dialog"
+        aria-modal={!isHidden}
+        aria-label={title}
+        aria-hidden={!isTopmost}
+        // A flattened view is not the native parent of its children, and would miss their escape gesture.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={styles.dialog}
+      >
+        {isFullHeight ? (
+          <>
+            {header}
+            {children}
+          </>
+        ) : (
+          <SheetScrollView>
+            {header}
+            <View style={[styles.content, { paddingBottom }]}>{children}</View>
+          </SheetScrollView>
+        )}
+      </View>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    flexGrow: 1,
+    flexShrink: 1,
+    width: "100%",
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: "center",
+  },
+  // With large text the button moves under the title.
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  title: { flexGrow: 1, flexBasis: "40%" },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+  },
+});

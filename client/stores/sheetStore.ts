@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { create } from "zustand";
+
+export interface SheetProps {
+  title: string;
+  /** Must unmount the sheet. */
+  onClose: () => void;
+  closeLabel?: string;
+  /** Mounts the sheet below the screen, so that it slides in at once when this turns false. */
+  isHidden?: boolean;
+  /**
+   * The sheet fills the screen, and `children` bring their own gutter and
+   * scrollable. Otherwise it fits its content and scrolls when that is too tall.
+   */
+  isFullHeight?: boolean;
+  /** Disables the swipe and the backdrop, which would discard a form's input by accident. */
+  isForm?: boolean;
+  children: ReactNode;
+}
+
+interface SheetState {
+  /** In the order of mounting: the topmost sheet is last. */
+  sheetsById: ReadonlyMap<string, SheetProps>;
+}
+
+export const useSheetStore = create<SheetState>(() => ({
+  sheetsById: new Map(),
+}));
+
+export function setSheet(sheetId: string, props: SheetProps): void {
+  useSheetStore.setState(({ sheetsById }) => ({
+    sheetsById: new Map(sheetsById).set(sheetId, props),
+  }));
+}
+
+export function removeSheet(sheetId: string): void {
+  useSheetStore.setState(({ sheetsById }) => ({
+    sheetsById: new Map([...sheetsById].filter(([id]) => id !== sheetId)),
+  }));
+}
+
+export function useTopSheetId(): string | undefined {
+  return useSheetStore(
+    ({ sheetsById }) =>
+      [...sheetsById].findLast(([, sheet]) => !sheet.isHidden)?.[0],
+  );
+}
+
+/** Closes the visible sheets, except forms. */
+export function closeSheets(): void {
+  for (const sheet of useSheetStore.getState().sheetsById.values()) {
+    if (!sheet.isHidden && !sheet.isForm) sheet.onClose();
+  }
+}
