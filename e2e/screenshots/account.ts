@@ -37,7 +37,12 @@ test("account", async ({ createAccount, openDevice }) => {
   await clickButton(page, /^Sign out/);
   await captureScreen(page, "sign-out");
   await clickButton(page, "Cancel");
+  await page.getByText("Delete account").scrollIntoViewIfNeeded();
   await captureScreen(page, "tab-end");
+
+  await clickButton(page, /^Privacy/);
+  await captureScreen(page, "privacy");
+  await clickButton(page, "Back");
 
   await clickButton(page, "Delete account");
   await captureScreen(page, "delete");
@@ -113,8 +118,28 @@ test("rejected change", async ({ account, openDevice }) => {
   );
   await openCard(page, card.procedure);
   await editCardField(page, "Music", "Jazz");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "card-not-synced");
   await clickButton(page, "Back");
 
   await openAccountRow(page, /^Not synced/);
   await captureScreen(page, "sync-rejected");
+});
+
+test("unreadable record", async ({ account, openDevice }) => {
+  const card = buildCard();
+  await pushRecords(account, { cards: [card] });
+  const page = await openDevice(account);
+  await page.getByText(card.procedure).waitFor();
+  await page.route("**/sync/pull*", (route) => route.abort());
+  await page.addInitScript((procedure) => {
+    const { parse } = JSON;
+    JSON.parse = (text, reviver) =>
+      parse(String(text).includes(procedure) ? "{" : text, reviver);
+  }, card.procedure);
+  await page.reload();
+
+  await openAccountRow(page, /^Storage problem/);
+  await page.getByText("Some cards or cases may be missing").waitFor();
+  await captureScreen(page, "sync-unreadable");
 });

@@ -5,14 +5,18 @@ import { clickButton, fillField, getVisibleText } from "../support/controls";
 import { API_URL } from "../support/devices";
 import { test } from "../support/fixtures";
 
-
 test("first launch", async ({ account, openSignedOutDevice }) => {
   const page = await openSignedOutDevice();
   await getVisibleText(page, "Email me a code").waitFor();
   await captureScreen(page, "sign-in");
+  await clickButton(page, "Email me a code");
+  await page.getByRole("alert").waitFor();
+  await captureScreen(page, "sign-in-error");
 
   await fillField(page, "Email", account.email);
   await clickButton(page, "Email me a code");
+  await getVisibleText(page, "Check your email").waitFor();
+  await captureScreen(page, "code");
   await fillField(page, "Sign-in code", "00000000");
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "code-wrong");

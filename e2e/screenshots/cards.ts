@@ -32,6 +32,7 @@ test("empty account", async ({ account, openDevice }) => {
   await getVisibleText(page, "No cards yet").waitFor();
   await captureScreen(page, "list-empty");
   await clickButton(page, "Manage cards");
+  await captureScreen(page, "list-menu");
   await clickButton(page, "Recently deleted");
   await captureScreen(page, "deleted-empty");
 });
@@ -50,6 +51,7 @@ test("list and detail", async ({ account, openDevice }) => {
   await jumpToSection(page, "Sutures");
   await captureScreen(page, "detail-sutures");
   await clickButton(page, /^4-0 Monocryl/);
+  await captureScreen(page, "item-menu");
   await clickButton(page, "Replace this item on other cards");
   await fillField(page, "Replace with", "5-0 mono");
   await captureScreen(page, "replace-item");
@@ -60,6 +62,8 @@ test("list and detail", async ({ account, openDevice }) => {
   await captureScreen(page, "replace-medication");
   await clickButton(page, "Back");
 
+  await jumpToSection(page, "Notes");
+  await captureScreen(page, "detail-end");
   await clickButton(page, "Card actions");
   await captureScreen(page, "detail-menu");
   await clickButton(page, "Delete");
@@ -103,15 +107,22 @@ test("editor", async ({ account, openDevice }) => {
 });
 
 test("restored draft", async ({ account, openDevice }) => {
-  const page = await openDevice(account);
+  const page = await openDevice(account, { now: new Date() });
   await clickButton(page, "New card");
   await fillField(page, "Procedure", "x".repeat(121));
+  // Fires the debounced autosave.
+  await page.clock.fastForward("00:02");
   await clickButton(page, "Save");
   await captureScreen(page, "editor-over-limit");
   await page.reload();
   await clickButton(page, "New card");
   await getVisibleText(page, "Draft restored").waitFor();
   await captureScreen(page, "editor-draft");
+  await fillField(page, "Procedure", "Appendectomy");
+  await fillField(page, "Surgeon", "Dr. Rivera");
+  await clickButton(page, "Save");
+  await page.getByText("No items or steps yet").waitFor();
+  await captureScreen(page, "detail-empty");
 });
 
 test("card deleted on another device", async ({ account, openDevice }) => {
@@ -154,6 +165,9 @@ test("conflict", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await getVisibleText(page, "Conflicted copy").waitFor();
   await captureScreen(page, "list-conflict");
+  await openCard(page, "7 items");
+  await captureScreen(page, "detail-has-conflict");
+  await clickButton(page, "Back");
   await openCard(page, "Conflicted copy");
   await captureScreen(page, "detail-conflict");
   await clickButton(page, "Compare versions");

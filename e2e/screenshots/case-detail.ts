@@ -1,3 +1,7 @@
+import { buildCard } from "@test/factories/cards";
+import { pushRecords } from "@test/server/records";
+
+import { openCard } from "../support/cards";
 import { captureScreen } from "../support/captureScreen";
 import {
   editMilestoneTime,
@@ -13,6 +17,10 @@ import { openTab } from "../support/devices";
 test("timeline", async ({ page }) => {
   await openCase(page, "cholecystectomy");
   await captureScreen(page, "scheduled");
+  await clickButton(page, "Open card");
+  await clickButton(page, "Start now");
+  await captureScreen(page, "start-now-existing-case");
+  await clickButton(page, "Open that case");
   await page.clock.setSystemTime("2027-01-12T08:02:00Z");
   await recordMilestone(page, "Patient in room");
   await page.clock.setSystemTime("2027-01-12T08:19:00Z");
@@ -73,4 +81,15 @@ test("other states", async ({ page }) => {
     ),
   );
   await captureScreen(page, "deleted");
+});
+
+test("first case", async ({ account, openDevice }) => {
+  await pushRecords(account, {
+    cards: [buildCard({ alertText: "Latex-free" })],
+  });
+  const page = await openDevice(account);
+  await openCard(page, "cholecystectomy");
+  await clickButton(page, "Start now");
+  await page.getByText("Set the OR").waitFor();
+  await captureScreen(page, "room-not-set");
 });

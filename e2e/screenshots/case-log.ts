@@ -19,6 +19,9 @@ test("log and statistics", async ({ page }) => {
   await clickButton(page, "Case log");
   await getRow(page, "Statistics").waitFor();
   await captureScreen(page, "log");
+  await clickButton(page, "Print or export");
+  await captureScreen(page, "export-menu");
+  await clickButton(page, "Close");
   await getRow(page, "Surgeon:").click();
   await captureScreen(page, "surgeon-filter");
   await clickButton(page, "Dr. Tanaka");

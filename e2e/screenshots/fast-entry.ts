@@ -34,6 +34,8 @@ test("supply picker", async ({ page }) => {
     await page.getByRole("searchbox").fill(query);
     await captureScreen(page, name);
   }
+  await clickButton(page, "Custom item");
+  await captureScreen(page, "custom-item");
 });
 
 test("hands-free adding", async ({ page }) => {

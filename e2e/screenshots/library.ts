@@ -109,6 +109,19 @@ test("list", async ({ account, openDevice }) => {
   await captureScreenWithText(page, "You’re offline", "list-offline");
 });
 
+test("failed refresh", async ({ account, openDevice }) => {
+  const page = await openDevice(account, { now: new Date() });
+  await stubList(page, LISTED_TEMPLATES);
+  await openTab(page, "Library");
+  await page.getByText("Cesarean delivery").waitFor();
+
+  await page.route(LIST_URL, (route) => route.fulfill({ status: 500 }));
+  await page.context().setOffline(true);
+  await page.clock.fastForward("10:00");
+  await page.context().setOffline(false);
+  await captureScreenWithText(page, "may be out of date", "list-stale");
+});
+
 test("empty lists", async ({ account, openDevice }) => {
   const page = await openDevice(account);
   await stubList(page, []);
@@ -117,7 +130,11 @@ test("empty lists", async ({ account, openDevice }) => {
   await captureScreenWithText(page, "No templates yet", "list-empty");
 
   await clickButton(page, "My templates");
-  await captureScreenWithText(page, "Nothing published yet", "my-templates-empty");
+  await captureScreenWithText(
+    page,
+    "Nothing published yet",
+    "my-templates-empty",
+  );
 });
 
 test("preview", async ({ account, createAccount, openDevice }) => {
@@ -142,7 +159,11 @@ test("preview", async ({ account, createAccount, openDevice }) => {
   await captureScreen(page, "preview-loading");
 
   await pendingRoutes[0].fulfill({ status: 500 });
-  await captureScreenWithText(page, "Couldn’t load this template", "preview-error");
+  await captureScreenWithText(
+    page,
+    "Couldn’t load this template",
+    "preview-error",
+  );
 
   await clickButton(page, "Try again");
   await captureScreenWithText(page, "Download with Premium", "preview");
@@ -192,10 +213,16 @@ test("publish", async ({ createAccount, openDevice }) => {
 
   await clickButton(page, /Bupivacaine/);
   await captureScreenWithText(page, "Edit medication", "publish-edit-item");
-  await clickButton(page, "Close");
+  await clickButton(page, "Leave out");
+  await page.getByText("Put back").scrollIntoViewIfNeeded();
+  await captureScreen(page, "publish-put-back");
 
   await clickButton(page, "Publish");
-  await captureScreenWithText(page, "Edit specialty", "publish-missing-specialty");
+  await captureScreenWithText(
+    page,
+    "Edit specialty",
+    "publish-missing-specialty",
+  );
   await clickButton(page, "General");
   await clickButton(page, "Save text");
 

@@ -30,6 +30,10 @@ test("editor", async ({ page }) => {
 
   await getRow(page, "Link a card").click();
   await captureScreen(page, "editor-card-picker");
+  await page.getByRole("searchbox").fill("whipple");
+  await page.getByText("No matching cards").waitFor();
+  await captureScreen(page, "editor-card-picker-no-results");
+  await clickButton(page, "Clear search");
   await getRow(page, "cholecystectomy").click();
   await clickButton(page, "OR 3");
   await getRow(page, "Your median").click();
@@ -39,6 +43,22 @@ test("editor", async ({ page }) => {
   await getRow(page, "Add Ana Silva").click();
   await getRow(page, "Save case").scrollIntoViewIfNeeded();
   await captureScreen(page, "editor-reminder-denied");
+});
+
+test("restored draft", async ({ account, openDevice }) => {
+  const page = await openDevice(account, { now: new Date() });
+  await openTab(page, "Schedule");
+  await clickButton(page, "New case");
+  await fillField(page, "Procedure", "Appendectomy");
+  // Fires the debounced autosave.
+  await page.clock.fastForward("00:02");
+  await getRow(page, "Link a card").click();
+  await captureScreen(page, "editor-card-picker-empty");
+  await page.reload();
+  await openTab(page, "Schedule");
+  await clickButton(page, "New case");
+  await page.getByText("Draft restored").waitFor();
+  await captureScreen(page, "editor-draft");
 });
 
 test("first sync", async ({ account, openSignedOutDevice }) => {

@@ -8,6 +8,7 @@ import { captureScreen } from "../support/captureScreen";
 import { chooseCardAction, openCard } from "../support/cards";
 import { clickButton, fillField } from "../support/controls";
 import { test } from "../support/fixtures";
+import { buildSampleCard } from "../support/sampleCards";
 
 test("first team", async ({ createAccount, openDevice }) => {
   const page = await openDevice(await createAccount({ plan: "premium" }));
@@ -25,6 +26,11 @@ test("first team", async ({ createAccount, openDevice }) => {
   await clickButton(page, "Join team");
   await page.getByText(/match a team/).waitFor();
   await captureScreen(page, "join-wrong-code");
+
+  await page.context().setOffline(true);
+  await clickButton(page, "Join team");
+  await page.getByText("No connection").waitFor();
+  await captureScreen(page, "join-offline");
 });
 
 test("owner", async ({ createAccount, openDevice }) => {
@@ -60,6 +66,14 @@ test("owner", async ({ createAccount, openDevice }) => {
 
   await clickButton(page, "Team actions");
   await captureScreen(page, "team-menu");
+  await clickButton(page, "Rename team");
+  await captureScreen(page, "rename");
+  await clickButton(page, "Back");
+  await clickButton(page, "Team actions");
+  await clickButton(page, "Replace invite code");
+  await captureScreen(page, "replace-code-confirmation");
+  await clickButton(page, "Cancel");
+  await clickButton(page, "Team actions");
   await clickButton(page, "Dissolve team");
   await captureScreen(page, "dissolve-confirmation");
 });
@@ -78,10 +92,31 @@ test("member with an expired plan", async ({ createAccount, openDevice }) => {
 
   await openTeam(page, name);
   await captureScreen(page, "detail-expired-long-name");
+  await clickButton(page, "Team actions");
+  await clickButton(page, "Leave team");
+  await captureScreen(page, "leave-confirmation");
+  await clickButton(page, "Cancel");
 
   await owner.api.delete(`/teams/${team.id}`);
   await page.getByText("You’re no longer in this team").waitFor();
   await captureScreen(page, "detail-removed");
+});
+
+test("unsharing with an expired plan", async ({
+  createAccount,
+  openDevice,
+}) => {
+  const owner = await createAccount({ plan: "premium" });
+  const team = await createTeamWithMembers(owner);
+  const card = { ...buildSampleCard(), teamId: team.id };
+  await pushRecords(owner, { cards: [card] });
+  await setPlan(owner, "premium", new Date(0));
+  const page = await openDevice(owner);
+
+  await openCard(page, card.procedure);
+  await captureScreen(page, "card-plan-ended");
+  await chooseCardAction(page, "Stop sharing");
+  await captureScreen(page, "unshare-confirmation");
 });
 
 test("unreachable server", async ({ createAccount, openDevice }) => {
@@ -120,9 +155,8 @@ test("sharing", async ({ createAccount, openDevice }) => {
   const viewer = await createAccount({ plan: "premium" });
   const team = await createTeamWithMembers(owner, { viewers: [viewer] });
   await createTeamWithMembers(viewer, { name: "Ortho team" });
-  await pushRecords(owner, {
-    cards: [buildCard({ teamId: team.id, procedure: "Appendectomy" })],
-  });
+  const teamCard = buildCard({ teamId: team.id, procedure: "Appendectomy" });
+  await pushRecords(owner, { cards: [teamCard] });
   await pushRecords(viewer, {
     cards: [buildCard({ procedure: "Knee arthroscopy" })],
   });
@@ -130,6 +164,17 @@ test("sharing", async ({ createAccount, openDevice }) => {
 
   await openCard(page, "Appendectomy");
   await captureScreen(page, "card-read-only");
+  await clickButton(page, "Back");
+
+  await pushRecords(viewer, {
+    cards: [
+      buildCard({ procedure: "Appendectomy", conflictOfId: teamCard.id }),
+    ],
+  });
+  await openCard(page, "Conflicted copy");
+  await clickButton(page, "Compare versions");
+  await captureScreen(page, "compare-read-only");
+  await clickButton(page, "Back");
   await clickButton(page, "Back");
 
   await openCard(page, "Knee arthroscopy");

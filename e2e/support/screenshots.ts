@@ -16,6 +16,7 @@ export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const outputDirectory = path.join(REPOSITORY_ROOT, "screenshots", feature);
   const saveScreenshot = (variant: string, colorScheme = "dark") =>
     page.screenshot({
+      animations: "disabled",
       path: path.join(outputDirectory, `${name}.${variant}.${colorScheme}.png`),
     });
 
@@ -48,8 +49,12 @@ async function resizeViewport(page: Page, size: ViewportSize): Promise<void> {
 function enlargeText(): () => void {
   function buildKeyframe(element: Element) {
     const { fontSize, lineHeight } = getComputedStyle(element);
-    // Mirrors `getMaxFontScale` and the tab bar's limit, which the DOM does not show.
-    const maxScale = element.closest("[role=tab]") ? 1.3 : 2;
+    // Mirrors `getMaxFontScale` and the limit of the tab bar and the calendar, which the DOM does not show.
+    const maxScale = element.closest(
+      "[role=tab], [role=radio][aria-label*='day, ']",
+    )
+      ? 1.3
+      : 2;
     const scale = Math.max(1, Math.min(40 / parseFloat(fontSize), maxScale));
     const scaleLength = (length: string) =>
       length.endsWith("px") ? `${parseFloat(length) * scale}px` : length;
