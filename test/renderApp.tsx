@@ -4,6 +4,7 @@ import {
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import { App } from "@/App";
 import { PREFERENCES_KEY } from "@/stores/preferenceStore";
@@ -18,12 +19,16 @@ import { createFakeServices, type FakeServices } from "./fakes/fakeServices";
 
 export interface RenderAppOptions extends FakeApiOptions {
   services?: Partial<FakeServices>;
+  /** The phone's text size setting. */
+  fontScale?: number;
 }
 
 function createDevice({
   services: overrides,
+  fontScale = 1,
   ...apiOptions
 }: RenderAppOptions) {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
   const api = createFakeApi(apiOptions);
   const services = createFakeServices({
     httpAdapter: api.httpAdapter,

@@ -1,10 +1,12 @@
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
+import { useOverlayLayoutStore } from "@/stores/overlayLayoutStore";
 import { useOverlayStore } from "@/stores/overlayStore";
 import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
+import { TOAST_MARGIN } from "./overlays/ToastView";
 import { Touchable } from "./Touchable";
 
 /** The bottom padding that lets a list scroll clear of the button. */
@@ -19,11 +21,15 @@ interface AddButtonProps {
 export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   const styles = useStyles();
   const hasToast = useOverlayStore((state) => state.toast !== null);
+  const toastHeight = useOverlayLayoutStore((state) => state.toastHeight);
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={[styles.button, hasToast && styles.aboveToast]}
+      style={[
+        styles.button,
+        hasToast && { marginBottom: TOAST_MARGIN + toastHeight },
+      ]}
     >
       <Icon icon={Plus} color="onAccentFill" size={28} />
     </Touchable>
@@ -43,5 +49,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.accentFill,
     boxShadow: `0 6px 16px ${colors.shadow}`,
   },
-  aboveToast: { bottom: 104 },
 }));

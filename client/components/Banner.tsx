@@ -82,6 +82,11 @@ const styles = StyleSheet.create({
   },
   icon: { paddingTop: 1 },
   text: { flex: 1, gap: 2 },
-  action: { alignSelf: "flex-start", marginTop: -6, marginBottom: -spacing.md },
+  action: {
+    alignSelf: "flex-start",
+    justifyContent: "flex-start",
+    marginTop: -6,
+    marginBottom: -spacing.md,
+  },
   dismiss: { margin: -spacing.md },
 });

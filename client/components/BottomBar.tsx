@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useToastAnchor } from "@/hooks/useToastAnchor";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 interface BottomBarProps {
@@ -19,6 +20,7 @@ export function BottomBar({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const handleLayout = useToastAnchor();
   // On a tablet the background spans the window, and the buttons align with the content.
   const contentMargin = Math.max(0, (width - sizes.maxContentWidth) / 2);
   const spacingStyle = {
@@ -27,7 +29,7 @@ export function BottomBar({
     paddingBottom: insets.bottom + spacing.md,
   };
   return (
-    <View style={[styles.bar, spacingStyle]}>
+    <View onLayout={handleLayout} style={[styles.bar, spacingStyle]}>
       {secondary}
       <View style={styles.main}>{children}</View>
     </View>

@@ -101,6 +101,9 @@ const useStyles = createThemedStyles((colors) => ({
   danger: { backgroundColor: getTint(colors.danger) },
   pill: {
     minHeight: sizes.touchTarget,
+    flexShrink: 1,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.surfaceRaised,
   },

@@ -78,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.accentFill,
     backgroundColor: colors.accentFill,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 }));

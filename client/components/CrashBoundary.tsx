@@ -27,6 +27,7 @@ export class CrashBoundary extends Component<
       <Screen>
         <ScreenScrollView>
           <EmptyView
+            isAnnounced
             icon={TriangleAlert}
             title="Something went wrong"
             message="Everything you saved is still on this phone."

@@ -2,6 +2,7 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -11,6 +12,8 @@ interface EmptyViewProps {
   title: string;
   message: string;
   icon?: LucideIcon;
+  /** Set for an error or an empty search result, which appear away from a screen reader's focus. */
+  isAnnounced?: boolean;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 }
@@ -20,8 +23,10 @@ export function EmptyView({
   title,
   message,
   icon,
+  isAnnounced = false,
   children,
 }: EmptyViewProps): ReactElement {
+  useAnnouncement(isAnnounced ? `${title}. ${message}` : undefined);
   return (
     <View style={styles.container}>
       <CardStackDrawing icon={icon} />
@@ -34,7 +39,7 @@ export function EmptyView({
       >
         {title}
       </AppText>
-      <AppText color="textMuted" isCentered>
+      <AppText color="textMuted" isCentered style={styles.message}>
         {message}
       </AppText>
       {children !== undefined && <View style={styles.actions}>{children}</View>}
@@ -54,5 +59,6 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   title: { marginTop: spacing.sm, maxWidth: "100%" },
+  message: { width: "100%", maxWidth: 288 },
   actions: { alignSelf: "stretch", gap: spacing.md, marginTop: spacing.md },
 });

@@ -25,6 +25,7 @@ export function RequestErrorView({
   const isOnline = useSyncStore((state) => state.isOnline);
   return (
     <EmptyView
+      isAnnounced
       icon={isOnline ? CloudAlert : CloudOff}
       title={isOnline ? title : "You’re offline"}
       message={getErrorMessage(error)}

@@ -9,6 +9,9 @@ import { AppText } from "./AppText";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 
+// The header does not scroll, so a larger title would leave little room for the content.
+const MAX_TITLE_SCALE = 1.5;
+
 interface HeaderProps {
   title?: string;
   leading?: ReactNode;
@@ -33,7 +36,12 @@ export function ScreenHeader({
       )}
       <View style={styles.title}>
         {title !== undefined && (
-          <AppText role="heading" variant="heading" isCentered>
+          <AppText
+            role="heading"
+            variant="heading"
+            isCentered
+            maxFontSizeMultiplier={MAX_TITLE_SCALE}
+          >
             {title}
           </AppText>
         )}
@@ -95,11 +103,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  wrapping: { flexWrap: "wrap" },
+  wrapping: { flexWrap: "wrap", rowGap: spacing.xs },
   title: { flex: 1 },
   largeTitle: { flexGrow: 1 },
   trailing: {
     minWidth: sizes.touchTarget,
+    flexShrink: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "flex-end",

@@ -9,6 +9,7 @@ import { Platform, View, type ViewProps } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
+import { useToastAnchor } from "@/hooks/useToastAnchor";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
 import type { TabRouteParams } from "./types";
@@ -35,10 +36,12 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const handleLayout = useToastAnchor();
   return (
     <View
       {...BAR_ROLE_PROPS}
       collapsable={false}
+      onLayout={handleLayout}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => {

@@ -1,6 +1,8 @@
+import Plus from "lucide-react-native/icons/plus";
 import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 
+import { AddButton } from "@/components/AddButton";
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { EmptyView } from "@/components/EmptyView";
@@ -19,10 +21,15 @@ interface CardBrowserProps {
   cards: readonly Card[];
   /** Shown above the cards, except during a search. */
   header: ReactElement;
+  onCreateCard: () => void;
 }
 
 /** The search field, the specialty filter and the cards that match them. */
-export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
+export function CardBrowser({
+  cards,
+  header,
+  onCreateCard,
+}: CardBrowserProps): ReactElement {
   const [searchText, setSearchText] = useState("");
   const query = useSearchQuery(searchText);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
@@ -74,6 +81,7 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
         {query === "" && header}
         {visibleCards.length === 0 && (
           <EmptyView
+            isAnnounced
             icon={SearchX}
             title="No matching cards"
             message="Try the start of a procedure or a surgeon’s name, like “lap chole”."
@@ -83,9 +91,18 @@ export function CardBrowser({ cards, header }: CardBrowserProps): ReactElement {
               label="Show all cards"
               onPress={clearFilters}
             />
+            <Button
+              variant="link"
+              icon={Plus}
+              label="New card"
+              onPress={onCreateCard}
+            />
           </EmptyView>
         )}
       </GroupedCardList>
+      {visibleCards.length > 0 && (
+        <AddButton label="New card" onPress={onCreateCard} />
+      )}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
 import { BadgeRow } from "@/components/BadgeRow";
 import { Banner } from "@/components/Banner";
+import { EmptyView } from "@/components/EmptyView";
 import { JumpBar } from "@/components/JumpBar";
 import { SectionTitle } from "@/components/SectionTitle";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
@@ -88,6 +89,12 @@ export function CardContentView({
           {content}
         </View>
       ))}
+      {sections.length === 0 && (
+        <EmptyView
+          title="No items or steps yet"
+          message="Supplies, medications and steps appear here once they are added."
+        />
+      )}
       {hasPainted && <View style={styles.section}>{footer}</View>}
     </ScrollView>
   );

@@ -26,7 +26,7 @@ export function DifferenceList({
 }: DifferenceListProps): ReactElement[] {
   return sections.map(({ title, differences }) => (
     <Fragment key={title}>
-      <SectionTitle title={title} />
+      <SectionTitle variant="overline" title={title} />
       <ListGroup>
         {differences.map(({ key, label, first, second }) => (
           <View key={key} style={styles.difference}>

@@ -13,6 +13,7 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Panel } from "@/components/Panel";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { MILESTONE_LABELS } from "@/lib/cases/caseLabels";
 import {
   type Milestone,
@@ -44,6 +45,7 @@ export function MilestoneGrid({
   onRecord,
 }: MilestoneGridProps): ReactElement {
   const styles = useStyles();
+  const isCompact = useIsShortScreen();
   const nextType = getNextMilestoneType(timeline);
   return (
     <View style={styles.grid}>
@@ -56,6 +58,7 @@ export function MilestoneGrid({
               ? undefined
               : findLatestMilestone(timeline, type)?.at
           }
+          isCompact={isCompact}
           isNext={type === nextType}
           onRecord={onRecord}
         />
@@ -67,12 +70,15 @@ export function MilestoneGrid({
 interface MilestoneButtonProps extends Pick<MilestoneGridProps, "onRecord"> {
   type: MilestoneType;
   loggedAt: string | undefined;
+  /** Keeps "Patient in room" on one line at a width of 320. */
+  isCompact: boolean;
   isNext: boolean;
 }
 
 function MilestoneButton({
   type,
   loggedAt,
+  isCompact,
   isNext,
   onRecord,
 }: MilestoneButtonProps): ReactElement {
@@ -87,7 +93,11 @@ function MilestoneButton({
         .filter(Boolean)
         .join(", ")}
       onPress={() => onRecord(type)}
-      style={[styles.button, isNext && styles.next]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isNext && styles.next,
+      ]}
     >
       <View style={styles.topRow}>
         {time ? (
@@ -110,7 +120,7 @@ function MilestoneButton({
           </AppText>
         )}
       </View>
-      <AppText variant="heading" color={color}>
+      <AppText variant={isCompact ? "bodyStrong" : "heading"} color={color}>
         {label}
       </AppText>
     </Panel>
@@ -126,6 +136,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "space-between",
     padding: spacing.md,
   },
+  compact: { paddingHorizontal: 10 },
   next: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
   topRow: {
     flexDirection: "row",

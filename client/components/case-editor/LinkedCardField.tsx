@@ -14,6 +14,7 @@ import type { CaseFormMethods } from "@/hooks/useCaseForm";
 import type { Card } from "@/lib/cards/cardSchema";
 import { getLinkedCardFields } from "@/lib/cases/linkedCard";
 import { joinDetails } from "@/lib/joinDetails";
+import { spacing } from "@/theme";
 
 import { CardPickerSheet } from "./CardPickerSheet";
 
@@ -85,5 +86,6 @@ export function LinkedCardField({
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
-  card: { flex: 1 },
+  // The button's own padding replaces the row's.
+  card: { flex: 1, marginRight: -spacing.lg },
 });

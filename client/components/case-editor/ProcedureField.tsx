@@ -21,6 +21,9 @@ export function ProcedureField({
       control={control}
       name="procedure"
       label="Procedure"
+      autoCorrect={false}
+      multiline
+      submitBehavior="blurAndSubmit"
       suggestions={isPartial ? recentProcedures : []}
     />
   );

@@ -9,6 +9,8 @@ import { type ColorName, spacing } from "@/theme";
 
 interface BarPanelProps {
   title: string;
+  /** Read by screen readers instead of `title`. */
+  summary?: string;
   /** Says which cases the bars are computed from. */
   footnote?: string;
   children: ReactNode;
@@ -17,6 +19,7 @@ interface BarPanelProps {
 /** A titled horizontal bar chart whose children are `Bar`s. */
 export function BarPanel({
   title,
+  summary,
   footnote,
   children,
 }: BarPanelProps): ReactElement {
@@ -25,6 +28,7 @@ export function BarPanel({
       <AppText
         role="heading"
         aria-level={2}
+        aria-label={summary}
         variant="overline"
         color="textMuted"
       >

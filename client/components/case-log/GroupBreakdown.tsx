@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/Button";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
+import { summarizeChart } from "@/lib/case-log/chartSummary";
 import type { LogEntry } from "@/lib/case-log/logEntries";
 import { groupByField, type GroupField } from "@/lib/case-log/logGroups";
 import { getMedianDurations } from "@/lib/case-log/logStatistics";
@@ -9,6 +10,7 @@ import { formatDuration } from "@/lib/formatDuration";
 
 import { Bar, BarPanel } from "./BarPanel";
 
+const NULL_GROUP_LABEL = "Not recorded";
 const INITIAL_BAR_COUNT = 5;
 const BAR_PAGE_SIZE = 15;
 
@@ -36,12 +38,19 @@ export function GroupBreakdown({
   const [barCount, setBarCount] = useState(INITIAL_BAR_COUNT);
   const groups = groupByField(entries, field);
   const maxCount = groups[0]?.entries.length ?? 1;
+  const summary = summarizeChart(
+    title,
+    groups.map((group) => ({
+      label: group.label ?? NULL_GROUP_LABEL,
+      caseCount: group.entries.length,
+    })),
+  );
   return (
-    <BarPanel title={title}>
+    <BarPanel title={title} summary={summary}>
       {groups.slice(0, barCount).map((group, index) => (
         <Bar
           key={index}
-          label={group.label ?? "Not recorded"}
+          label={group.label ?? NULL_GROUP_LABEL}
           value={String(group.entries.length)}
           fraction={group.entries.length / maxCount}
           color={

@@ -7,6 +7,7 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { Panel } from "@/components/Panel";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { summarizeChart } from "@/lib/case-log/chartSummary";
 import {
   CHART_MONTH_COUNT,
   type MonthCount,
@@ -14,6 +15,7 @@ import {
 import { formatCount } from "@/lib/formatCount";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 
+const TITLE = "Cases per month";
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 2;
 // The columns cannot grow, so their text scales less than the rest of the app's.
@@ -26,6 +28,7 @@ export function MonthChart({
   monthCounts: readonly MonthCount[];
 }): ReactElement {
   const styles = useStyles();
+  const { formatMonth } = useDateFormat();
   const [requestedOffset, setRequestedOffset] = useState(0);
   const maxOffset = Math.max(0, monthCounts.length - CHART_MONTH_COUNT);
   const offset = Math.min(Math.max(requestedOffset, 0), maxOffset);
@@ -40,17 +43,25 @@ export function MonthChart({
   const years = new Set(
     visibleCounts.map(({ monthStart }) => new Date(monthStart).getFullYear()),
   );
+  const summary = summarizeChart(
+    TITLE,
+    visibleCounts.map(({ monthStart, caseCount }) => ({
+      label: formatMonth(monthStart),
+      caseCount,
+    })),
+  );
   return (
     <Panel>
       <View style={styles.header}>
         <AppText
           role="heading"
           aria-level={2}
+          aria-label={summary}
           variant="overline"
           color="textMuted"
           style={styles.title}
         >
-          Cases per month
+          {TITLE}
         </AppText>
         <View style={styles.pager}>
           {maxOffset > 0 && (

@@ -46,6 +46,7 @@ export function LabelResults({
   if (isError) {
     return (
       <EmptyView
+        isAnnounced
         icon={CloudOff}
         title={isOnline ? "Couldn’t look that up" : "You’re offline"}
         message="You can still use the name as you typed it."
@@ -63,6 +64,7 @@ export function LabelResults({
   if (labels.length === 0) {
     return (
       <EmptyView
+        isAnnounced
         icon={SearchX}
         title="No matching label"
         message="Try the generic name, or use the name as you typed it."

@@ -7,6 +7,10 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { announceMessage } from "@/hooks/useAnnouncement";
 import {
+  setToastHeight,
+  useOverlayLayoutStore,
+} from "@/stores/overlayLayoutStore";
+import {
   dismissToast,
   runAndReportError,
   type Toast,
@@ -15,18 +19,19 @@ import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
-// Clears the tab bar and a screen's bottom bar.
-const BOTTOM_OFFSET = 92;
+/** The gap between a toast and the bar, keyboard or screen edge under it. */
+export const TOAST_MARGIN = spacing.md;
 
 export function ToastView({ toast }: { toast: Toast }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { message, action, isError } = toast;
   const keyboardHeight = useKeyboardState((state) => state.height);
-  const bottom = Math.max(
-    insets.bottom + BOTTOM_OFFSET,
-    keyboardHeight + spacing.sm,
+  const barHeight = useOverlayLayoutStore((state) =>
+    Math.max(0, ...state.barHeightsById.values()),
   );
+  const bottom =
+    Math.max(insets.bottom, barHeight, keyboardHeight) + TOAST_MARGIN;
 
   useEffect(() => {
     announceMessage(toast.message);
@@ -42,6 +47,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
     <View style={[styles.container, { bottom }]}>
       <View
         role="status"
+        onLayout={(event) => setToastHeight(event.nativeEvent.layout.height)}
         style={[
           styles.toast,
           isError && styles.error,

@@ -12,6 +12,7 @@ import { Icon } from "@/components/Icon";
 import { Screen } from "@/components/Screen";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { emailFormSchema } from "@/lib/auth/signInSchemas";
 import type { RootScreenProps } from "@/navigation/types";
 import { getErrorMessage } from "@/stores/errorMessages";
@@ -31,6 +32,7 @@ const EXPIRED_TEXT = {
 export function SignInScreen({
   navigation,
 }: RootScreenProps<"SignIn">): ReactElement {
+  const isCompact = useIsShortScreen();
   const expiredUser = useSessionStore((state) => state.user);
   const { title, message } = expiredUser ? EXPIRED_TEXT : WELCOME_TEXT;
   const { control, handleSubmit, setError } = useForm({
@@ -51,7 +53,7 @@ export function SignInScreen({
         <View style={styles.form}>
           <BrandMark size={64} />
           <View style={styles.introduction}>
-            <AppText role="heading" variant="display">
+            <AppText role="heading" variant={isCompact ? "title" : "display"}>
               {title}
             </AppText>
             <AppText color="textMuted">{message}</AppText>

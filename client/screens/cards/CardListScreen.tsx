@@ -4,7 +4,6 @@ import FileUp from "lucide-react-native/icons/file-up";
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 
-import { AddButton } from "@/components/AddButton";
 import { BrandMark } from "@/components/BrandMark";
 import { CardBrowser } from "@/components/cards/CardBrowser";
 import { FirstSyncBanner } from "@/components/cards/FirstSyncBanner";
@@ -60,21 +59,16 @@ export function CardListScreen(): ReactElement {
           <NoCardsView />
         </ScreenScrollView>
       ) : (
-        <>
-          <CardBrowser
-            cards={cards}
-            header={
-              <>
-                <FirstSyncBanner />
-                <UpNextCard />
-              </>
-            }
-          />
-          <AddButton
-            label="New card"
-            onPress={() => navigation.navigate("CardEditor")}
-          />
-        </>
+        <CardBrowser
+          cards={cards}
+          header={
+            <>
+              <FirstSyncBanner />
+              <UpNextCard />
+            </>
+          }
+          onCreateCard={() => navigation.navigate("CardEditor")}
+        />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Badge } from "@/components/Badge";
@@ -25,6 +26,7 @@ import { getCardPermissions } from "@/lib/teams/cardPermissions";
 import { restoreCard } from "@/stores/cardActions";
 import { runAndReportError, showToast } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
+import { spacing } from "@/theme";
 
 const WARNING_DAYS = 3;
 
@@ -80,22 +82,33 @@ function DeletedCardRow({ card, remainingDays }: DeletedCard): ReactElement {
     <ListRow
       title={card.procedure}
       subtitle={card.surgeonName ?? NO_SURGEON_LABEL}
-      trailing={
+    >
+      <View style={styles.footer}>
+        <BadgeRow>
+          <Badge
+            label={`${formatCount(remainingDays, "day")} left`}
+            color={remainingDays <= WARNING_DAYS ? "warning" : "textMuted"}
+          />
+          {card.conflictOfId !== null && <Badge label="Conflicted copy" />}
+        </BadgeRow>
         <Button
           variant="link"
           label="Restore"
           accessibilityLabel={`Restore ${card.procedure}`}
           onPress={() => runAndReportError(handleRestore)}
         />
-      }
-    >
-      <BadgeRow>
-        <Badge
-          label={`${formatCount(remainingDays, "day")} left`}
-          color={remainingDays <= WARNING_DAYS ? "warning" : "textMuted"}
-        />
-        {card.conflictOfId !== null && <Badge label="Conflicted copy" />}
-      </BadgeRow>
+      </View>
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  footer: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    columnGap: spacing.md,
+    marginBottom: -spacing.sm,
+  },
+});

@@ -78,6 +78,7 @@ export function LibraryScreen(): ReactElement {
 function NoMatchesView({ onClear }: { onClear: () => void }): ReactElement {
   return (
     <EmptyView
+      isAnnounced
       icon={SearchX}
       title="No matching templates"
       message="Try another specialty, or the start of a procedure, like “lap chole”."

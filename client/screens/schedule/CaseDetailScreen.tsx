@@ -1,11 +1,10 @@
 import { useIsFocused } from "@react-navigation/native";
-import Check from "lucide-react-native/icons/check";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ReactElement, useState } from "react";
 
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { RejectionBanner } from "@/components/cards/RejectionBanner";
+import { CaseActionButton } from "@/components/case-detail/CaseActionButton";
 import { CaseInfo } from "@/components/case-detail/CaseInfo";
 import { CaseLinks } from "@/components/case-detail/CaseLinks";
 import { CaseMenuButton } from "@/components/case-detail/CaseMenuButton";
@@ -19,16 +18,16 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { useCase, useCaseStatus, useTimeline } from "@/hooks/useCaseRecords";
-import { useCaseStatusChange } from "@/hooks/useCaseStatusChange";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
 import { useScreenWakeLock } from "@/hooks/useScreenWakeLock";
 import { useTodayKey } from "@/hooks/useTodayKey";
 import { toDayKey } from "@/lib/cases/calendarDays";
 import { formatRoomAndTime } from "@/lib/cases/caseLabels";
 import type { Case, MilestoneDraft } from "@/lib/cases/caseSchema";
-import { canApplyStatusAction, isActiveStatus } from "@/lib/cases/caseStatus";
+import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { getNextMilestoneType } from "@/lib/cases/timeline";
 import type { RootScreenProps } from "@/navigation/types";
 import { dismissToast } from "@/stores/overlayStore";
@@ -59,6 +58,18 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
     onEdit: openMilestoneSheet,
   });
   useScreenWakeLock(useIsFocused() && status === "in_progress");
+
+  const hasPatientLeft = getNextMilestoneType(timeline) === null;
+  // On a short screen the milestone buttons and their toast need the bar's space until Patient out.
+  const isActionInline =
+    useIsShortScreen() && isActiveStatus(status) && !hasPatientLeft;
+  const actionButton = (
+    <CaseActionButton
+      surgicalCase={surgicalCase}
+      status={status}
+      hasPatientLeft={hasPatientLeft}
+    />
+  );
 
   return (
     <Screen>
@@ -92,13 +103,11 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
           />
         )}
         {isActiveStatus(status) && <CaseLinks surgicalCase={surgicalCase} />}
+        {isActionInline && actionButton}
         <CaseInfo surgicalCase={surgicalCase} status={status} />
       </ScreenScrollView>
-      {status !== "completed" && (
-        <CaseActionBar
-          surgicalCase={surgicalCase}
-          hasPatientLeft={getNextMilestoneType(timeline) === null}
-        />
+      {status !== "completed" && !isActionInline && (
+        <BottomBar>{actionButton}</BottomBar>
       )}
       {draft && (
         <MilestoneSheet
@@ -119,36 +128,4 @@ function NextCaseOffer({
   const isCompletedToday =
     completedAt !== null && toDayKey(completedAt) === todayKey;
   return isCompletedToday ? <UpNextCard /> : null;
-}
-
-interface CaseActionBarProps {
-  surgicalCase: Case;
-  hasPatientLeft: boolean;
-}
-
-function CaseActionBar({
-  surgicalCase,
-  hasPatientLeft,
-}: CaseActionBarProps): ReactElement {
-  const status = useCaseStatus(surgicalCase);
-  const changeStatus = useCaseStatusChange(surgicalCase);
-  return (
-    <BottomBar>
-      {status === "cancelled" ? (
-        <Button
-          icon={RotateCcw}
-          label="Un-cancel case"
-          onPress={() => changeStatus("uncancel")}
-        />
-      ) : (
-        <Button
-          variant={hasPatientLeft ? "primary" : "secondary"}
-          icon={Check}
-          label="Complete case"
-          isDisabled={!canApplyStatusAction("complete", status)}
-          onPress={() => changeStatus("complete")}
-        />
-      )}
-    </BottomBar>
-  );
 }

@@ -24,6 +24,12 @@ it("hides empty sections", async () => {
   expect(screen.queryByText("Medications")).not.toBeOnTheScreen();
 });
 
+it("says that a card has no content", async () => {
+  await openDetail(buildCard());
+
+  expect(screen.getByText("No items or steps yet")).toBeOnTheScreen();
+});
+
 describe("Duplicate", () => {
   beforeEach(async () => {
     await openDetail(buildCard({ procedure: "Appendectomy" }));
@@ -32,13 +38,17 @@ describe("Duplicate", () => {
   });
 
   it("opens the copy in the editor", async () => {
-    expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue("Appendectomy (copy)");
+    expect(await screen.findByLabelText("Procedure")).toHaveDisplayValue(
+      "Appendectomy (copy)",
+    );
   });
 
   it("shows the copy when the editor closes", async () => {
     await pressButton("Cancel");
 
-    expect(await screen.findByRole("heading", { name: "Appendectomy (copy)" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("heading", { name: "Appendectomy (copy)" }),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -82,3 +82,13 @@ it("leads from no results back to all cards", async () => {
 
   expect(await screen.findByText(generalCard.procedure)).toBeOnTheScreen();
 });
+
+it("leads from no results to a new card", async () => {
+  await renderApp({ cards });
+  await fillField("Search cards", "whipple");
+  await screen.findByText("No matching cards");
+
+  await pressButton("New card");
+
+  expect(await screen.findByLabelText("Procedure")).toBeOnTheScreen();
+});

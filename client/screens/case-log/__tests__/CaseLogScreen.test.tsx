@@ -141,6 +141,17 @@ it("charts the cases by month, duration, Time Out, procedure, specialty and role
   );
 });
 
+it.each([
+  "Cases per month. 2 cases. Highest: December 2026 and 1 other, with 1.",
+  "By specialty. 2 cases. Highest: General and 1 other, with 1.",
+])("gives a screen reader the summary %s", async (name) => {
+  await renderCaseLog();
+
+  await pressButton("Statistics");
+
+  expect(await screen.findByRole("heading", { name })).toBeOnTheScreen();
+});
+
 it("pages the monthly chart back to earlier months", async () => {
   await renderCaseLog();
   await selectOption("All time");

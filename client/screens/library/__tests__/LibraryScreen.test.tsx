@@ -12,6 +12,7 @@ import {
 import { fillField, pressButton, selectTab } from "@test/interactions";
 import { buildPageResponse, serveTemplates } from "@test/libraryRoutes";
 import { renderApp } from "@test/renderApp";
+import { recordAnnouncements } from "@test/screenReader";
 
 const appendectomy = buildTemplate({
   title: "Appendectomy",
@@ -111,6 +112,19 @@ it("retries a page that failed to load", async () => {
   await pressButton("Try again");
 
   expect(await screen.findByText("2 templates")).toBeOnTheScreen();
+});
+
+it("announces a server error", async () => {
+  const { api } = await renderApp();
+  api.setRoute("GET /templates", buildErrorResponse(500, "internal_error"));
+  const announcements = recordAnnouncements();
+
+  await selectTab("Library");
+  await screen.findByText("Couldn’t load templates");
+
+  expect(announcements).toEqual([
+    expect.stringMatching(/^Couldn’t load templates\. /),
+  ]);
 });
 
 it("retries after a server error", async () => {

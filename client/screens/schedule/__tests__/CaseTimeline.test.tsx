@@ -7,6 +7,7 @@ import { setClock, setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
 import { findButton, pressButton } from "@test/interactions";
 import { pickDateTime } from "@test/pickDateTime";
+import { recordAnnouncements } from "@test/screenReader";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
 
 setUpTimeZone("UTC");
@@ -42,6 +43,16 @@ describe("recording", () => {
     expect(await findButton("Edit Time Out at 08:19")).toBeOnTheScreen();
     expect(getStoredCases()).toMatchObject([{ status: "in_progress" }]);
     expect(services.haptics.playedEffects).toContain("success");
+  });
+
+  it("announces the milestone and its time", async () => {
+    await renderTimeline();
+    const announcements = recordAnnouncements();
+
+    await pressButton("Time Out");
+    await findButton("Undo");
+
+    expect(announcements).toEqual(["Time Out at 08:19"]);
   });
 
   it("highlights the milestone after the furthest one logged", async () => {
