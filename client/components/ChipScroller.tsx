@@ -1,25 +1,28 @@
 import type { ReactElement, Ref } from "react";
-import { ScrollView, type ScrollViewProps, StyleSheet } from "react-native";
+import { ScrollView, type ScrollViewProps, StyleSheet, useWindowDimensions } from "react-native";
 
-import { spacing } from "@/theme";
+import { sizes, spacing } from "@/theme";
 
-/** One scrolling row of chips. It extends over its parent's gutter to the screen's edges. */
+/** One scrolling row of chips. On a phone it extends over its parent's gutter to the screen's edges. */
 export function ChipScroller(
   props: ScrollViewProps & { ref?: Ref<ScrollView> },
 ): ReactElement {
+  const isPhoneWidth = useWindowDimensions().width <= sizes.maxContentWidth;
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.content}
+      style={[styles.scroller, isPhoneWidth && styles.phoneScroller]}
+      contentContainerStyle={[styles.content, isPhoneWidth && styles.phoneContent]}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  content: { alignItems: "center", gap: spacing.sm },
+  phoneScroller: { marginHorizontal: -spacing.lg },
+  phoneContent: { paddingHorizontal: spacing.lg },
 });

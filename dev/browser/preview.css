@@ -23,11 +23,3 @@ textarea {
 [role="dialog"][aria-modal="false"] {
   visibility: hidden;
 }
-
-/*
- * A view with `overflow: hidden` never scrolls on a phone. The browser scrolls it to reveal a
- * focused control, which displaces a sheet that is still sliding in.
- */
-[style*="overflow: hidden;"] {
-  overflow: clip !important;
-}

@@ -17,24 +17,27 @@ import { useSyncStore } from "@/stores/syncStore";
 export type MedicationSelection = Pick<CardItem, "name" | "labelSetId">;
 
 interface LabelResultsProps {
+  /** `typedName` after the search delay. */
   query: string;
+  typedName: string;
   onSelect: (selection: MedicationSelection) => void;
 }
 
 export function LabelResults({
   query,
+  typedName,
   onSelect,
 }: LabelResultsProps): ReactElement {
   const { data: labels, isError, refetch } = useMedicationLabels(query);
   const isOnline = useSyncStore((state) => state.isOnline);
   const freeTextButton = (
     <Button
-      label={`Use “${query}”`}
-      onPress={() => onSelect({ name: query, labelSetId: null })}
+      label={`Use “${typedName}”`}
+      onPress={() => onSelect({ name: typedName, labelSetId: null })}
     />
   );
 
-  if (query === "") {
+  if (query === "" || typedName === "") {
     return (
       <EmptyView
         icon={Pill}

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useOverlayStore } from "@/stores/overlayStore";
+import { dismissToast, useOverlayStore } from "@/stores/overlayStore";
 import { useTopSheetId } from "@/stores/sheetStore";
 
 import { DialogView } from "./DialogView";
@@ -21,6 +21,12 @@ export function OverlayHost({
 }): ReactElement {
   const { toast, dialog, menu } = useOverlayStore();
   const hasSheet = useTopSheetId() !== undefined;
+
+  // An earlier toast would cover the sheet's buttons.
+  useEffect(() => {
+    if (hasSheet) dismissToast();
+  }, [hasSheet]);
+
   return (
     <>
       <View

@@ -30,7 +30,6 @@ import type { Case, MilestoneDraft } from "@/lib/cases/caseSchema";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { getNextMilestoneType } from "@/lib/cases/timeline";
 import type { RootScreenProps } from "@/navigation/types";
-import { dismissToast } from "@/stores/overlayStore";
 
 export function CaseDetailScreen({
   route,
@@ -45,17 +44,10 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
   const timeline = useTimeline(surgicalCase.id);
   const status = useCaseStatus(surgicalCase);
   const [draft, setDraft] = useState<MilestoneDraft | null>(null);
-
-  function openMilestoneSheet(nextDraft: MilestoneDraft): void {
-    // The Undo toast would cover the sheet's controls.
-    dismissToast();
-    setDraft(nextDraft);
-  }
-
   const recordMilestone = useMilestoneRecorder({
     surgicalCase,
     timeline,
-    onEdit: openMilestoneSheet,
+    onEdit: setDraft,
   });
   useScreenWakeLock(useIsFocused() && status === "in_progress");
 
@@ -99,7 +91,7 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
           <CaseTimeline
             surgicalCase={surgicalCase}
             timeline={timeline}
-            onEdit={openMilestoneSheet}
+            onEdit={setDraft}
           />
         )}
         {isActiveStatus(status) && <CaseLinks surgicalCase={surgicalCase} />}

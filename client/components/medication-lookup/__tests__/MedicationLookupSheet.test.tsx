@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildCard } from "@test/factories/cards";
 import { buildErrorResponse } from "@test/fakes/fakeHttpAdapter";
@@ -83,4 +83,15 @@ it("keeps free text when the lookup fails", async () => {
   await pressButton("Use “lido”");
 
   await expectSavedMedication(api, { name: "lido", labelSetId: null });
+});
+
+it("offers the typed name, not the previous one, before the search starts", async () => {
+  const api = await renderMedicationForm();
+  api.setRoute("GET /labels", { data: { labels: [] } });
+  await pressButton("Look up label");
+  await screen.findByText("No matching label");
+
+  fireEvent.changeText(screen.getByLabelText("Search medications"), "heparin");
+
+  expect(screen.getByText("Use “heparin”")).toBeOnTheScreen();
 });

@@ -103,6 +103,14 @@ describe("closeAllOverlays", () => {
   });
 });
 
+it("dismisses a toast when a sheet opens", async () => {
+  act(() => showToast({ message: "Step removed" }));
+
+  await pressButton("Add medication");
+
+  expect(screen.queryByText("Step removed")).not.toBeOnTheScreen();
+});
+
 describe("a screen reader", () => {
   it("hears each field error", async () => {
     const announcements = recordAnnouncements();
