@@ -1,0 +1,26 @@
+import flask_migrate
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from sqlalchemy import inspect
+
+from scrubset.database import Base, db
+from tests.support.databases import create_temporary_database
+
+
+def test_migrations_match_the_models(app):
+    with app.app_context():
+        context = MigrationContext.configure(db.session.connection())
+
+        assert compare_metadata(context, Base.metadata) == []
+
+
+def test_migrations_downgrade_to_an_empty_database(create_configured_app):
+    with (
+        create_temporary_database() as database_url,
+        create_configured_app(database_url=database_url).app_context(),
+    ):
+        flask_migrate.upgrade()
+
+        flask_migrate.downgrade(revision="base")
+
+        assert inspect(db.engine).get_table_names() == ["alembic_version"]
