@@ -1,15 +1,15 @@
 from datetime import datetime
-from http import HTTPStatus
 from pathlib import Path
 
-from flask import Flask, Response, request
+import orjson
+from flask import Flask, request
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, MetaData, Text, make_url
 from sqlalchemy.orm import DeclarativeBase
 
 from scrubset.config import Settings
+from scrubset.connection_checks import register_connection_checks
 
 MIGRATIONS_DIRECTORY = Path(__file__).parents[2] / "migrations"
 CONNECT_TIMEOUT_SECONDS = 5
@@ -38,10 +38,9 @@ def init_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "client_encoding": "utf8"},
         "hide_parameters": True,
-        "json_serializer": to_json,
-        "json_deserializer": from_json,
+        "json_serializer": orjson.dumps,
+        "json_deserializer": orjson.loads,
         "max_overflow": 0,
-        "pool_pre_ping": True,
         "pool_size": settings.database_pool_size,
         "pool_timeout": POOL_TIMEOUT_SECONDS,
         # Prepared statements and their plans are cached per connection.
@@ -49,16 +48,20 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
-    app.after_request(_end_get_transaction)
+    app.before_request(_enable_autocommit_for_get)
+    with app.app_context():
+        register_connection_checks(db.engine)
 
 
-def end_read_transaction() -> None:
-    """Commits, because psycopg discards its prepared statements on the rollback at teardown."""
-    if db.session().in_transaction():
-        db.session.commit()
+def enable_autocommit() -> None:
+    """Omits BEGIN and COMMIT until the session's next commit. Call it before the first query.
+
+    Reads lose no isolation, because under READ COMMITTED each statement has its own snapshot. It
+    also avoids the ROLLBACK at teardown, on which psycopg discards its prepared statements.
+    """
+    db.session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
 
 
-def _end_get_transaction(response: Response) -> Response:
-    if request.method == "GET" and response.status_code == HTTPStatus.OK:
-        end_read_transaction()
-    return response
+def _enable_autocommit_for_get() -> None:
+    if request.method == "GET" and request.endpoint:
+        enable_autocommit()

@@ -25,6 +25,8 @@ def connection(migrated_app):
     with engines[None].connect() as connection, pytest.MonkeyPatch.context() as monkeypatch:
         connection.begin_nested()
         monkeypatch.setitem(engines, None, connection)
+        # A connection cannot switch to autocommit inside a transaction.
+        monkeypatch.setattr("scrubset.database.enable_autocommit", lambda: None)
         yield connection
 
 

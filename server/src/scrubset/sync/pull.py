@@ -4,12 +4,16 @@ One statement builds the whole response. It therefore sees a single snapshot, an
 JSON reaches the client without being parsed in Python. Field names come from the response schemas.
 """
 
+from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
     CTE,
     BigInteger,
-    Executable,
+    ClauseElement,
+    Compiled,
+    Dialect,
+    Row,
     Subquery,
     Text,
     Uuid,
@@ -21,6 +25,7 @@ from sqlalchemy import (
     literal_column,
     or_,
     select,
+    true,
     update,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
@@ -137,7 +142,7 @@ def _build_session_update() -> CTE:
     )
 
 
-def _build_page_query() -> Executable:
+def _build_page_query() -> ClauseElement:
     page = _aggregate_page()
     epoch = select(SyncEpoch.epoch).scalar_subquery()
     user = build_json_object(**get_schema_columns(User, UserResponse))
@@ -158,21 +163,33 @@ def _build_page_query() -> Executable:
             epoch.label("epoch"),
             exists().where(DeferredEntryBatch.user_id == USER_ID).label("has_deferred_entries"),
             cast(response, Text).label("body"),
+            # A session update that a crash loses causes only an empty pull, so no flush is awaited.
+            func.set_config("synchronous_commit", "off", true()),
         )
         .join_from(page, User, User.id == USER_ID)
         .add_cte(_build_session_update())
     )
 
 
-PAGE_QUERY = _build_page_query()
+@cache
+def _compile_page_query(dialect: Dialect) -> Compiled:
+    """SQLAlchemy's own cache would hash the whole of this large statement on every pull."""
+    return _build_page_query().compile(dialect=dialect)
+
+
+def _execute_page_query(**parameters: object) -> Row[UUID, bool, str, str] | None:
+    connection = db.session.connection()
+    query = _compile_page_query(connection.dialect)
+    return connection.exec_driver_sql(
+        query.string, query.construct_params(parameters)
+    ).one_or_none()
 
 
 def read_feed_page(user_id: UUID, session_id: UUID, cursor: str | None) -> str:
     """Returns a `PullResponse` as JSON text."""
     since = get_sequence_number(cursor)
-    parameters = {"feed_user_id": user_id, "session_id": session_id, "since": since}
     while True:
-        page = db.session.connection().execute(PAGE_QUERY, parameters).one_or_none()
+        page = _execute_page_query(feed_user_id=user_id, session_id=session_id, since=since)
         db.session.commit()
         if page is None:
             raise UnauthorizedError

@@ -15,13 +15,15 @@ from scrubset.auth.models import UserSession
 from scrubset.auth.sessions import decode_session_id
 from scrubset.clock import get_current_time
 from scrubset.config import Settings
-from scrubset.database import db, end_read_transaction
+from scrubset.database import db, enable_autocommit
 from scrubset.sync.models import SyncCounter
 
 AsyncMode = Literal["threading", "gevent"]
 
 CHANGED_EVENT = "changed"
 MAX_SOCKET_MESSAGE_BYTES = 4096
+# The longest that an unresponsive Redis can delay the response to a committed push.
+EMIT_WAIT_TIMEOUT_SECONDS = 0.01
 RECONCILIATION_INTERVAL_SECONDS = 15
 
 SESSION_STATUSES_QUERY = (
@@ -47,8 +49,8 @@ class SessionStatus(NamedTuple):
 def _read_session_statuses(session_ids: Collection[UUID]) -> dict[UUID, SessionStatus]:
     """Omits the sessions that have ended."""
     parameters = {"session_ids": list(session_ids), "now": get_current_time()}
-    rows = db.session.execute(SESSION_STATUSES_QUERY, parameters).all()
-    end_read_transaction()
+    enable_autocommit()
+    rows = db.session.execute(SESSION_STATUSES_QUERY, parameters)
     return {row.id: SessionStatus(*row) for row in rows}
 
 
@@ -83,8 +85,8 @@ class SocketHub:
         rooms = [str(user_id) for user_id in user_ids]
         emit = partial(self._socketio.emit, CHANGED_EVENT, to=rooms, skip_sid=excluded_socket_id)
         if self._socketio.async_mode == "gevent":
-            # An unresponsive Redis must not delay the response to a committed push.
-            self._socketio.start_background_task(emit)
+            # Without the wait, the task would run only after the sender's next request has started.
+            self._socketio.start_background_task(emit).join(EMIT_WAIT_TIMEOUT_SECONDS)
         else:
             emit()
 
