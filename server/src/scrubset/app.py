@@ -9,6 +9,7 @@ from scrubset.database import init_database
 from scrubset.errors import register_error_handlers
 from scrubset.logs import init_request_logging
 from scrubset.mail import init_mail
+from scrubset.request_body import OrjsonProvider
 from scrubset.sync.socket_hub import AsyncMode, SocketHub
 from scrubset.task_queue import init_task_queue
 
@@ -17,6 +18,7 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
     """Creates the app. `settings` defaults to the environment's."""
     settings = settings or Settings()
     app = Flask("scrubset", static_folder=None)
+    app.json = OrjsonProvider(app)
 
     init_request_logging(app)
     init_database(app, settings)
@@ -36,5 +38,10 @@ def create_app(settings: Settings | None = None, async_mode: AsyncMode = "thread
 
 def _init_compression(app: Flask) -> None:
     # Higher levels cost several times the CPU for about a fifth fewer bytes.
-    app.config.update(COMPRESS_ALGORITHM="gzip", COMPRESS_LEVEL=1, COMPRESS_MIN_SIZE=1400)
+    app.config.update(
+        COMPRESS_ALGORITHM=["br", "gzip"],
+        COMPRESS_BR_LEVEL=1,
+        COMPRESS_LEVEL=1,
+        COMPRESS_MIN_SIZE=1400,
+    )
     Compress(app)

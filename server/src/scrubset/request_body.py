@@ -1,14 +1,26 @@
 """Reads and parses JSON request bodies within bounded time and memory."""
 
 import re
+from typing import Any
 
+import orjson
 from flask import request
+from flask.json.provider import DefaultJSONProvider
 from werkzeug.exceptions import BadRequest, RequestEntityTooLarge
 
 from scrubset import limits
 
 # The closing quote is optional, so that an unterminated string is scanned only once.
 JSON_STRING_PATTERN = re.compile(rb'"(?:[^"\\]++|\\.)*+"?')
+
+
+class OrjsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return orjson.loads(s)
+        except orjson.JSONDecodeError:
+            # orjson rejects a lone surrogate, which must fail only the change that contains it.
+            return super().loads(s, **kwargs)
 
 
 def buffer_body(max_body_bytes: int) -> None:

@@ -2,6 +2,7 @@ import gzip
 import json
 from uuid import UUID
 
+import brotli
 import pytest
 
 from scrubset.sync.pull import MAX_PAGE_BYTES, PAGE_SIZE
@@ -112,12 +113,16 @@ def test_page_of_very_large_cards_ends_at_the_size_limit(client):
     assert len(first_page["records"] + second_page["records"]) == card_count
 
 
-def test_large_page_is_compressed(client):
+@pytest.mark.parametrize(
+    ("accepted_encodings", "decompress"),
+    [("gzip", gzip.decompress), ("gzip, deflate, br", brotli.decompress)],
+)
+def test_large_page_is_compressed(client, accepted_encodings, decompress):
     client.create_card(notes="x" * 5000)
 
-    response = client.get("/sync/pull", headers={"Accept-Encoding": "br, gzip"})
+    response = client.get("/sync/pull", headers={"Accept-Encoding": accepted_encodings})
 
-    assert json.loads(gzip.decompress(response.data)) == client.pull_page()
+    assert json.loads(decompress(response.data)) == client.pull_page()
 
 
 @pytest.mark.parametrize("cursor", ["1", "\0", f"{UUID(int=1)}.{'9' * 30}"])

@@ -1,8 +1,8 @@
 from typing import Annotated, Literal
 from uuid import UUID
 
+import orjson
 from pydantic import AfterValidator, Field, StrictInt
-from pydantic_core import to_json
 from typing_extensions import TypedDict
 
 from scrubset import limits
@@ -56,7 +56,7 @@ def _check_hold_quantity(item: CardItem) -> CardItem:
 
 
 def _check_json_size(items: list[CardItem]) -> list[CardItem]:
-    if len(to_json(items)) > limits.MAX_ITEMS_JSON_BYTES:
+    if len(orjson.dumps(items)) > limits.MAX_ITEMS_JSON_BYTES:
         raise ValueError(f"items must not exceed {limits.MAX_ITEMS_JSON_BYTES} bytes of JSON")
     return items
 
