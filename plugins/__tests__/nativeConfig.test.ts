@@ -26,7 +26,7 @@ describe("Android", () => {
     ]);
   });
 
-  it("blocks the storage, overlay, biometric and push permissions that libraries add", () => {
+  it("blocks the storage, overlay, biometric, push and install referrer permissions that libraries add", () => {
     expect(getAndroidPermissions({ isBlocked: true })).toEqual([
       "android.permission.READ_EXTERNAL_STORAGE",
       "android.permission.SYSTEM_ALERT_WINDOW",
@@ -34,6 +34,7 @@ describe("Android", () => {
       "android.permission.USE_FINGERPRINT",
       "android.permission.WRITE_EXTERNAL_STORAGE",
       "com.google.android.c2dm.permission.RECEIVE",
+      "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
     ]);
   });
 
