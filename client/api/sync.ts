@@ -4,7 +4,7 @@ import { ApiError } from "./errors";
 import type {
   ErrorResponse,
   PullResponse,
-  PushRequest,
+  PushChange,
   PushResult,
   Schemas,
 } from "./types";
@@ -15,19 +15,31 @@ const SYNC_TIMEOUT_MS = 30_000;
 /** A push response takes the status of its first unsuccessful result. */
 const PUSH_RESULT_STATUSES = [200, 402, 403, 409, 422];
 
+/** A change with its JSON, which both sizes a batch and forms the request's body. */
+export interface SerializedChange {
+  change: PushChange;
+  json: string;
+}
+
 export async function pushChanges(
   http: AxiosInstance,
-  request: PushRequest,
+  changes: readonly SerializedChange[],
+  cursor: string | null,
   signal: AbortSignal,
 ): Promise<PushResult[]> {
+  const changesJson = changes.map(({ json }) => json).join(",");
+  const body = `{"cursor":${JSON.stringify(cursor)},"changes":[${changesJson}]}`;
   const { data, status } = await http.post<
     Partial<Schemas["PushResponse"] & ErrorResponse>
-  >("/sync/push", request, {
+  >("/sync/push", body, {
+    headers: { "Content-Type": "application/json" },
+    // The default transform would parse `body` to check that it is JSON.
+    transformRequest: [],
     signal,
     timeout: SYNC_TIMEOUT_MS,
     validateStatus: (status) => PUSH_RESULT_STATUSES.includes(status),
   });
-  if (data.results?.length === request.changes.length) return data.results;
+  if (data.results?.length === changes.length) return data.results;
   throw new ApiError({
     code: "invalid_response",
     message: "The push response does not have one result per change",

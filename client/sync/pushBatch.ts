@@ -1,3 +1,4 @@
+import type { SerializedChange } from "@/api/sync";
 import type { PushChange, PushResult } from "@/api/types";
 import type { RecordEntry } from "@/storage/recordEntry";
 import type { WriteBatch } from "@/storage/writeBatch";
@@ -15,18 +16,19 @@ export function preparePush(
   entries: readonly RecordEntry[],
   maxChangeCount: number,
   createId: () => string,
-): PushChange[] {
-  const changes: PushChange[] = [];
+): SerializedChange[] {
+  const changes: SerializedChange[] = [];
   let characterCount = 0;
   for (const entry of entries) {
     if (entry.invalidPaths !== undefined || !batch.canWrite(entry)) continue;
     const sentEntry = markAsSent(entry, createId);
     const change = buildPushChange(sentEntry);
-    characterCount += JSON.stringify(change).length;
+    const json = JSON.stringify(change);
+    characterCount += json.length;
     if (changes.length > 0 && characterCount > MAX_PUSH_CHARACTERS) break;
 
     batch.putEntry(sentEntry);
-    changes.push(change);
+    changes.push({ change, json });
     if (changes.length === maxChangeCount) break;
   }
   return changes;
@@ -49,13 +51,13 @@ export interface AnsweredChange {
 }
 
 export function matchResults(
-  changes: readonly PushChange[],
+  changes: readonly SerializedChange[],
   results: readonly PushResult[],
 ): AnsweredChange[] {
   const resultsById = new Map(
     results.map((result) => [result.mutationId, result]),
   );
-  return changes.map((change) => {
+  return changes.map(({ change }) => {
     const result = resultsById.get(change.mutationId);
     if (!result)
       throw new Error(

@@ -1,6 +1,6 @@
 import { ApiError, hasErrorStatus } from "@/api/errors";
-import { fetchFeedPage, pushChanges } from "@/api/sync";
-import type { PullResponse, PushChange, PushResult } from "@/api/types";
+import { fetchFeedPage, pushChanges, type SerializedChange } from "@/api/sync";
+import type { PullResponse, PushResult } from "@/api/types";
 import type { Checkpoint } from "@/storage/checkpointStorage";
 import type { RecordRepository } from "@/storage/recordRepository";
 import type { WriteBatch } from "@/storage/writeBatch";
@@ -112,14 +112,15 @@ export class Replicator {
    * bad change blocks the queue. Resolves to null if a smaller batch should be sent at once.
    */
   private async sendChanges(
-    changes: PushChange[],
+    changes: SerializedChange[],
     cursor: string | null,
     signal: AbortSignal,
   ): Promise<PushResult[] | null> {
     try {
       const results = await pushChanges(
         this.options.http,
-        { cursor, changes },
+        changes,
+        cursor,
         signal,
       );
       this.maxChangeCount = Math.min(
@@ -134,8 +135,8 @@ export class Replicator {
         this.maxChangeCount = Math.ceil(changes.length / 2);
       if (!isBodyRefused) throw error;
       if (changes.length > 1) return null;
-      return changes.map(({ mutationId }) => ({
-        mutationId,
+      return changes.map(({ change }) => ({
+        mutationId: change.mutationId,
         status: 422,
         error,
       }));
