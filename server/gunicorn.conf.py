@@ -8,9 +8,16 @@ import signal
 from typing import Any
 
 import gevent
+from gunicorn.glogging import Logger
 
 SOCKET_PATH_PREFIX = "/socket.io/"
 SHUTDOWN_POLL_INTERVAL_SECONDS = 0.25
+
+
+class ErrorOnlyLogger(Logger):
+    def access(self, *_request_details: object) -> None:
+        """Logs nothing, because query strings contain search terms. The app logs requests."""
+
 
 worker_class = "gevent"
 # Each connected device holds one socket and, briefly, one HTTP connection.
@@ -20,6 +27,7 @@ keepalive = 75
 graceful_timeout = 10
 control_socket_disable = True
 
+logger_class = ErrorOnlyLogger
 logconfig_dict = {
     "formatters": {
         "json": {
@@ -33,8 +41,6 @@ logconfig_dict = {
     "loggers": {
         "gunicorn.error": {"level": "INFO", "handlers": [], "propagate": True},
         "alembic": {"level": "WARNING"},
-        # The access log holds query strings, which contain search terms. The app logs requests.
-        "gunicorn.access": {"level": "WARNING", "handlers": [], "propagate": False},
     },
 }
 

@@ -17,7 +17,7 @@ from scrubset.cases.merge_rules import resolve_merged_change
 from scrubset.clock import get_current_time
 from scrubset.sync.cursors import CURSOR_SEPARATOR, get_sequence_number, require_current_epoch
 from scrubset.sync.outcomes import build_invalid_result, build_push_result
-from scrubset.sync.pull import PAGE_SIZE
+from scrubset.sync.page_query import PAGE_SIZE
 from scrubset.sync.records import FeedEntry
 from scrubset.sync.schemas import (
     CardRecord,

@@ -1,9 +1,29 @@
-from typing import Any
+"""Parts of statements whose SQL text is the same for any number of rows."""
 
-from sqlalchemy import JSON, Column, bindparam, column, func, select
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    Column,
+    ColumnElement,
+    SQLColumnExpression,
+    Uuid,
+    any_,
+    bindparam,
+    column,
+    func,
+    select,
+)
 from sqlalchemy.dialects.postgresql import Insert, insert
 
 from scrubset.database import Base
+
+
+def match_any_id(id_column: SQLColumnExpression[UUID], parameter_name: str) -> ColumnElement[bool]:
+    """Unlike `in_`, binds the ids as one array, so that one prepared statement fits any count."""
+    return id_column == any_(bindparam(parameter_name, type_=ARRAY(Uuid)))
 
 
 def get_writable_columns(model: type[Base]) -> list[Column[Any]]:

@@ -5,7 +5,7 @@ from uuid import UUID
 import brotli
 import pytest
 
-from scrubset.sync.pull import MAX_PAGE_BYTES, PAGE_SIZE
+from scrubset.sync.page_query import MAX_PAGE_BYTES, PAGE_SIZE
 from scrubset.sync.schemas import PullResponse
 from tests.support.changes import (
     build_edit,

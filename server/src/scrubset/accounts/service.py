@@ -9,13 +9,9 @@ from scrubset.errors import ApiError
 from scrubset.sync.feed import request_pulls
 
 
-def has_paid_plan(user: User) -> bool:
-    return is_paid_plan_active(user.plan, user.plan_expires_at, get_current_time())
-
-
 def require_paid_plan(user: User) -> None:
     """Raises 402 unless `user` has a current premium or enterprise plan."""
-    if not has_paid_plan(user):
+    if not is_paid_plan_active(user.plan, user.plan_expires_at, get_current_time()):
         message = "This action requires a current premium or enterprise plan"
         raise ApiError(HTTPStatus.PAYMENT_REQUIRED, "payment_required", message)
 

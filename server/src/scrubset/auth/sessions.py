@@ -31,10 +31,8 @@ ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 SESSION_IDLE_TIMEOUT = timedelta(days=180)
 MAX_SERVER_CLOCK_SKEW_SECONDS = 5
 
-SESSION_USER_QUERY = (
-    select(User)
-    .join(UserSession)
-    .where(UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now"))
+SESSION_USER_ID_QUERY = select(UserSession.user_id).where(
+    UserSession.id == bindparam("session_id"), UserSession.expires_at > bindparam("now")
 )
 
 
@@ -60,16 +58,24 @@ def init_tokens(app: Flask, settings: Settings) -> None:
         JWT_DECODE_LEEWAY=MAX_SERVER_CLOCK_SKEW_SECONDS,
     )
     manager = JWTManager(app)
-    manager.user_lookup_loader(lambda _header, claims: _find_session_user(claims))
+    manager.user_lookup_loader(lambda _header, claims: _find_session_user_id(claims))
     manager.unauthorized_loader(_reject_token)
     manager.invalid_token_loader(_reject_token)
     manager.expired_token_loader(_reject_token)
     manager.user_lookup_error_loader(_reject_token)
 
 
+def get_authenticated_user_id() -> UUID:
+    """Returns the id of the user whose token and session `api_operation` verified."""
+    user_id: UUID = get_current_user()
+    return user_id
+
+
 def get_authenticated_user() -> User:
-    """Returns the user whose token `api_operation` verified."""
-    user: User = get_current_user()
+    """Queries the user's row, and raises 401 if the account was deleted during the request."""
+    user = db.session.get(User, get_authenticated_user_id())
+    if user is None:
+        raise UnauthorizedError
     return user
 
 
@@ -113,9 +119,9 @@ def end_session(session_id: UUID) -> None:
     db.session.commit()
 
 
-def _find_session_user(claims: dict[str, Any]) -> User | None:
+def _find_session_user_id(claims: dict[str, Any]) -> UUID | None:
     parameters = {"session_id": UUID(claims["sub"]), "now": get_current_time()}
-    return db.session.scalar(SESSION_USER_QUERY, parameters)
+    return db.session.connection().scalar(SESSION_USER_ID_QUERY, parameters)
 
 
 def _reject_token(*_details: object) -> Response:

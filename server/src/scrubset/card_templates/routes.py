@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import Blueprint
 
 from scrubset.api import NO_CONTENT, NoContent, api_operation
-from scrubset.auth.sessions import get_authenticated_user
+from scrubset.auth.sessions import get_authenticated_user, get_authenticated_user_id
 from scrubset.card_templates import commands, downloads, publishing, reports
 from scrubset.card_templates.queries import read_template
 from scrubset.card_templates.schemas import (
@@ -27,7 +27,7 @@ blueprint.cli.add_command(commands.remove_template)
 @api_operation({200: TemplateListResponse})
 def list_templates(query: TemplateQuery) -> TemplateListResponse:
     """Search the published templates, on any plan. The most downloaded come first."""
-    return search_templates(get_authenticated_user().id, query)
+    return search_templates(get_authenticated_user_id(), query)
 
 
 @blueprint.post("")
@@ -41,7 +41,7 @@ def publish_template(json: PublishTemplateRequest) -> TemplateResponse:
 @api_operation({200: TemplateResponse}, errors=[404])
 def get_template(template_id: UUID) -> TemplateResponse:
     """Return a template with its payload, on any plan."""
-    return read_template(get_authenticated_user().id, template_id)
+    return read_template(get_authenticated_user_id(), template_id)
 
 
 @blueprint.delete("/<uuid:template_id>")

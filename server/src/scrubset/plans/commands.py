@@ -32,6 +32,5 @@ def grant_plan_by_email(email: str, plan: Plan, expires_at: datetime | None) -> 
 
     expiry = expires_at.replace(tzinfo=UTC) if expires_at else None
     grant_plan(user, plan, expiry)
-    click.echo(
-        f"{user.email}: {plan}, {f'expires {expiry.isoformat()}' if expiry else 'no expiry'}"
-    )
+    expiry_text = f"expires {expiry.isoformat()}" if expiry else "no expiry"
+    click.echo(f"{user.email}: {plan}, {expiry_text}")

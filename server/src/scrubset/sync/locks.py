@@ -11,12 +11,14 @@ of a team's cards.
 """
 
 from collections.abc import Collection
+from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ARRAY, BigInteger, bindparam, func, select
 
 from scrubset.accounts.models import User
+from scrubset.accounts.plan_rules import Plan
 from scrubset.auth.sessions import UnauthorizedError
 from scrubset.database import db
 from scrubset.sync.state import CardState
@@ -28,7 +30,9 @@ from scrubset.teams.models import Team
 MAX_RECORD_LOCKS = 100
 
 # FOR SHARE and FOR NO KEY UPDATE exclude each other, but neither blocks a foreign-key check.
-_user_query = select(User.id).where(User.id == bindparam("user_id"))
+_user_query = select(User.display_name, User.plan, User.plan_expires_at).where(
+    User.id == bindparam("user_id")
+)
 SHARED_USER_LOCK_QUERY = _user_query.with_for_update(read=True)
 EXCLUSIVE_USER_LOCK_QUERY = _user_query.with_for_update(key_share=True)
 
@@ -39,14 +43,22 @@ RECORD_LOCK_QUERY = select(
 )
 
 
-def lock_user(user_id: UUID, *, is_exclusive: bool = False) -> None:
+class LockedUser(NamedTuple):
+    display_name: str
+    plan: Plan
+    plan_expires_at: datetime | None
+
+
+def lock_user(user_id: UUID, *, is_exclusive: bool = False) -> LockedUser:
     """Keeps the account from being deleted, or raises 401 if it already is.
 
     Account deletion passes `is_exclusive`, which waits for the user's pushes and blocks new ones.
     """
     query = EXCLUSIVE_USER_LOCK_QUERY if is_exclusive else SHARED_USER_LOCK_QUERY
-    if db.session.connection().scalar(query, {"user_id": user_id}) is None:
+    row = db.session.connection().execute(query, {"user_id": user_id}).one_or_none()
+    if row is None:
         raise UnauthorizedError
+    return LockedUser(*row)
 
 
 def lock_teams(team_ids: Collection[UUID]) -> list[Team]:

@@ -4,9 +4,9 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import bindparam, select
 
-from scrubset.bulk import build_bulk_insert
+from scrubset.bulk import build_bulk_insert, match_any_id
 from scrubset.database import db
 from scrubset.sync.models import MutationResult
 from scrubset.sync.outcomes import build_push_result
@@ -17,7 +17,7 @@ RESULTS_QUERY = select(
     MutationResult.mutation_id, MutationResult.outcome, MutationResult.version
 ).where(
     MutationResult.user_id == bindparam("user_id"),
-    MutationResult.mutation_id == any_(bindparam("mutation_ids", type_=ARRAY(Uuid))),
+    match_any_id(MutationResult.mutation_id, "mutation_ids"),
 )
 
 

@@ -3,13 +3,12 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from scrubset.accounts.models import User
-from scrubset.accounts.service import has_paid_plan
+from scrubset.accounts.plan_rules import is_paid_plan_active
 from scrubset.clock import get_current_time
 from scrubset.database import db
 from scrubset.sync.batch import ChangeBatch, get_record_ids
 from scrubset.sync.cursors import require_current_epoch
-from scrubset.sync.locks import MAX_RECORD_LOCKS, LockedCards, lock_user, try_lock_cards
+from scrubset.sync.locks import MAX_RECORD_LOCKS, LockedCards, LockedUser, lock_user, try_lock_cards
 from scrubset.sync.models import SyncEpoch
 from scrubset.sync.outcomes import build_invalid_result
 from scrubset.sync.schemas import Change, InvalidChange, PushRequest, PushResponse, PushResult
@@ -19,7 +18,7 @@ from scrubset.sync.team_access import read_card_team_ids
 EPOCH_QUERY = select(SyncEpoch.epoch)
 
 
-def apply_push(user: User, push: PushRequest) -> PushResponse:
+def apply_push(user_id: UUID, push: PushRequest) -> PushResponse:
     """Commits the valid changes in order and returns one result per change."""
     if push.cursor:
         require_current_epoch(push.cursor, db.session.connection().scalars(EPOCH_QUERY).one())
@@ -27,7 +26,7 @@ def apply_push(user: User, push: PushRequest) -> PushResponse:
     changes = [change for change in push.changes if not isinstance(change, InvalidChange)]
     results: dict[UUID, PushResult] = {}
     for offset in range(0, len(changes), MAX_RECORD_LOCKS):
-        results.update(_commit_batch(user, changes[offset : offset + MAX_RECORD_LOCKS]))
+        results.update(_commit_batch(user_id, changes[offset : offset + MAX_RECORD_LOCKS]))
 
     return PushResponse(
         results=[
@@ -39,18 +38,20 @@ def apply_push(user: User, push: PushRequest) -> PushResponse:
     )
 
 
-def _commit_batch(user: User, changes: Sequence[Change]) -> Mapping[UUID, PushResult]:
-    cards, roles_by_team = _lock_batch(user.id, changes)
+def _commit_batch(user_id: UUID, changes: Sequence[Change]) -> Mapping[UUID, PushResult]:
+    user, (cards, roles_by_team) = _lock_batch(user_id, changes)
     team_roles = {
-        team_id: roles[user.id] for team_id, roles in roles_by_team.items() if user.id in roles
+        team_id: roles[user_id] for team_id, roles in roles_by_team.items() if user_id in roles
     }
-    sender = Sender(user.id, user.display_name, has_paid_plan(user), team_roles)
-    results = ChangeBatch(changes, sender, cards, roles_by_team).apply_changes(get_current_time())
+    now = get_current_time()
+    has_paid_plan = is_paid_plan_active(user.plan, user.plan_expires_at, now)
+    sender = Sender(user_id, user.display_name, has_paid_plan, team_roles)
+    results = ChangeBatch(changes, sender, cards, roles_by_team).apply_changes(now)
     db.session.commit()
     return results
 
 
-def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> LockedCards:
+def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> tuple[LockedUser, LockedCards]:
     card_ids = get_record_ids(changes, "card")
     other_record_ids = {change.id for change in changes} - card_ids
     # The pushed teams nearly always include the stored ones, so only a retry reads those.
@@ -58,7 +59,7 @@ def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> LockedCards:
         change.data.team_id for change in changes if change.type == "card" and change.data.team_id
     }
     while True:
-        lock_user(user_id)
+        user = lock_user(user_id)
         if locked_cards := try_lock_cards(card_ids, team_ids, other_record_ids):
-            return locked_cards
+            return user, locked_cards
         team_ids |= read_card_team_ids(card_ids)

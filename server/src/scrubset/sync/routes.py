@@ -1,16 +1,11 @@
-from uuid import uuid4
-
-import click
 from flask import Blueprint, Response, request
 from pydantic import ValidationError
-from sqlalchemy import update
 
 from scrubset import limits
 from scrubset.api import api_operation
-from scrubset.auth.sessions import get_authenticated_user, get_session_id
-from scrubset.database import db
+from scrubset.auth.sessions import get_authenticated_user_id, get_session_id
 from scrubset.errors import convert_validation_error
-from scrubset.sync.models import SyncEpoch
+from scrubset.sync.commands import reset_epoch
 from scrubset.sync.notifications import exclude_socket
 from scrubset.sync.pull import read_feed_page
 from scrubset.sync.push import apply_push
@@ -25,6 +20,8 @@ from scrubset.sync.schemas import (
 SOCKET_ID_HEADER = "X-Socket-Id"
 
 blueprint = Blueprint("sync", __name__, url_prefix="/sync")
+blueprint.cli.help = "Manage the change feeds."
+blueprint.cli.add_command(reset_epoch)
 
 
 @blueprint.before_request
@@ -41,7 +38,7 @@ def _exclude_requesting_socket() -> None:
 )
 def push_changes(json: PushRequest) -> tuple[PushResponse, int]:
     """Apply each change independently. The status is that of the first result that is not 200."""
-    response = apply_push(get_authenticated_user(), json)
+    response = apply_push(get_authenticated_user_id(), json)
     return response, response.http_status
 
 
@@ -54,13 +51,5 @@ def pull_changes() -> Response:
         query = PullQuery.model_validate(request.args.to_dict())
     except ValidationError as error:
         raise convert_validation_error(error) from error
-    page_json = read_feed_page(get_authenticated_user().id, get_session_id(), query.since)
+    page_json = read_feed_page(get_authenticated_user_id(), get_session_id(), query.since)
     return Response(page_json, content_type="application/json")
-
-
-@blueprint.cli.command("reset-epoch")
-def reset_epoch() -> None:
-    """Invalidate all cursors. Run it after restoring a backup, before starting the server."""
-    db.session.execute(update(SyncEpoch).values(epoch=uuid4()))
-    db.session.commit()
-    click.echo("Epoch reset. Each device uploads its records again at its next sync.")

@@ -8,11 +8,12 @@ from uuid import UUID
 
 from flask import Flask, request
 from flask_socketio import ConnectionRefusedError, SocketIO, join_room
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.exc import SQLAlchemyError
 
 from scrubset.auth.models import UserSession
 from scrubset.auth.sessions import decode_session_id
+from scrubset.bulk import match_any_id
 from scrubset.clock import get_current_time
 from scrubset.config import Settings
 from scrubset.database import db, enable_autocommit
@@ -33,7 +34,7 @@ SESSION_STATUSES_QUERY = (
         UserSession.pulled_sequence_number < func.coalesce(SyncCounter.last_sequence_number, 0),
     )
     .outerjoin(SyncCounter, SyncCounter.user_id == UserSession.user_id)
-    .where(UserSession.id == any_(bindparam("session_ids", type_=ARRAY(Uuid))))
+    .where(match_any_id(UserSession.id, "session_ids"))
     .where(UserSession.expires_at > bindparam("now"))
 )
 

@@ -5,9 +5,9 @@ from dataclasses import fields
 from typing import Any, Generic, TypeVar
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 
-from scrubset.bulk import build_bulk_insert, get_writable_columns
+from scrubset.bulk import build_bulk_insert, get_writable_columns, match_any_id
 from scrubset.cards.models import Card
 from scrubset.cases.models import Case, Milestone
 from scrubset.database import db
@@ -24,7 +24,7 @@ class RecordTable(Generic[StateT]):
         self._state_class = state_class
         self._attribute_names = {field.name for field in fields(state_class)} - {"content"}
         columns = get_writable_columns(model)
-        self._select = select(*columns).where(model.id == any_(bindparam("ids", type_=ARRAY(Uuid))))
+        self._select = select(*columns).where(match_any_id(model.id, "ids"))
         insert = build_bulk_insert(model)
         self._upsert = insert.on_conflict_do_update(
             index_elements=[model.id],

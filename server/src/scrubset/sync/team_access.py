@@ -3,8 +3,9 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
+from sqlalchemy import select
 
+from scrubset.bulk import match_any_id
 from scrubset.cards.models import Card
 from scrubset.database import db
 from scrubset.sync.records import FeedEntry
@@ -15,11 +16,9 @@ from scrubset.teams.roles import TeamRole
 # Maps a team id to its members' roles by user id.
 RolesByTeam = dict[UUID, dict[UUID, TeamRole]]
 
-CARD_TEAMS_QUERY = (
-    select(Card.team_id).where(Card.id == any_(bindparam("ids", type_=ARRAY(Uuid)))).distinct()
-)
+CARD_TEAMS_QUERY = select(Card.team_id).where(match_any_id(Card.id, "ids")).distinct()
 MEMBERS_QUERY = select(TeamMember.team_id, TeamMember.user_id, TeamMember.role).where(
-    TeamMember.team_id == any_(bindparam("ids", type_=ARRAY(Uuid)))
+    match_any_id(TeamMember.team_id, "ids")
 )
 
 
