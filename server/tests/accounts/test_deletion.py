@@ -5,7 +5,6 @@ from sqlalchemy import Text, cast, func, select
 
 from scrubset.database import Base, db
 from tests.support.changes import build_edit, build_new_card, build_new_case, build_new_milestone
-from tests.support.clients import build_bearer_header
 from tests.support.concurrency import run_concurrently
 from tests.support.teams import create_team
 from tests.support.templates import download_template, publish_template, search_titles
@@ -58,8 +57,7 @@ def test_no_row_mentions_a_deleted_user(app, user, teammate, team):
 def test_deletion_revokes_the_refresh_token(user):
     user.delete("/account")
 
-    response = user.post("/auth/refresh", headers=build_bearer_header(user.refresh_token))
-    assert response.status_code == 401
+    assert user.refresh_session().status_code == 401
 
 
 def test_deletion_withdraws_templates_and_keeps_downloaded_copies(user, teammate):

@@ -1,18 +1,7 @@
 import jwt
 import pytest
 
-from scrubset.accounts.models import User
-from scrubset.auth.sessions import start_session
-from scrubset.database import db
-from tests.support.clients import UserClient, build_bearer_header
-
-
-def refresh_session(client):
-    return client.post("/auth/refresh", headers=build_bearer_header(client.refresh_token))
-
-
-def log_out(client):
-    return client.post("/auth/logout", headers=build_bearer_header(client.refresh_token))
+from tests.support.clients import build_bearer_header
 
 
 def sign_token_again(token, key, algorithm):
@@ -53,7 +42,7 @@ def test_access_token_expires(client, advance_clock):
 def test_refresh_returns_a_working_access_token(client, advance_clock):
     advance_clock(days=179)
 
-    access_token = refresh_session(client).json["accessToken"]
+    access_token = client.refresh_session().json["accessToken"]
 
     assert client.get("/account", headers=build_bearer_header(access_token)).status_code == 200
 
@@ -63,36 +52,35 @@ def test_refresh_rejects_an_access_token(client):
 
 
 def test_refresh_token_still_works_after_a_lost_response(client):
-    refresh_session(client)
+    client.refresh_session()
 
-    assert refresh_session(client).status_code == 200
+    assert client.refresh_session().status_code == 200
 
 
 def test_session_expires_after_180_idle_days(client, advance_clock):
     advance_clock(days=180)
 
-    assert refresh_session(client).status_code == 401
+    assert client.refresh_session().status_code == 401
 
 
 def test_refresh_extends_the_session(client, advance_clock):
     advance_clock(days=100)
-    refresh_session(client)
+    client.refresh_session()
     advance_clock(days=100)
 
-    assert refresh_session(client).status_code == 200
+    assert client.refresh_session().status_code == 200
 
 
 def test_logout_revokes_both_tokens(client):
-    response = log_out(client)
+    response = client.log_out()
 
     assert response.status_code == 204
-    assert (client.get("/account").status_code, refresh_session(client).status_code) == (401, 401)
+    assert (client.get("/account").status_code, client.refresh_session().status_code) == (401, 401)
 
 
-def test_logout_leaves_other_devices_signed_in(app, client):
-    with app.app_context():
-        other_device = UserClient(app, start_session(db.session.get(User, client.user_id)))
+def test_logout_leaves_other_devices_signed_in(client):
+    second_device = client.create_second_device()
 
-    log_out(client)
+    client.log_out()
 
-    assert other_device.get("/account").status_code == 200
+    assert second_device.get("/account").status_code == 200

@@ -1,5 +1,5 @@
 from collections import Counter
-from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 
 import pytest
 from sqlalchemy import select
@@ -7,6 +7,7 @@ from sqlalchemy import select
 from scrubset.auth.models import SignInCode
 from scrubset.database import db
 from tests.support.clients import build_bearer_header
+from tests.support.concurrency import run_concurrently
 
 EMAIL = "nurse@example.com"
 WRONG_CODE = "00000000"
@@ -92,10 +93,9 @@ def test_code_works_once(app, code):
 
 
 def test_code_works_once_under_parallel_requests(app, code):
-    with ThreadPoolExecutor(5) as executor:
-        statuses = Counter(executor.map(lambda _: verify_code(app, code).status_code, range(5)))
+    responses = run_concurrently(*[partial(verify_code, app, code)] * 5)
 
-    assert statuses == {200: 1, 401: 4}
+    assert Counter(response.status_code for response in responses) == {200: 1, 401: 4}
 
 
 def test_code_does_not_sign_in_another_email(app, code):
@@ -163,12 +163,9 @@ def test_many_users_can_share_one_ip_address(app):
 
 
 def test_parallel_wrong_guesses_cannot_exceed_the_limit(app):
-    with ThreadPoolExecutor(8) as executor:
-        statuses = Counter(
-            executor.map(lambda _: verify_code(app, WRONG_CODE).status_code, range(16))
-        )
+    responses = run_concurrently(*[partial(verify_code, app, WRONG_CODE)] * 16)
 
-    assert statuses == {401: 10, 429: 6}
+    assert Counter(response.status_code for response in responses) == {401: 10, 429: 6}
 
 
 def test_correct_code_is_refused_after_ten_wrong_guesses(app, code):

@@ -9,7 +9,8 @@ from tests.support.changes import (
     build_timestamp,
 )
 
-# An action is "<operation> <whose> <record>". Columns: stranger, removed, viewer, editor, owner.
+# An action is "<operation> <ownership> <record>".
+# Columns: stranger, removed, viewer, editor, owner.
 # The "shared" and "deleted" cards of the stranger and the removed member are private.
 STATUSES_BY_ACTION = {
     "edit own private_card": expect_statuses(200),
@@ -56,15 +57,15 @@ def build_changed_fields(operation, team_id):
 
 @pytest.mark.parametrize("action", STATUSES_BY_ACTION)
 def test_push_authorizes_by_role_and_plan(scenario, actor, role, plan, action):
-    operation, whose, record_name = action.split()
-    record = getattr(actor if whose == "own" else scenario.peer, record_name)
+    operation, ownership, record_name = action.split()
+    record = getattr(actor if ownership == "own" else scenario.peer, record_name)
     change = build_edit(record, **build_changed_fields(operation, scenario.team.id))
     expected_status = STATUSES_BY_ACTION[action].get_status(role, plan)
 
     response = actor.client.push_changes(change)
 
     assert response.status_code == expected_status
-    if whose == "peer":
+    if ownership == "peer":
         is_changed = scenario.peer.client.pull_record(record["id"]) != record
         assert is_changed == (expected_status == 200)
 

@@ -62,7 +62,8 @@ def test_cursor_from_before_a_restore_returns_410(client, create_backup, restore
 @pytest.mark.parametrize("order_devices", [iter, reversed])
 def test_newer_records_survive_a_restore(client, create_backup, restore_backup, order_devices):
     changes = [build_new_card(), build_new_case(), build_new_milestone()]
-    outdated_device = card, case, milestone = [client.save_record(change) for change in changes]
+    outdated_records = [client.save_record(change) for change in changes]
+    card, case, milestone = outdated_records
     create_backup()
     client.push_changes(
         build_edit(card, notes="Edited"),
@@ -72,14 +73,14 @@ def test_newer_records_survive_a_restore(client, create_backup, restore_backup, 
         build_new_case(),
         build_new_milestone(),
     )
-    current_device = client.pull_page()["records"]
+    current_records = client.pull_page()["records"]
     restore_backup(client)
 
-    for device_records in order_devices([outdated_device, current_device]):
+    for device_records in order_devices([outdated_records, current_records]):
         upload_records_again(client, device_records)
 
-    restored_data = [client.pull_record(record["id"])["data"] for record in current_device]
-    assert restored_data == [record["data"] for record in current_device]
+    restored_data = [client.pull_record(record["id"])["data"] for record in current_records]
+    assert restored_data == [record["data"] for record in current_records]
 
 
 def test_teammate_cannot_take_over_a_card_that_the_backup_lacks(

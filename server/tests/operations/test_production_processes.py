@@ -130,6 +130,16 @@ def test_redis_outage_fails_sign_in_but_not_sync(
     assert response.status_code == expected_status
 
 
+def test_push_is_answered_while_redis_is_unresponsive(request, cluster, client):
+    cluster.broker.process.send_signal(signal.SIGSTOP)
+    request.addfinalizer(lambda: cluster.broker.process.send_signal(signal.SIGCONT))
+    body = {"changes": [build_new_card()]}
+
+    response = post_json(cluster.http_server, "/sync/push", body, client.access_token)
+
+    assert response.status_code == 200
+
+
 def test_sigterm_waits_only_for_running_requests(request, cluster, client):
     server = cluster.socket_server
     request.addfinalizer(server.start_process)

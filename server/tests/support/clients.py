@@ -1,5 +1,8 @@
 from flask.testing import FlaskClient
 
+from scrubset.accounts.models import User
+from scrubset.auth.sessions import start_session
+from scrubset.database import db
 from tests.support.changes import build_new_card
 
 
@@ -18,9 +21,19 @@ class UserClient(FlaskClient):
         self.refresh_token = session.refresh_token
         self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {session.access_token}"
 
+    def create_second_device(self):
+        """Returns a client with a new session of the same user."""
+        with self.application.app_context():
+            return UserClient(self.application, start_session(db.session.get(User, self.user_id)))
+
+    def log_out(self):
+        return self.post("/auth/logout", headers=build_bearer_header(self.refresh_token))
+
+    def refresh_session(self):
+        return self.post("/auth/refresh", headers=build_bearer_header(self.refresh_token))
+
     def refresh_access_token(self):
-        response = self.post("/auth/refresh", headers=build_bearer_header(self.refresh_token))
-        self.access_token = response.json["accessToken"]
+        self.access_token = self.refresh_session().json["accessToken"]
         self.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {self.access_token}"
 
     def push_changes(self, *changes, cursor=None):
@@ -43,6 +56,9 @@ class UserClient(FlaskClient):
     def pull_conflicted_copies(self):
         records = self.pull_page()["records"]
         return [record for record in records if record["data"].get("conflictOfId")]
+
+    def pull_copied_notes(self):
+        return [copy["data"]["notes"] for copy in self.pull_conflicted_copies()]
 
     def save_record(self, change):
         """Pushes a change that must succeed and returns the record as pulled."""

@@ -5,10 +5,6 @@ from scrubset.database import db
 from tests.support.changes import build_edit, build_timestamp
 
 
-def pull_copied_notes(client):
-    return [copy["data"]["notes"] for copy in client.pull_conflicted_copies()]
-
-
 def test_later_stale_edit_wins_and_the_stored_content_is_copied(client, card):
     client.save_record(build_edit(card, build_timestamp(minutes=-5), notes="Earlier"))
 
@@ -16,7 +12,7 @@ def test_later_stale_edit_wins_and_the_stored_content_is_copied(client, card):
 
     assert (result["status"], result["version"]) == (409, 3)
     assert client.pull_record(card["id"])["data"]["notes"] == "Later"
-    assert pull_copied_notes(client) == ["Earlier"]
+    assert client.pull_copied_notes() == ["Earlier"]
 
 
 def test_earlier_stale_edit_loses_and_is_copied(client, card):
@@ -26,7 +22,7 @@ def test_earlier_stale_edit_loses_and_is_copied(client, card):
 
     assert (result["status"], result.get("version")) == (409, None)
     assert client.pull_record(card["id"]) == expected_card
-    assert pull_copied_notes(client) == ["Earlier"]
+    assert client.pull_copied_notes() == ["Earlier"]
 
 
 def test_stored_content_wins_a_tie(client, card):
@@ -35,7 +31,7 @@ def test_stored_content_wins_a_tie(client, card):
 
     client.push_change(build_edit(card, updated_at, notes="Pushed"))
 
-    assert pull_copied_notes(client) == ["Pushed"]
+    assert client.pull_copied_notes() == ["Pushed"]
 
 
 def test_identical_content_on_a_stale_base_is_not_a_conflict(client, card):
@@ -43,7 +39,7 @@ def test_identical_content_on_a_stale_base_is_not_a_conflict(client, card):
 
     result = client.push_change(build_edit(card, notes="Same"))
 
-    assert (result["status"], result["version"], pull_copied_notes(client)) == (200, 2, [])
+    assert (result["status"], result["version"], client.pull_copied_notes()) == (200, 2, [])
 
 
 def test_copy_is_a_private_card_of_the_losing_author(owner, editor, shared_card):
@@ -54,7 +50,7 @@ def test_copy_is_a_private_card_of_the_losing_author(owner, editor, shared_card)
     [copy] = editor.pull_conflicted_copies()
     assert (copy["ownerId"], copy["data"]["teamId"]) == (str(editor.user_id), None)
     assert copy["data"]["conflictOfId"] == shared_card["id"]
-    assert pull_copied_notes(owner) == []
+    assert owner.pull_copied_notes() == []
 
 
 def test_copy_goes_to_the_cards_owner_if_the_losing_author_is_gone(app, owner, editor, shared_card):
@@ -65,7 +61,7 @@ def test_copy_goes_to_the_cards_owner_if_the_losing_author_is_gone(app, owner, e
 
     owner.push_change(build_edit(shared_card, notes="Owner's"))
 
-    assert pull_copied_notes(owner) == ["Editor's"]
+    assert owner.pull_copied_notes() == ["Editor's"]
 
 
 def test_edit_after_a_delete_is_copied_and_leaves_the_card_deleted(client, card):
@@ -75,7 +71,7 @@ def test_edit_after_a_delete_is_copied_and_leaves_the_card_deleted(client, card)
 
     assert (result["status"], result["error"]["code"]) == (409, "card_deleted")
     assert client.pull_record(card["id"]) == deleted_card
-    assert pull_copied_notes(client) == ["Edited"]
+    assert client.pull_copied_notes() == ["Edited"]
 
 
 def test_delete_after_an_edit_keeps_the_edit_in_the_deleted_card(client, card):

@@ -29,7 +29,7 @@ def test_viewers_edit_returns_403_and_is_copied(viewer, shared_card):
 
     assert (result["status"], result["error"]["code"]) == (403, "read_only")
     assert viewer.pull_record(shared_card["id"]) == shared_card
-    assert [copy["data"]["notes"] for copy in viewer.pull_conflicted_copies()] == ["Edited"]
+    assert viewer.pull_copied_notes() == ["Edited"]
 
 
 @pytest.mark.parametrize("base_version", [-1, 0, 1])

@@ -17,7 +17,9 @@ TEAM_ID = uuid4()
 OWNER = Sender(uuid4(), "Owner", has_paid_plan=True, team_roles={TEAM_ID: "owner"})
 PICK_KEYS = [f"{generate_id()}:open", f"{generate_id()}:hold"]
 
-untimed = settings(deadline=None, suppress_health_check=[HealthCheck.too_slow], max_examples=200)
+property_settings = settings(
+    deadline=None, suppress_health_check=[HealthCheck.too_slow], max_examples=200
+)
 timestamps = st.integers(1, 600).map(lambda minutes: CREATED_AT + timedelta(minutes=minutes))
 card_fields = {
     "notes": st.sampled_from(["A", "B"]),
@@ -59,7 +61,7 @@ def get_surviving_notes(resolution):
     return [card.content["notes"] for card in cards]
 
 
-@untimed
+@property_settings
 @given(generate_card_scenario())
 def test_pushed_content_survives_exactly_once(scenario):
     _stored, change, _sender, resolution = scenario
@@ -67,7 +69,7 @@ def test_pushed_content_survives_exactly_once(scenario):
     assert get_surviving_notes(resolution).count(change.data.notes) == 1
 
 
-@untimed
+@property_settings
 @given(generate_card_scenario())
 def test_stored_content_is_discarded_only_by_a_change_based_on_it(scenario):
     stored, change, _sender, resolution = scenario
@@ -77,7 +79,7 @@ def test_stored_content_is_discarded_only_by_a_change_based_on_it(scenario):
     assert not is_discarded or change.base_version == stored.version
 
 
-@untimed
+@property_settings
 @given(generate_card_scenario())
 def test_version_counts_content_changes(scenario):
     stored, _change, _sender, resolution = scenario
@@ -87,7 +89,7 @@ def test_version_counts_content_changes(scenario):
     assert resolution.record.version == stored.version + int(is_content_changed)
 
 
-@untimed
+@property_settings
 @given(generate_card_scenario())
 def test_only_the_owner_or_a_paid_editor_changes_a_card(scenario):
     stored, _change, sender, resolution = scenario
@@ -130,7 +132,7 @@ def merge_case_changes(changes):
     return record.content
 
 
-@untimed
+@property_settings
 @given(concurrent_case_changes, st.data())
 def test_merge_result_is_independent_of_arrival_order(changes, data):
     permutation = data.draw(st.permutations(changes))
@@ -138,13 +140,13 @@ def test_merge_result_is_independent_of_arrival_order(changes, data):
     assert merge_case_changes(permutation) == merge_case_changes(changes)
 
 
-@untimed
+@property_settings
 @given(concurrent_case_changes)
 def test_merge_is_idempotent(changes):
     assert merge_case_changes(changes + changes) == merge_case_changes(changes)
 
 
-@untimed
+@property_settings
 @given(concurrent_case_changes)
 def test_completed_at_is_set_exactly_when_the_merged_case_is_completed(changes):
     content = merge_case_changes(changes)

@@ -1,11 +1,8 @@
 import pytest
 
-from scrubset.accounts.models import User
-from scrubset.auth.sessions import start_session
 from scrubset.database import db
 from scrubset.sync.notifications import notify_after_commit
 from tests.support.changes import build_edit, build_new_card
-from tests.support.clients import build_bearer_header
 
 CHANGED_EVENT = {"name": "changed", "args": [], "namespace": "/"}
 
@@ -30,11 +27,8 @@ def socket(connect_socket, client):
 
 
 @pytest.fixture
-def second_socket(app, connect_socket, client):
-    """The socket of another device of the same user."""
-    with app.app_context():
-        session = start_session(db.session.get(User, client.user_id))
-    return connect_socket({"token": session.access_token})
+def second_socket(connect_socket, client):
+    return connect_socket({"token": client.create_second_device().access_token})
 
 
 def test_push_sends_one_event_without_data(client, socket):
@@ -89,13 +83,13 @@ def test_socket_with_a_refresh_token_is_refused(connect_socket, client):
 
 
 def test_socket_of_an_ended_session_is_refused(connect_socket, client):
-    client.post("/auth/logout", headers=build_bearer_header(client.refresh_token))
+    client.log_out()
 
     assert not connect_socket({"token": client.access_token}).is_connected()
 
 
 def test_reconciliation_closes_the_socket_of_an_ended_session(app, client, socket):
-    client.post("/auth/logout", headers=build_bearer_header(client.refresh_token))
+    client.log_out()
 
     app.extensions["socket_hub"].reconcile_sockets(duration_seconds=0)
 

@@ -69,7 +69,7 @@ def test_edit_queued_before_a_demotion_becomes_a_private_copy(team, owner, edito
 
     editor.push_change(change)
 
-    assert [copy["data"]["notes"] for copy in editor.pull_conflicted_copies()] == ["Queued offline"]
+    assert editor.pull_copied_notes() == ["Queued offline"]
     assert owner.pull_page()["records"] == [shared_card]
 
 
@@ -79,7 +79,7 @@ def test_edit_queued_before_an_expiry_becomes_a_private_copy(app, owner, editor,
 
     editor.push_change(change)
 
-    assert [copy["data"]["notes"] for copy in editor.pull_conflicted_copies()] == ["Queued offline"]
+    assert editor.pull_copied_notes() == ["Queued offline"]
     assert owner.pull_page()["records"] == [shared_card]
 
 

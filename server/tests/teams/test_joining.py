@@ -61,11 +61,20 @@ def test_concurrent_joins_do_not_exceed_the_member_limit(create_client, invite_c
     assert sorted(response.status_code for response in responses) == [200, 200, 409, 409]
 
 
-def test_wrong_invite_codes_are_limited_per_user(create_client, stranger, invite_code):
+def exhaust_invite_code_guesses(client):
     for _ in range(MAX_WRONG_INVITE_CODES_PER_HOUR):
-        assert join_team(stranger, "00000000").json["error"]["code"] == "invalid_invite_code"
+        assert join_team(client, "00000000").json["error"]["code"] == "invalid_invite_code"
+
+
+def test_wrong_invite_codes_are_limited(stranger, invite_code):
+    exhaust_invite_code_guesses(stranger)
 
     assert join_team(stranger, invite_code).status_code == 429
+
+
+def test_wrong_invite_codes_do_not_limit_another_user(create_client, stranger, invite_code):
+    exhaust_invite_code_guesses(stranger)
+
     assert join_team(create_client(plan="premium"), invite_code).status_code == 200
 
 
