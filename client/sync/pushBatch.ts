@@ -51,13 +51,13 @@ export interface AnsweredChange {
 }
 
 export function matchResults(
-  changes: readonly SerializedChange[],
+  changes: readonly PushChange[],
   results: readonly PushResult[],
 ): AnsweredChange[] {
   const resultsById = new Map(
     results.map((result) => [result.mutationId, result]),
   );
-  return changes.map(({ change }) => {
+  return changes.map((change) => {
     const result = resultsById.get(change.mutationId);
     if (!result)
       throw new Error(

@@ -98,7 +98,10 @@ export class Replicator {
       const results = await this.sendChanges(changes, cursor, signal);
       if (!results) continue;
 
-      const answers = matchResults(changes, results);
+      const answers = matchResults(
+        changes.map(({ change }) => change),
+        results,
+      );
       await repository.writeBatch((batch) => storePushResults(batch, answers));
       for (const answer of answers)
         this.getListeners().onChangeAnswered?.(answer);
