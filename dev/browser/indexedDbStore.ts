@@ -3,28 +3,39 @@ import type { KeyValueStore } from "@/services/types";
 const DATABASE_NAME = "scrubset";
 const OBJECT_STORE_NAME = "values";
 
-function openDatabase(): Promise<IDBDatabase> {
+function waitForResult<Result>(request: IDBRequest<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const request = indexedDB.open(DATABASE_NAME);
-    request.onupgradeneeded = () =>
-      request.result.createObjectStore(OBJECT_STORE_NAME);
     request.onsuccess = () => resolve(request.result);
     request.onerror = () => reject(request.error);
   });
+}
+
+function openDatabase(): Promise<IDBDatabase> {
+  const request = indexedDB.open(DATABASE_NAME);
+  request.onupgradeneeded = () =>
+    request.result.createObjectStore(OBJECT_STORE_NAME);
+  return waitForResult(request);
 }
 
 /** AsyncStorage's browser backend is `localStorage`, whose quota is too small for a large account. */
 export function createIndexedDbStore(): KeyValueStore {
   const database = openDatabase();
 
-  async function runTransaction<Result>(
+  async function openObjectStore(
     mode: IDBTransactionMode,
-    sendRequests: (objectStore: IDBObjectStore) => Result,
-  ): Promise<Result> {
+  ): Promise<IDBObjectStore> {
     const transaction = (await database).transaction(OBJECT_STORE_NAME, mode);
-    const result = sendRequests(transaction.objectStore(OBJECT_STORE_NAME));
+    return transaction.objectStore(OBJECT_STORE_NAME);
+  }
+
+  async function commitWrites(
+    sendRequests: (objectStore: IDBObjectStore) => void,
+  ): Promise<void> {
+    const objectStore = await openObjectStore("readwrite");
+    const { transaction } = objectStore;
+    sendRequests(objectStore);
     return new Promise((resolve, reject) => {
-      transaction.oncomplete = () => resolve(result);
+      transaction.oncomplete = () => resolve();
       transaction.onabort = () => reject(transaction.error);
       transaction.commit();
     });
@@ -38,23 +49,23 @@ export function createIndexedDbStore(): KeyValueStore {
     setItem: (key, value) => store.multiSet([[key, value]]),
     removeItem: (key) => store.multiRemove([key]),
     async getAllKeys() {
-      const request = await runTransaction("readonly", (objectStore) =>
-        objectStore.getAllKeys(),
-      );
-      return request.result.map(String);
+      const objectStore = await openObjectStore("readonly");
+      return (await waitForResult(objectStore.getAllKeys())).map(String);
     },
     async multiGet(keys) {
-      const requests = await runTransaction("readonly", (objectStore) =>
-        keys.map((key) => [key, objectStore.get(key)] as const),
+      const objectStore = await openObjectStore("readonly");
+      // Chromium can complete a committed transaction before it has delivered a large value.
+      const values = await Promise.all(
+        keys.map((key) => waitForResult(objectStore.get(key))),
       );
-      return requests.map(([key, request]) => [key, request.result ?? null]);
+      return keys.map((key, index) => [key, values[index] ?? null]);
     },
     multiSet: (entries) =>
-      runTransaction("readwrite", (objectStore) =>
+      commitWrites((objectStore) =>
         entries.forEach(([key, value]) => objectStore.put(value, key)),
       ),
     multiRemove: (keys) =>
-      runTransaction("readwrite", (objectStore) =>
+      commitWrites((objectStore) =>
         keys.forEach((key) => objectStore.delete(key)),
       ),
   };
