@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { create } from "zustand";
 
+import { TRANSITION_DURATION_MS } from "@/theme/metrics";
+
 export interface SheetProps {
   title: string;
   /** Must unmount the sheet. */
@@ -33,10 +35,19 @@ export function setSheet(sheetId: string, props: SheetProps): void {
   }));
 }
 
+/** Slides the sheet out, then unmounts its content. */
 export function removeSheet(sheetId: string): void {
-  useSheetStore.setState(({ sheetsById }) => ({
-    sheetsById: new Map([...sheetsById].filter(([id]) => id !== sheetId)),
-  }));
+  const props = useSheetStore.getState().sheetsById.get(sheetId);
+  if (!props) return;
+  setSheet(sheetId, { ...props, isHidden: true });
+  setTimeout(() => {
+    const sheetsById = new Map(useSheetStore.getState().sheetsById);
+    if (sheetsById.delete(sheetId)) useSheetStore.setState({ sheetsById });
+  }, TRANSITION_DURATION_MS);
+}
+
+export function clearSheets(): void {
+  useSheetStore.setState({ sheetsById: new Map() });
 }
 
 export function useTopSheetId(): string | undefined {

@@ -23,3 +23,11 @@ textarea {
 [role="dialog"][aria-modal="false"] {
   visibility: hidden;
 }
+
+/* Both stay visible during their transition. */
+@media (prefers-reduced-motion: no-preference) {
+  [aria-hidden="true"][style*="display: none"],
+  [role="dialog"][aria-modal="false"] {
+    transition: visibility 0s 0.2s;
+  }
+}

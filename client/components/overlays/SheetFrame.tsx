@@ -4,8 +4,6 @@ import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import Animated, {
   Easing,
-  FadeOut,
-  SlideOutDown,
   useAnimatedStyle,
   useSharedValue,
   withTiming,
@@ -24,8 +22,6 @@ const TIMING = {
   duration: TRANSITION_DURATION_MS,
   easing: Easing.out(Easing.exp),
 };
-const FADE_OUT = FadeOut.duration(TRANSITION_DURATION_MS);
-const SLIDE_OUT = SlideOutDown.duration(TRANSITION_DURATION_MS);
 // Longer than a scroll view's threshold, so that content which can scroll takes the drag.
 const DRAG_START_DISTANCE = 24;
 const DISMISS_DISTANCE = 96;
@@ -41,7 +37,7 @@ interface SheetFrameProps {
   children: ReactNode;
 }
 
-/** A sheet's backdrop and its surface, which slides in, follows a drag and stays above the keyboard. */
+/** A sheet's backdrop and its surface, which slides in and out, follows a drag and stays above the keyboard. */
 export function SheetFrame({
   isHidden,
   isFullHeight,
@@ -55,7 +51,7 @@ export function SheetFrame({
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
-    if (!isHidden) visibleFraction.set(withTiming(1, TIMING));
+    visibleFraction.set(withTiming(isHidden ? 0 : 1, TIMING));
   }, [isHidden, visibleFraction]);
 
   const backdropStyle = useAnimatedStyle(() => ({
@@ -84,48 +80,34 @@ export function SheetFrame({
 
   return (
     <Animated.View
-      exiting={FADE_OUT}
-      pointerEvents="box-none"
+      pointerEvents={isHidden ? "none" : "auto"}
       style={styles.layer}
     >
-      <Animated.View
-        aria-hidden
-        pointerEvents={isHidden ? "none" : "auto"}
-        style={[styles.backdrop, backdropStyle]}
-      >
+      <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable
           tabIndex={-1}
           onPress={() => canDismiss && onDismiss()}
           style={styles.fill}
         />
       </Animated.View>
-      <Animated.View
-        exiting={SLIDE_OUT}
-        pointerEvents="box-none"
-        style={styles.layer}
+
+      <KeyboardAvoidingView
+        behavior="padding"
+        enabled={!isHidden}
+        pointerEvents={isHidden ? "none" : "box-none"}
+        // The keyboard covers the content's padding for the home indicator.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.keyboardArea, { paddingTop: insets.top + spacing.lg }]}
       >
-        <KeyboardAvoidingView
-          behavior="padding"
-          enabled={!isHidden}
-          pointerEvents="box-none"
-          // The keyboard covers the content's padding for the home indicator.
-          keyboardVerticalOffset={-insets.bottom}
-          style={[styles.keyboardArea, { paddingTop: insets.top + spacing.lg }]}
-        >
-          <GestureDetector gesture={swipe}>
-            <Animated.View
-              style={[
-                styles.surface,
-                isFullHeight && styles.fill,
-                surfaceStyle,
-              ]}
-            >
-              <View style={styles.handle} />
-              {children}
-            </Animated.View>
-          </GestureDetector>
-        </KeyboardAvoidingView>
-      </Animated.View>
+        <GestureDetector gesture={swipe}>
+          <Animated.View
+            style={[styles.surface, isFullHeight && styles.fill, surfaceStyle]}
+          >
+            <View style={styles.handle} />
+            {children}
+          </Animated.View>
+        </GestureDetector>
+      </KeyboardAvoidingView>
     </Animated.View>
   );
 }

@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
-import { useSheetStore, useTopSheetId } from "@/stores/sheetStore";
+import { clearSheets, useSheetStore, useTopSheetId } from "@/stores/sheetStore";
 
 import { SheetView } from "./SheetView";
 
@@ -8,6 +8,7 @@ import { SheetView } from "./SheetView";
 export function SheetStack(): ReactElement[] {
   const sheetsById = useSheetStore((state) => state.sheetsById);
   const topSheetId = useTopSheetId();
+  useEffect(() => clearSheets, []);
   return Array.from(sheetsById, ([sheetId, props]) => (
     <SheetView key={sheetId} isTopmost={sheetId === topSheetId} {...props} />
   ));
