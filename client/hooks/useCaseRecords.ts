@@ -27,7 +27,7 @@ export function useCaseRecords(): CaseRecords {
   return useDeferredWhileCovered(records);
 }
 
-/** Returns the cases within a week of the month of `dayKey`. Another day of that month reuses the scan. */
+/** Returns the cases of the month of `dayKey` and its adjacent months. Another day of that month reuses the scan. */
 export function useCasesAroundMonth(dayKey: string): Case[] {
   const monthKey = getPeriodStartKey(dayKey, "month", 0);
   const { cases } = useCaseRecords();

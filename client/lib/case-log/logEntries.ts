@@ -39,13 +39,13 @@ export function isLoggedCase({ status, deletedAt }: Case): boolean {
   return status === "completed" && deletedAt === null;
 }
 
-/** Returns the completed cases that satisfy `predicate`, latest first. */
+/** Returns the completed cases among `candidates`, latest first. */
 export function buildLogEntries(
   { cases, milestonesByCaseId }: CaseRecords,
-  predicate: (surgicalCase: Case) => boolean = () => true,
+  candidates: Iterable<Case> = cases.values(),
 ): LogEntry[] {
-  return Array.from(cases.values())
-    .filter((candidate) => isLoggedCase(candidate) && predicate(candidate))
+  return Array.from(candidates)
+    .filter(isLoggedCase)
     .map((match) => getLogEntry(match, milestonesByCaseId.get(match.id)))
     .sort((first, second) => second.startTime - first.startTime);
 }

@@ -1,5 +1,5 @@
 import { getDaysInterval } from "@/lib/cases/calendarDays";
-import { getCaseInterval } from "@/lib/cases/caseInterval";
+import { selectNearbyCases } from "@/lib/cases/caseInterval";
 import type { CaseRecords } from "@/lib/cases/caseSchema";
 import type { DateFormat } from "@/lib/dateFormat";
 import { joinDetails } from "@/lib/joinDetails";
@@ -33,10 +33,10 @@ export function buildLogEntriesInRange(
 ): LogEntry[] {
   if (!range) return buildLogEntries(records);
   const days = getDaysInterval(range.firstDay, range.lastDay);
-  return buildLogEntries(records, (candidate) => {
-    const { start } = getCaseInterval(candidate);
-    return start >= days.start && start < days.end;
-  });
+  const candidates = selectNearbyCases(records.cases.values(), days);
+  return buildLogEntries(records, candidates).filter(
+    ({ startTime }) => startTime >= days.start && startTime < days.end,
+  );
 }
 
 function filterByField(

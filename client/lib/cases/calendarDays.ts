@@ -1,5 +1,5 @@
 import { addDays } from "date-fns/addDays";
-import { daysInWeek } from "date-fns/constants";
+import { addMonths } from "date-fns/addMonths";
 import { eachDayOfInterval } from "date-fns/eachDayOfInterval";
 import { endOfMonth } from "date-fns/endOfMonth";
 import { formatISO } from "date-fns/formatISO";
@@ -10,6 +10,7 @@ import {
   compareStartAscending,
   getCaseInterval,
   hasIntersection,
+  selectNearbyCases,
   type TimeInterval,
 } from "./caseInterval";
 import type { Case } from "./caseSchema";
@@ -48,7 +49,7 @@ export function findCasesInInterval(
   cases: Iterable<Case>,
   interval: TimeInterval,
 ): Case[] {
-  return Array.from(cases)
+  return selectNearbyCases(cases, interval)
     .filter(
       (surgicalCase) =>
         surgicalCase.deletedAt === null &&
@@ -63,14 +64,14 @@ export function findCasesOnDay(cases: Iterable<Case>, dayKey: string): Case[] {
   return findCasesInInterval(cases, getDaysInterval(day, day));
 }
 
-/** Includes a week on each side of the month that starts on `monthKey`. */
+/** Includes a month on each side of the month that starts on `monthKey`. */
 export function findCasesAroundMonth(
   cases: Iterable<Case>,
   monthKey: string,
 ): Case[] {
   const monthStart = parseDayKey(monthKey);
-  const firstDay = addDays(monthStart, -daysInWeek);
-  const lastDay = addDays(endOfMonth(monthStart), daysInWeek);
+  const firstDay = addMonths(monthStart, -1);
+  const lastDay = endOfMonth(addMonths(monthStart, 1));
   return findCasesInInterval(cases, getDaysInterval(firstDay, lastDay));
 }
 

@@ -88,7 +88,10 @@ interface NewCaseOptions {
 type StartAndRoom = Pick<CaseFormValues, "startAt" | "orName">;
 
 /** Returns the planned end and the OR of the last of `dayCases`, or 08:00 if none ends later on `dayKey`. */
-function getNextStartAndRoom(dayKey: string, dayCases: readonly Case[]): StartAndRoom {
+function getNextStartAndRoom(
+  dayKey: string,
+  dayCases: readonly Case[],
+): StartAndRoom {
   const getEndTime = (dayCase: Case): number => getCaseInterval(dayCase).end;
   const firstStart = setHours(parseDayKey(dayKey), FIRST_CASE_HOUR);
   const lastCase = dayCases

@@ -1,3 +1,5 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Card } from "@/lib/cards/cardSchema";
 import { buildLogEntries } from "@/lib/case-log/logEntries";
 import { getMedianDurations } from "@/lib/case-log/logStatistics";
@@ -6,7 +8,11 @@ import { toLabelKey } from "@/lib/labelKey";
 import { LIMITS } from "@/lib/limits";
 import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
 
-import { compareStartDescending, getCaseInterval } from "./caseInterval";
+import {
+  compareStartDescending,
+  getCaseInterval,
+  selectNearbyCases,
+} from "./caseInterval";
 import type { Case, CaseDetails, CaseMember, CaseRecords } from "./caseSchema";
 import { getLinkedCardFields } from "./linkedCard";
 import { UNASSIGNED_OR_NAME } from "./operatingRoom";
@@ -15,6 +21,7 @@ export const DEFAULT_DURATION_MIN = 60;
 
 /** The number of latest cases that supply suggestions. */
 const SUGGESTION_CASE_COUNT = 200;
+const RECENT_PERIOD_MS = 180 * millisecondsInDay;
 const MAX_MEMBER_SUGGESTION_COUNT = 12;
 
 export interface RecentValues {
@@ -38,6 +45,18 @@ function listCaseHistory(cases: Iterable<Case>): Case[] {
     .sort(compareStartDescending);
 }
 
+/** Returns the start of `listCaseHistory`. It sorts the whole history only if the last months are too few. */
+function listRecentCases(cases: Iterable<Case>, now: Date): Case[] {
+  const allCases = Array.from(cases);
+  const period = { start: now.getTime() - RECENT_PERIOD_MS, end: Infinity };
+  const periodHistory = listCaseHistory(selectNearbyCases(allCases, period));
+  const history =
+    periodHistory.length < SUGGESTION_CASE_COUNT
+      ? listCaseHistory(allCases)
+      : periodHistory;
+  return history.slice(0, SUGGESTION_CASE_COUNT);
+}
+
 /** Keeps the first of the `members` with each name. */
 function listDistinctMembers(members: readonly CaseMember[]): CaseMember[] {
   const names = new Set(listDistinctLabels(members.map(({ name }) => name)));
@@ -45,8 +64,11 @@ function listDistinctMembers(members: readonly CaseMember[]): CaseMember[] {
 }
 
 /** Returns the distinct values of the user's latest cases, latest first. */
-export function getRecentValues(cases: Iterable<Case>): RecentValues {
-  const recentCases = listCaseHistory(cases).slice(0, SUGGESTION_CASE_COUNT);
+export function getRecentValues(
+  cases: Iterable<Case>,
+  now: Date,
+): RecentValues {
+  const recentCases = listRecentCases(cases, now);
   function listValues(field: Exclude<keyof RecentValues, "members">): string[] {
     return listDistinctLabels(
       recentCases.map((recentCase) => recentCase[field]),
@@ -67,9 +89,10 @@ export function suggestDuration(
   records: CaseRecords,
   cardId: string,
 ): DurationSuggestion | null {
-  const medians = getMedianDurations(
-    buildLogEntries(records, (candidate) => candidate.cardId === cardId),
+  const cardCases = Array.from(records.cases.values()).filter(
+    (candidate) => candidate.cardId === cardId,
   );
+  const medians = getMedianDurations(buildLogEntries(records, cardCases));
   if (!medians) return null;
   const { actualMin, caseCount } = medians;
   const isValid =

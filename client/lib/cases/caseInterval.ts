@@ -1,4 +1,4 @@
-import { millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 
 import type { CaseDetails } from "./caseSchema";
 
@@ -10,7 +10,10 @@ export interface TimeInterval {
 
 export type CaseTiming = Pick<CaseDetails, "startAt" | "durationMin">;
 
-// Records are immutable, so a scan of all cases parses only the changed ones.
+/** The longest case, plus the largest offset that a timestamp can have. */
+const NEARBY_MARGIN_MS = 2 * millisecondsInDay;
+
+// Records are immutable, so each timestamp is parsed once.
 const intervalsByCase = new WeakMap<CaseTiming, TimeInterval>();
 
 /** Returns the planned start and end. */
@@ -26,7 +29,22 @@ export function getCaseInterval(timing: CaseTiming): TimeInterval {
   return interval;
 }
 
-/** Unlike date-fns's `areIntervalsOverlapping`, allocates nothing: it runs once per stored case. */
+/**
+ * Returns a superset of the `cases` that intersect `interval`, whose bounds may be infinite.
+ * It compares ISO 8601 text, which is much faster than `getCaseInterval` on every case.
+ */
+export function selectNearbyCases<Timing extends CaseTiming>(
+  cases: Iterable<Timing>,
+  { start, end }: TimeInterval,
+): Timing[] {
+  const minStartAt = new Date(start - NEARBY_MARGIN_MS).toJSON() ?? "0000";
+  const maxStartAt = new Date(end + NEARBY_MARGIN_MS).toJSON() ?? "9999";
+  return Array.from(cases).filter(
+    ({ startAt }) => startAt >= minStartAt && startAt <= maxStartAt,
+  );
+}
+
+/** Unlike date-fns's `areIntervalsOverlapping`, allocates nothing. */
 export function hasIntersection(
   first: TimeInterval,
   second: TimeInterval,

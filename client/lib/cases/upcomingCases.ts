@@ -2,7 +2,7 @@ import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import { isLoggedCase } from "@/lib/case-log/logEntries";
 
-import { findCasesOnDay, toDayKey } from "./calendarDays";
+import { findCasesInInterval, findCasesOnDay, toDayKey } from "./calendarDays";
 import { compareStartAscending, getCaseInterval } from "./caseInterval";
 import type { Case, CaseRecords } from "./caseSchema";
 import { getCaseStatus, isActiveStatus } from "./caseStatus";
@@ -29,9 +29,14 @@ export function findActiveCases(
 }
 
 /** Returns the earliest scheduled or running case of `cardId` on the day of `now`. */
-export function findActiveCaseOfCard(cases: Iterable<Case>, cardId: string, now: Date): Case | undefined {
+export function findActiveCaseOfCard(
+  cases: Iterable<Case>,
+  cardId: string,
+  now: Date,
+): Case | undefined {
   const activeCases = Array.from(cases).filter(
-    (candidate) => candidate.cardId === cardId && isActiveStatus(candidate.status),
+    (candidate) =>
+      candidate.cardId === cardId && isActiveStatus(candidate.status),
   );
   return findCasesOnDay(activeCases, toDayKey(now))[0];
 }
@@ -41,16 +46,15 @@ function findLastCompletedStart(
   { cases, milestonesByCaseId }: CaseRecords,
   cutoffTime: number,
 ): number | undefined {
-  return Array.from(cases.values())
+  const start = cutoffTime - millisecondsInDay;
+  return findCasesInInterval(cases.values(), { start, end: Infinity })
     .filter(
       (candidate) =>
-        getCaseInterval(candidate).end > cutoffTime - millisecondsInDay &&
         isLoggedCase(candidate) &&
         getTimeline(milestonesByCaseId.get(candidate.id)).some(
           ({ at }) => Date.parse(at) > cutoffTime,
         ),
     )
-    .sort(compareStartAscending)
     .map((match) => getCaseInterval(match).start)
     .at(-1);
 }

@@ -57,7 +57,7 @@ function CaseEditor({
   const surgicalCase = useCase(caseId);
   const card = useCard(cardId);
   const cases = useRecordStore((state) => state.cases);
-  const recentValues = getRecentValues(cases.values());
+  const recentValues = getRecentValues(cases.values(), new Date());
   const [draft] = useState(() => {
     const dayCases = dayKey ? findCasesOnDay(cases.values(), dayKey) : [];
     const [ownerRole] = recentValues.ownerRole;

@@ -87,7 +87,10 @@ it("puts a new case in the OR of the case that it follows", () => {
     buildCase({ startAt, orName: "OR 3", durationMin: 60 }),
   ];
 
-  const { orName } = buildNewCaseValues({ dayKey, dayCases }, new Date("2027-01-12T09:05"));
+  const { orName } = buildNewCaseValues(
+    { dayKey, dayCases },
+    new Date("2027-01-12T09:05"),
+  );
 
   expect(orName).toBe("OR 5");
 });

@@ -62,7 +62,15 @@ describe("getRecentValues", () => {
       buildCase({ orName: UNASSIGNED_OR_NAME }),
     ];
 
-    expect(getRecentValues(cases).orName).toEqual(["OR 5", "OR 1"]);
+    expect(getRecentValues(cases, NOW).orName).toEqual(["OR 5", "OR 1"]);
+  });
+
+  it("includes an old case when there are few recent ones", () => {
+    const cases = [
+      buildCase({ orName: "OR 9", startAt: "2020-01-05T08:00:00.000Z" }),
+    ];
+
+    expect(getRecentValues(cases, NOW).orName).toEqual(["OR 9"]);
   });
 
   it("lists each member once, with their latest role", () => {
@@ -74,7 +82,7 @@ describe("getRecentValues", () => {
       buildCase({ members: [{ name: "Ana", role: "Circulator" }] }),
     ];
 
-    expect(getRecentValues(cases).members).toEqual([
+    expect(getRecentValues(cases, NOW).members).toEqual([
       { name: "Ana", role: "Circulator" },
     ]);
   });

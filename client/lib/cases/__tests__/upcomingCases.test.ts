@@ -1,4 +1,7 @@
-import { findActiveCaseOfCard, findUpNextCase } from "@/lib/cases/upcomingCases";
+import {
+  findActiveCaseOfCard,
+  findUpNextCase,
+} from "@/lib/cases/upcomingCases";
 import {
   buildCase,
   buildCaseRecords,
