@@ -40,25 +40,25 @@ export function CalendarDay({
       onPress={onPress}
       style={styles.cell}
     >
-      <View
-        style={[
-          styles.circle,
-          marking.today && styles.today,
-          marking.selected && styles.selected,
-        ]}
+      {(marking.selected || marking.today) && (
+        <View
+          style={[
+            styles.circle,
+            marking.selected ? styles.selected : styles.today,
+          ]}
+        />
+      )}
+      <AppText
+        variant={marking.selected || marking.today ? "bodyStrong" : "body"}
+        color={getTextColor(marking)}
+        maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
+        isTabular
       >
-        <AppText
-          variant={marking.selected || marking.today ? "bodyStrong" : "body"}
-          color={getTextColor(marking)}
-          maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
-          isTabular
-        >
-          {dayOfMonth}
-        </AppText>
-        {marking.marked && (
-          <View style={[styles.dot, marking.selected && styles.selectedDot]} />
-        )}
-      </View>
+        {dayOfMonth}
+      </AppText>
+      {marking.marked && (
+        <View style={[styles.dot, marking.selected && styles.selectedDot]} />
+      )}
     </Touchable>
   );
 }
@@ -71,17 +71,16 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: "center",
   },
   circle: {
+    position: "absolute",
     width: 40,
     height: 40,
-    alignItems: "center",
-    justifyContent: "center",
     borderRadius: 20,
   },
   today: { borderWidth: 1, borderColor: colors.accentText },
-  selected: { borderWidth: 0, backgroundColor: colors.accentFill },
+  selected: { backgroundColor: colors.accentFill },
   dot: {
     position: "absolute",
-    bottom: 3,
+    bottom: 7,
     width: 5,
     height: 5,
     borderRadius: radii.pill,

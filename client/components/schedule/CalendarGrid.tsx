@@ -25,7 +25,7 @@ const CALENDAR_THEME = {
 };
 
 export interface DaySelectionProps {
-  /** At least the cases of the selected month and week. */
+  /** At least the cases of the selected month and its adjacent months. */
   cases: readonly Case[];
   selectedDayKey: string;
   todayKey: string;
@@ -63,7 +63,6 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
   }
   return (
     <Calendar
-      key={startKey}
       current={startKey}
       firstDay={firstWeekday}
       hideExtraDays

@@ -52,9 +52,10 @@ export function DayAgenda({ cases, dayKey }: DayAgendaProps): ReactElement {
           )
         }
       />
-      {dayCases.map((dayCase) => (
+      {dayCases.map((dayCase, index) => (
         <ScheduleRow
-          key={dayCase.id}
+          // The rows have no state, so the next day reuses them.
+          key={index}
           surgicalCase={dayCase}
           dayKey={dayKey}
           hasOverlap={overlappedCaseIds.has(dayCase.id)}

@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { type ReactElement, useState } from "react";
+import { Activity, type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -17,6 +17,7 @@ import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
 import { parseDayKey } from "@/lib/cases/calendarDays";
 import {
+  addPeriods,
   type CalendarUnit,
   getPeriodStartKey,
   selectDayInPeriod,
@@ -37,6 +38,10 @@ export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
   const [chosenUnit, setChosenUnit] = useState<CalendarUnit>();
   const unit = chosenUnit ?? (isShortScreen ? "week" : "month");
   const startKey = getPeriodStartKey(selectedDayKey, unit, firstWeekday);
+  // React renders the adjacent periods while it is idle, so a page turn only reveals one.
+  const periodKeys = [-1, 0, 1].map((offset) =>
+    addPeriods(startKey, unit, offset),
+  );
 
   function changePeriod(offset: number): void {
     onSelectDay(selectDayInPeriod(startKey, unit, offset, todayKey));
@@ -80,7 +85,13 @@ export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
       </View>
       <GestureDetector gesture={swipe}>
         <View role="radiogroup" aria-label="Day" collapsable={false}>
-          <CalendarGrid {...props} unit={unit} startKey={startKey} />
+          {periodKeys.map((periodKey) => (
+            <View key={periodKey} aria-hidden={periodKey !== startKey}>
+              <Activity mode={periodKey === startKey ? "visible" : "hidden"}>
+                <CalendarGrid {...props} unit={unit} startKey={periodKey} />
+              </Activity>
+            </View>
+          ))}
         </View>
       </GestureDetector>
     </Panel>

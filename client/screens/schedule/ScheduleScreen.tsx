@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import NotebookText from "lucide-react-native/icons/notebook-text";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
@@ -19,16 +19,22 @@ import type { TabRouteParams } from "@/navigation/types";
 
 export function ScheduleScreen({
   route,
-  navigation,
 }: BottomTabScreenProps<TabRouteParams, "Schedule">): ReactElement {
   const { navigate } = useNavigation();
   const todayKey = useTodayKey();
-  const dayKey = route.params?.dayKey ?? todayKey;
+  // Setting a route parameter for each tap would render both navigators.
+  const [selection, setSelection] = useState(route.params);
+  const [appliedParams, setAppliedParams] = useState(route.params);
+  if (route.params !== appliedParams) {
+    setAppliedParams(route.params);
+    setSelection(route.params);
+  }
+  const dayKey = selection?.dayKey ?? todayKey;
   const cases = useCasesAroundMonth(dayKey);
 
   // Today is stored as no selection, so the screen follows the date past midnight.
   function selectDay(selectedKey: string): void {
-    navigation.setParams({
+    setSelection({
       dayKey: selectedKey === todayKey ? undefined : selectedKey,
     });
   }
