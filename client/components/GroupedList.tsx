@@ -28,7 +28,7 @@ interface GroupedListProps<Item> extends Pick<
 }
 
 /** A screen's scrolling body: a virtualized list of titled, rounded groups. */
-export function GroupedList<Item>({
+export function GroupedList<Item extends object>({
   sections,
   getKey,
   renderItem,

@@ -2,6 +2,8 @@ import { useRef, useState } from "react";
 
 import { showErrorToast } from "@/stores/overlayStore";
 
+import { useStableCallback } from "./useStableCallback";
+
 interface AsyncAction<Parameters extends unknown[]> {
   runAction: (...parameters: Parameters) => void;
   isRunning: boolean;
@@ -16,7 +18,7 @@ export function useAsyncAction<Parameters extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  function runAction(...parameters: Parameters): void {
+  const runAction = useStableCallback((...parameters: Parameters) => {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsRunning(true);
@@ -26,7 +28,7 @@ export function useAsyncAction<Parameters extends unknown[]>(
         setIsRunning(false);
       })
       .catch(onError);
-  }
+  });
 
   return { runAction, isRunning };
 }

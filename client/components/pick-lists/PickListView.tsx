@@ -9,6 +9,8 @@ import { EmptyView } from "@/components/EmptyView";
 import { GroupedList } from "@/components/GroupedList";
 import { Panel } from "@/components/Panel";
 import { useServices } from "@/hooks/useServices";
+import { useStableCallback } from "@/hooks/useStableCallback";
+import { useStructuralSharing } from "@/hooks/useStructuralSharing";
 import type { PickStatus } from "@/lib/cases/caseSchema";
 import {
   formatPickProgress,
@@ -61,7 +63,7 @@ export function PickListView<Line extends PickLine>({
   const { haptics } = useServices();
   const [filter, setFilter] = useState<StatusFilter>("all");
   const progress = getPickProgress(lines);
-  const visibleLines = lines.filter(
+  const visibleLines = useStructuralSharing(lines).filter(
     ({ status }) => filter === "all" || status === filter,
   );
   const sections = PICK_SECTIONS.map((section) => ({
@@ -70,10 +72,12 @@ export function PickListView<Line extends PickLine>({
     items: visibleLines.filter((line) => line.section === section),
   }));
 
-  function changeStatus(line: Line, status: PickStatus | null): void {
-    haptics.playSelection();
-    runAndReportError(() => onChangeStatus(line, status));
-  }
+  const changeStatus = useStableCallback(
+    (line: Line, status: PickStatus | null) => {
+      haptics.playSelection();
+      runAndReportError(() => onChangeStatus(line, status));
+    },
+  );
 
   return (
     <GroupedList

@@ -10,7 +10,6 @@ import { QuantityBadge } from "@/components/cards/QuantityBadge";
 import { Checkmark } from "@/components/Checkmark";
 import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
-import { useStableCallback } from "@/hooks/useStableCallback";
 import type { PickStatus } from "@/lib/cases/caseSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { PICK_SECTION_LABELS, type PickLine } from "@/lib/pick-lists/pickList";
@@ -32,7 +31,6 @@ export function PickRow({
   onChangeStatus,
 }: PickRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const changeStatus = useStableCallback(onChangeStatus);
   const { item, section, quantity, status } = line;
   const isPicked = status === "picked";
   const isMissing = status === "missing";
@@ -48,7 +46,7 @@ export function PickRow({
           isMissing && "Missing",
           detail,
         )}
-        onPress={() => changeStatus(isPicked ? null : "picked")}
+        onPress={() => onChangeStatus(isPicked ? null : "picked")}
         style={styles.checkbox}
       >
         <Checkmark isChecked={isPicked} />
@@ -74,7 +72,7 @@ export function PickRow({
         variant="plain"
         icon={isMissing ? Undo2 : PackageX}
         label={`Mark ${item.name} ${isMissing ? "not missing" : "missing"}`}
-        onPress={() => changeStatus(isMissing ? null : "missing")}
+        onPress={() => onChangeStatus(isMissing ? null : "missing")}
       />
     </View>
   );
