@@ -14,6 +14,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// The test renderer paints no frames, so a screen mounts whole.
+jest.mock("@/hooks/useHasPainted", () => ({ useHasPainted: () => true }));
 
 setUpTests();
 // The first render of a test file also loads the app's modules.

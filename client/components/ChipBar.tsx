@@ -6,11 +6,14 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { spacing } from "@/theme";
 
 import { Chip, type ChipOption } from "./Chip";
 import { ChipScroller } from "./ChipScroller";
+
+const FIRST_FRAME_CHIP_COUNT = 4;
 
 interface ChipBarProps<Value> {
   /** Names the group for screen readers. */
@@ -31,6 +34,10 @@ export function ChipBar<Value>({
   const scrollerWidthRef = useRef(0);
   const chipLayoutsRef = useRef(new Map<Value, LayoutRectangle>());
   const isMotionReduced = useReducedMotion();
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  const mountedOptions = useCanMountOffscreen()
+    ? options
+    : options.slice(0, Math.max(selectedIndex, 0) + FIRST_FRAME_CHIP_COUNT);
 
   useEffect(() => {
     const layout = chipLayoutsRef.current.get(value);
@@ -67,7 +74,7 @@ export function ChipBar<Value>({
         scrollerWidthRef.current = nativeEvent.layout.width;
       }}
     >
-      {options.map((option) => (
+      {mountedOptions.map((option) => (
         <OptionChip
           key={String(option.value)}
           label={option.label}

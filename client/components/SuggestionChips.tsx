@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
 
 import { Chip } from "./Chip";
@@ -23,7 +23,7 @@ export function SuggestionChips({
   text,
   onSelect,
 }: SuggestionChipsProps): ReactElement | null {
-  const maxCount = useHasPainted()
+  const maxCount = useCanMountOffscreen()
     ? MAX_SUGGESTION_COUNT
     : FIRST_FRAME_SUGGESTION_COUNT;
   // A chosen suggestion is not a query: the others stay one tap away.

@@ -43,7 +43,7 @@ export function useCardEditor(initialDraft: CardDraft): CardEditor {
   const [newCardId] = useState(createId);
   const offerProfileUpdate = useProfileUpdateOffer();
   const form = useForm<CardContent>({
-    resolver: zodResolver(cardFormSchema),
+    resolver: zodResolver(cardFormSchema, undefined, { mode: "sync" }),
     defaultValues: initialDraft.values,
   });
   const { isDirty } = useFormState({ control: form.control });

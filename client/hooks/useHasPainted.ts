@@ -1,15 +1,17 @@
-import { startTransition, useEffect, useState } from "react";
+import { useEffect, useState } from "react";
 
-/** Turns true after the first frame, so that content below the fold does not delay it. */
-export function useHasPainted(): boolean {
+/**
+ * Turns true after the first frame in which `isReady` is true. A screen mounts its lower
+ * part then, so that its transition starts as soon as its top has rendered.
+ */
+export function useHasPainted(isReady = true): boolean {
   const [hasPainted, setHasPainted] = useState(false);
 
   useEffect(() => {
-    const frameId = requestAnimationFrame(() =>
-      startTransition(() => setHasPainted(true)),
-    );
+    if (!isReady) return undefined;
+    const frameId = requestAnimationFrame(() => setHasPainted(true));
     return () => cancelAnimationFrame(frameId);
-  }, []);
+  }, [isReady]);
 
   return hasPainted;
 }

@@ -24,7 +24,11 @@ export function useStartCaseNow(card: Card): {
   /** Resolves to null if the user cancels. */
   async function resolveCaseId(): Promise<string | null> {
     const { cases } = useRecordStore.getState();
-    const activeCase = findActiveCaseOfCard(cases.values(), card.id, new Date());
+    const activeCase = findActiveCaseOfCard(
+      cases.values(),
+      card.id,
+      new Date(),
+    );
     if (!activeCase) return startCaseNow(card);
 
     const choice = await showDialog({

@@ -8,11 +8,14 @@ import {
   RecordNotFoundError,
   type RecordWrite,
 } from "@/sync/localWrites";
+import type { SyncScheduler } from "@/sync/syncScheduler";
 
 import type { RecordMaps } from "./recordMaps";
 import { getAccountRuntime } from "./runtime";
 
 export type { CardEditBase, RecordWrite };
+
+const SYNC_DELAY_MS = 30;
 
 interface RecordState extends RecordMaps {
   hasLoadedCards: boolean;
@@ -36,13 +39,18 @@ export const cardEditBaseSchema: z.ZodType<CardEditBase> = z.object({
   receivedAt: z.string().nullable(),
 });
 
+/** A sync starts with a storage write of its own, which must not delay the paint of the save. */
+function requestSyncAfterPaint(scheduler: SyncScheduler): void {
+  setTimeout(() => void scheduler.requestSync(), SYNC_DELAY_MS);
+}
+
 /** Resolves once `writes` are stored on the device, and starts a sync. Rejects if storage fails. */
 export async function writeRecords(
   writes: readonly RecordWrite[],
 ): Promise<void> {
   const { engine, scheduler } = getAccountRuntime();
   await engine.writeRecords(writes);
-  void scheduler.requestSync();
+  requestSyncAfterPaint(scheduler);
 }
 
 /** Returns what `saveCardEdit` needs to detect someone else's edit. It is JSON-serializable. */
@@ -58,7 +66,7 @@ export async function saveCardEdit(
 ): Promise<void> {
   const { engine, scheduler } = getAccountRuntime();
   await engine.saveCardEdit(base, content);
-  void scheduler.requestSync();
+  requestSyncAfterPaint(scheduler);
 }
 
 /** Stores a record that the server created, such as a downloaded template, ahead of the next pull. */

@@ -39,10 +39,14 @@ export function setSheet(sheetId: string, props: SheetProps): void {
 export function removeSheet(sheetId: string): void {
   const props = useSheetStore.getState().sheetsById.get(sheetId);
   if (!props) return;
-  setSheet(sheetId, { ...props, isHidden: true });
+  const closingProps = { ...props, isHidden: true };
+  setSheet(sheetId, closingProps);
   setTimeout(() => {
     const sheetsById = new Map(useSheetStore.getState().sheetsById);
-    if (sheetsById.delete(sheetId)) useSheetStore.setState({ sheetsById });
+    // React can run the effects of a mounted `Sheet` again, as in Fast Refresh.
+    if (sheetsById.get(sheetId) !== closingProps) return;
+    sheetsById.delete(sheetId);
+    useSheetStore.setState({ sheetsById });
   }, TRANSITION_DURATION_MS);
 }
 

@@ -5,7 +5,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { JumpBar } from "@/components/JumpBar";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import { useSectionJump } from "@/hooks/useSectionJump";
 import { spacing } from "@/theme";
 
@@ -38,7 +38,7 @@ export function CardFormSections({
   form,
   notice,
 }: CardFormSectionsProps): ReactElement {
-  const hasPainted = useHasPainted();
+  const canMountOffscreen = useCanMountOffscreen();
   const {
     activeKey,
     jumpToSection,
@@ -69,7 +69,7 @@ export function CardFormSections({
           {notice}
           <DetailsFields form={form} />
         </View>
-        {hasPainted &&
+        {canMountOffscreen &&
           LATER_SECTIONS.map(({ title, Fields }) => (
             <View
               key={title}

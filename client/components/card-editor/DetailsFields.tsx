@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { FormTextField } from "@/components/FormTextField";
 import { CARD_FIELD_LABELS } from "@/lib/cards/cardLabels";
 import { listRecentCards } from "@/lib/cards/surgeonProfiles";
@@ -39,41 +40,43 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
         suggestions={listDistinctLabels(surgeonNames)}
       />
       <SurgeonProfileOffer form={form} recentCards={recentCards} />
-      <FormTextField
-        control={form.control}
-        name="surgeonTitle"
-        label={CARD_FIELD_LABELS.surgeonTitle}
-        placeholder="Attending, fellow…"
-      />
-      <FormTextField
-        control={form.control}
-        name="specialty"
-        label={CARD_FIELD_LABELS.specialty}
-        autoCapitalize="words"
-        autoCorrect={false}
-        placeholder="Choose or type one"
-        suggestions={listDistinctLabels([
-          ...specialties,
-          ...COMMON_SPECIALTIES,
-        ])}
-      />
-      <FormTextField
-        control={form.control}
-        name="facilityName"
-        label={CARD_FIELD_LABELS.facilityName}
-        autoCapitalize="words"
-        autoCorrect={false}
-        placeholder="Hospital or center"
-        suggestions={listDistinctLabels(facilityNames)}
-      />
-      <FormTextField
-        control={form.control}
-        name="alertText"
-        label={CARD_FIELD_LABELS.alertText}
-        placeholder="Latex-free, no Foley…"
-        hint="Pinned to the top of the card."
-        multiline
-      />
+      <AfterFirstFrame>
+        <FormTextField
+          control={form.control}
+          name="surgeonTitle"
+          label={CARD_FIELD_LABELS.surgeonTitle}
+          placeholder="Attending, fellow…"
+        />
+        <FormTextField
+          control={form.control}
+          name="specialty"
+          label={CARD_FIELD_LABELS.specialty}
+          autoCapitalize="words"
+          autoCorrect={false}
+          placeholder="Choose or type one"
+          suggestions={listDistinctLabels([
+            ...specialties,
+            ...COMMON_SPECIALTIES,
+          ])}
+        />
+        <FormTextField
+          control={form.control}
+          name="facilityName"
+          label={CARD_FIELD_LABELS.facilityName}
+          autoCapitalize="words"
+          autoCorrect={false}
+          placeholder="Hospital or center"
+          suggestions={listDistinctLabels(facilityNames)}
+        />
+        <FormTextField
+          control={form.control}
+          name="alertText"
+          label={CARD_FIELD_LABELS.alertText}
+          placeholder="Latex-free, no Foley…"
+          hint="Pinned to the top of the card."
+          multiline
+        />
+      </AfterFirstFrame>
     </>
   );
 }

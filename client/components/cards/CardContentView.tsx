@@ -11,6 +11,7 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { StatTiles } from "@/components/StatTiles";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import { useHasPainted } from "@/hooks/useHasPainted";
 import { HEADER_KEY, useSectionJump } from "@/hooks/useSectionJump";
 import { listFilledFields } from "@/lib/cards/cardLabels";
@@ -22,7 +23,7 @@ import { buildCardSections } from "./cardSections";
 const JUMP_BAR_INDICES = [1];
 // A longer title is set smaller, so that the alert stays in view.
 const MAX_LARGE_TITLE_LENGTH = 48;
-const FIRST_FRAME_SECTION_COUNT = 2;
+const VIEWPORT_SECTION_COUNT = 2;
 
 interface CardSummaryProps {
   card: CardContent;
@@ -46,6 +47,7 @@ export function CardContentView({
 }: CardContentViewProps): ReactElement {
   const paddingBottom = useBottomPadding();
   const hasPainted = useHasPainted();
+  const canMountOffscreen = useCanMountOffscreen();
   const sections = buildCardSections(summaryProps.card, onPressItem);
   const sectionTitles = sections.map((section) => section.title);
   const {
@@ -55,9 +57,9 @@ export function CardContentView({
     recordHeight,
     handleScroll,
   } = useSectionJump(sectionTitles);
-  const renderedSections = hasPainted
+  const renderedSections = canMountOffscreen
     ? sections
-    : sections.slice(0, FIRST_FRAME_SECTION_COUNT);
+    : sections.slice(0, hasPainted ? VIEWPORT_SECTION_COUNT : 0);
 
   return (
     <ScrollView
@@ -95,7 +97,7 @@ export function CardContentView({
           message="Supplies, medications and steps appear here once they are added."
         />
       )}
-      {hasPainted && <View style={styles.section}>{footer}</View>}
+      {canMountOffscreen && <View style={styles.section}>{footer}</View>}
     </ScrollView>
   );
 }

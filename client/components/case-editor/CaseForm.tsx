@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { FormTextField } from "@/components/FormTextField";
@@ -7,6 +8,7 @@ import { Screen } from "@/components/Screen";
 import { EditorHeader } from "@/components/ScreenHeader";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import { type CaseFormOptions, useCaseForm } from "@/hooks/useCaseForm";
 import { useCase } from "@/hooks/useCaseRecords";
 import { COMMON_CASE_ROLES } from "@/lib/cases/caseForm";
@@ -34,6 +36,7 @@ export function CaseForm({
   const { caseId, isPastCase, draft } = options;
   const { form, scrollViewRef, saveCase } = useCaseForm(options);
   const { control } = form;
+  const canMountOffscreen = useCanMountOffscreen();
   const status = useCase(caseId)?.status ?? "scheduled";
   const canHaveReminder = !isPastCase && status === "scheduled";
   const specialties = listDistinctLabels([
@@ -60,41 +63,50 @@ export function CaseForm({
           control={control}
           recentProcedures={recentValues.procedure}
         />
-        <StartFields control={control} />
-        <FormTextField
-          control={control}
-          name="orName"
-          label="OR"
-          placeholder="Room number or name"
-          autoCorrect={false}
-          suggestions={recentValues.orName}
-        />
-        <OverlapWarning control={control} caseId={caseId} />
-        <DurationField control={control} />
-        <SectionTitle title="Details" />
-        <FormTextField
-          control={control}
-          name="surgeonName"
-          label="Surgeon"
-          autoCapitalize="words"
-          autoCorrect={false}
-          suggestions={recentValues.surgeonName}
-        />
-        <FormTextField
-          control={control}
-          name="specialty"
-          label="Specialty"
-          suggestions={specialties}
-        />
-        <FormTextField
-          control={control}
-          name="ownerRole"
-          label="My role"
-          suggestions={roles}
-        />
-        {canHaveReminder && <ReminderField control={control} />}
-        <MemberFields control={control} recentMembers={recentValues.members} />
-        <Button label="Save case" onPress={saveCase} />
+        <AfterFirstFrame>
+          <StartFields control={control} />
+          <FormTextField
+            control={control}
+            name="orName"
+            label="OR"
+            placeholder="Room number or name"
+            autoCorrect={false}
+            suggestions={recentValues.orName}
+          />
+          <OverlapWarning control={control} caseId={caseId} />
+          <DurationField control={control} />
+        </AfterFirstFrame>
+        {canMountOffscreen && (
+          <>
+            <SectionTitle title="Details" />
+            <FormTextField
+              control={control}
+              name="surgeonName"
+              label="Surgeon"
+              autoCapitalize="words"
+              autoCorrect={false}
+              suggestions={recentValues.surgeonName}
+            />
+            <FormTextField
+              control={control}
+              name="specialty"
+              label="Specialty"
+              suggestions={specialties}
+            />
+            <FormTextField
+              control={control}
+              name="ownerRole"
+              label="My role"
+              suggestions={roles}
+            />
+            {canHaveReminder && <ReminderField control={control} />}
+            <MemberFields
+              control={control}
+              recentMembers={recentValues.members}
+            />
+            <Button label="Save case" onPress={saveCase} />
+          </>
+        )}
       </FormScrollView>
     </Screen>
   );

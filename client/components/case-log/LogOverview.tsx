@@ -2,6 +2,7 @@ import { minutesInHour } from "date-fns/constants";
 import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
 import { FirstSyncNotice } from "@/components/schedule/FirstSyncNotice";
@@ -48,7 +49,9 @@ export function LogOverview({
       ) : (
         <>
           <TotalTiles totals={log.totals} />
-          <MonthChart monthCounts={log.monthCounts} />
+          <AfterFirstFrame>
+            <MonthChart monthCounts={log.monthCounts} />
+          </AfterFirstFrame>
         </>
       )}
     </>

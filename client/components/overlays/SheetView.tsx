@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
 import type { SheetProps } from "@/stores/sheetStore";
 import { sizes, spacing } from "@/theme";
 
@@ -25,14 +25,14 @@ export function SheetView({
   children,
 }: SheetProps & { isTopmost: boolean }): ReactElement | null {
   const paddingBottom = useBottomPadding();
-  const hasPainted = useHasPainted();
+  const canMountOffscreen = useCanMountOffscreen();
   useAndroidBack(onClose, { isEnabled: !isHidden });
   useAnnouncement(isHidden ? undefined : title);
   useEffect(() => {
     if (!isHidden) Keyboard.dismiss();
   }, [isHidden]);
 
-  if (isHidden && !hasPainted) return null;
+  if (isHidden && !canMountOffscreen) return null;
 
   const header = (
     <View style={styles.header}>

@@ -1,5 +1,6 @@
 import { type ReactElement, useDeferredValue, useState } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { GroupBreakdown } from "@/components/case-log/GroupBreakdown";
 import { LogOverview } from "@/components/case-log/LogOverview";
 import {
@@ -31,16 +32,18 @@ export function CaseStatisticsScreen({
       <ScreenHeader title="Statistics" />
       <ScreenScrollView>
         <LogOverview log={log} onChangeSelection={setSelection} />
-        <DurationPanel entries={entries} />
-        <TimeOutPanel totals={totals} />
-        {breakdownEntries.length > 0 &&
-          BREAKDOWNS.map((breakdown) => (
-            <GroupBreakdown
-              key={breakdown.field}
-              {...breakdown}
-              entries={breakdownEntries}
-            />
-          ))}
+        <AfterFirstFrame>
+          <DurationPanel entries={entries} />
+          <TimeOutPanel totals={totals} />
+          {breakdownEntries.length > 0 &&
+            BREAKDOWNS.map((breakdown) => (
+              <GroupBreakdown
+                key={breakdown.field}
+                {...breakdown}
+                entries={breakdownEntries}
+              />
+            ))}
+        </AfterFirstFrame>
       </ScreenScrollView>
     </Screen>
   );

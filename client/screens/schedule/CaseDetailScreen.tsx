@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { BottomBar } from "@/components/BottomBar";
-import { Button } from "@/components/Button";
 import { RejectionBanner } from "@/components/cards/RejectionBanner";
 import { CaseActionButton } from "@/components/case-detail/CaseActionButton";
 import { CaseInfo } from "@/components/case-detail/CaseInfo";
@@ -81,22 +81,24 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
         {isActiveStatus(status) && (
           <MilestoneGrid timeline={timeline} onRecord={recordMilestone} />
         )}
-        {status === "completed" && (
-          <>
-            <NextCaseOffer completedAt={surgicalCase.completedAt} />
-            <CaseLinks surgicalCase={surgicalCase} />
-          </>
-        )}
-        {timeline.length > 0 && (
-          <CaseTimeline
-            surgicalCase={surgicalCase}
-            timeline={timeline}
-            onEdit={setDraft}
-          />
-        )}
-        {isActiveStatus(status) && <CaseLinks surgicalCase={surgicalCase} />}
-        {isActionInline && actionButton}
-        <CaseInfo surgicalCase={surgicalCase} status={status} />
+        <AfterFirstFrame>
+          {status === "completed" && (
+            <>
+              <NextCaseOffer completedAt={surgicalCase.completedAt} />
+              <CaseLinks surgicalCase={surgicalCase} />
+            </>
+          )}
+          {timeline.length > 0 && (
+            <CaseTimeline
+              surgicalCase={surgicalCase}
+              timeline={timeline}
+              onEdit={setDraft}
+            />
+          )}
+          {isActiveStatus(status) && <CaseLinks surgicalCase={surgicalCase} />}
+          {isActionInline && actionButton}
+          <CaseInfo surgicalCase={surgicalCase} status={status} />
+        </AfterFirstFrame>
       </ScreenScrollView>
       {status !== "completed" && !isActionInline && (
         <BottomBar>{actionButton}</BottomBar>
