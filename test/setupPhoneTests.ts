@@ -1,9 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { format } from "node:util";
-
-import { timeoutManager } from "@tanstack/react-query";
-import { configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import { View } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
@@ -26,23 +23,17 @@ jest
   .mocked(View.prototype.measureLayout)
   .mockImplementation((_ancestor, onSuccess) => onSuccess(0, 0, 390, 100));
 
-// An unused query is collected after five minutes, and that timer would keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  clearTimeout: (timer) => clearTimeout(timer),
-  setInterval: (callback, delay) => setInterval(callback, delay),
-  clearInterval: (timer) => clearInterval(timer),
-});
+// The library's own cleanup first yields to the event loop, where a debounce timer would update
+// the mounted app outside `act`. Its "pure" entry registers no hook, so this one runs first.
+afterEach(cleanupAsync);
 
-function ignoreConsoleOutput(method: "error" | "warn", pattern: RegExp): void {
-  const writeOutput = console[method];
-  console[method] = (...values) => {
-    if (!pattern.test(format(...values))) writeOutput(...values);
-  };
-}
-
-// These library components update themselves from timers that a test cannot wrap.
-ignoreConsoleOutput(
-  "error",
-  /^An update to (ForwardRef\(FlashList\)|ViewHolderCollection|BottomTabView) inside a test/,
-);
+// use-debounce and TanStack Query leave timeouts pending after an unmount, for up to five minutes.
+// Each would keep its test file's modules in memory and delay the worker's exit.
+const timeouts = [];
+const startTimeout = setTimeout;
+globalThis.setTimeout = (...parameters) => {
+  const timeout = startTimeout(...parameters);
+  timeouts.push(timeout);
+  return timeout;
+};
+afterAll(() => timeouts.forEach((timeout) => clearTimeout(timeout)));
