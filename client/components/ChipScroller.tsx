@@ -1,5 +1,10 @@
 import type { ReactElement, Ref } from "react";
-import { ScrollView, type ScrollViewProps, StyleSheet, useWindowDimensions } from "react-native";
+import {
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+} from "react-native";
 
 import { sizes, spacing } from "@/theme";
 
@@ -14,7 +19,10 @@ export function ChipScroller(
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       style={[styles.scroller, isPhoneWidth && styles.phoneScroller]}
-      contentContainerStyle={[styles.content, isPhoneWidth && styles.phoneContent]}
+      contentContainerStyle={[
+        styles.content,
+        isPhoneWidth && styles.phoneContent,
+      ]}
       {...props}
     />
   );

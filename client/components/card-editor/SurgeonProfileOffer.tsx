@@ -24,11 +24,17 @@ export function SurgeonProfileOffer({
   recentCards,
 }: SurgeonProfileOfferProps): ReactElement | null {
   const surgeonName = useWatch({ control: form.control, name: "surgeonName" });
-  const practiceValues = useWatch({ control: form.control, name: PRACTICE_FIELDS });
+  const practiceValues = useWatch({
+    control: form.control,
+    name: PRACTICE_FIELDS,
+  });
   const surgeonKey = toSurgeonKey(surgeonName);
   const [answeredSurgeonKey, setAnsweredSurgeonKey] = useState(surgeonKey);
   if (surgeonKey === answeredSurgeonKey) return null;
-  const fields = [...PROFILE_FIELDS, ...PRACTICE_FIELDS.filter((_, index) => !practiceValues[index])];
+  const fields = [
+    ...PROFILE_FIELDS,
+    ...PRACTICE_FIELDS.filter((_, index) => !practiceValues[index]),
+  ];
   const profile = findSurgeonProfile(recentCards, surgeonName, fields);
   if (Object.keys(profile).length === 0) return null;
 

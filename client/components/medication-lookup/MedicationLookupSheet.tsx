@@ -42,7 +42,11 @@ function MedicationSearch({
         onChangeText={setSearchText}
       />
       <ScreenScrollView keyboardDismissMode="on-drag">
-        <LabelResults query={query} typedName={searchText.trim()} onSelect={onSelect} />
+        <LabelResults
+          query={query}
+          typedName={searchText.trim()}
+          onSelect={onSelect}
+        />
         <AppText variant="detail" color="textMuted" isCentered>
           Data from the US FDA and the National Library of Medicine. Always
           check the vial.

@@ -18,7 +18,9 @@ it("takes each field from the surgeon's latest card that has it", () => {
     buildCard({ surgeonName: "Dr. Tanaka", hand: "left" }),
   ]);
 
-  expect(findSurgeonProfile(listRecentCards(cards), "rivera", PROFILE_FIELDS)).toEqual({
+  expect(
+    findSurgeonProfile(listRecentCards(cards), "rivera", PROFILE_FIELDS),
+  ).toEqual({
     gloveSize: "7.5",
     music: "Jazz",
   });
@@ -26,7 +28,11 @@ it("takes each field from the surgeon's latest card that has it", () => {
 
 it("does not treat cards without a surgeon as one surgeon's", () => {
   expect(
-    findSurgeonProfile([buildCard({ surgeonName: null, gloveSize: "7" })], "", PROFILE_FIELDS),
+    findSurgeonProfile(
+      [buildCard({ surgeonName: null, gloveSize: "7" })],
+      "",
+      PROFILE_FIELDS,
+    ),
   ).toEqual({});
 });
 

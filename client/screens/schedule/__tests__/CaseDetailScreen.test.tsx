@@ -45,14 +45,18 @@ describe("Start now on a card with a case today", () => {
   it("opens that case", async () => {
     await pressButton("Open that case");
 
-    expect(await screen.findByRole("heading", { name: "OR 3 · 08:00" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("heading", { name: "OR 3 · 08:00" }),
+    ).toBeOnTheScreen();
     expect(getStoredCases()).toHaveLength(1);
   });
 
   it("creates another case on request", async () => {
     await pressButton("Start another");
 
-    expect(await screen.findByRole("heading", { name: "OR 3 · 10:20" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("heading", { name: "OR 3 · 10:20" }),
+    ).toBeOnTheScreen();
     expect(getStoredCases()).toHaveLength(2);
   });
 });
