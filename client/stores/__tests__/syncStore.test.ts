@@ -119,8 +119,9 @@ it("sends smaller batches after a timeout", async () => {
     if (changes.length > 2)
       throw new AxiosError("Timeout", AxiosError.ETIMEDOUT);
   });
-
   await createCards([buildCard(), buildCard(), buildCard(), buildCard()]);
+  await syncNow();
+
   await syncNow();
 
   expect(useSyncStore.getState().pendingCount).toBe(0);

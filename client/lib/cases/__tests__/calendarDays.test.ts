@@ -90,8 +90,8 @@ describe("in America/New_York", () => {
   });
 });
 
-it("finds the cases within a week of a month", () => {
-  const cases = ["2026-12-24", "2026-12-25", "2027-02-07", "2027-02-08"].map(
+it("finds the cases of a month and its adjacent months", () => {
+  const cases = ["2026-11-30", "2026-12-01", "2027-02-28", "2027-03-01"].map(
     (dayKey) => buildCaseAt(`${dayKey}T12:00`),
   );
 
