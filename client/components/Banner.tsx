@@ -5,10 +5,10 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { getTint, radii, spacing, useColors } from "@/theme";
+import { getTint, MAX_FONT_SCALE, radii, spacing, textStyles, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";
@@ -41,6 +41,8 @@ export function Banner({
   onDismiss,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const titleLineHeight = textStyles.bodyStrong.lineHeight * fontScale;
   const isError = tone === "danger";
   useAnnouncement(isError ? `${title} ${message ?? ""}` : undefined);
   return (
@@ -48,7 +50,7 @@ export function Banner({
       role={isError ? "alert" : undefined}
       style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
     >
-      <View style={styles.icon}>
+      <View style={[styles.icon, { height: titleLineHeight }]}>
         <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} />
       </View>
       <View style={styles.text}>
@@ -80,7 +82,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
   },
-  icon: { paddingTop: 1 },
+  icon: { justifyContent: "center" },
   text: { flex: 1, gap: 2 },
   action: {
     alignSelf: "flex-start",

@@ -21,7 +21,7 @@ test("first launch", async ({ account, openSignedOutDevice }) => {
   await page.getByRole("alert").waitFor();
   await captureScreen(page, "code-wrong");
 
-  // The first pull never answers.
+  // The first pull gets no response.
   await page.route("**/sync/pull*", () => {});
   await fillField(
     page,

@@ -61,7 +61,7 @@ const HERNIA_REPAIR = {
 };
 
 /** The real list also holds the templates of other tests. */
-function stubList(page, templates, cursor = null) {
+function stubTemplateList(page, templates, cursor = null) {
   return page.route(LIST_URL, (route) =>
     route.fulfill({ json: { templates, cursor, hasMore: cursor !== null } }),
   );
@@ -79,11 +79,11 @@ test("list", async ({ account, openDevice }) => {
   const selectSpecialty = (name) =>
     page.getByRole("radio", { name, exact: true }).click();
 
-  await stubList(page, LISTED_TEMPLATES);
+  await stubTemplateList(page, LISTED_TEMPLATES);
   await openTab(page, "Library");
   await captureScreenWithText(page, "Cesarean delivery", "list");
 
-  await stubList(page, []);
+  await stubTemplateList(page, []);
   await page
     .getByRole("searchbox", { name: "Search templates" })
     .fill("whipple");
@@ -98,7 +98,7 @@ test("list", async ({ account, openDevice }) => {
   await clickButton(page, "Clear search");
   await captureScreenWithText(page, "Couldn’t load templates", "list-error");
 
-  await stubList(page, LISTED_TEMPLATES.slice(0, 1), "1.1");
+  await stubTemplateList(page, LISTED_TEMPLATES.slice(0, 1), "1.1");
   await page.route(/cursor=1/, (route) => route.abort());
   await selectSpecialty("General");
   await captureScreenWithText(page, "Couldn’t load more", "list-page-error");
@@ -111,7 +111,7 @@ test("list", async ({ account, openDevice }) => {
 
 test("failed refresh", async ({ account, openDevice }) => {
   const page = await openDevice(account, { now: new Date() });
-  await stubList(page, LISTED_TEMPLATES);
+  await stubTemplateList(page, LISTED_TEMPLATES);
   await openTab(page, "Library");
   await page.getByText("Cesarean delivery").waitFor();
 
@@ -124,7 +124,7 @@ test("failed refresh", async ({ account, openDevice }) => {
 
 test("empty lists", async ({ account, openDevice }) => {
   const page = await openDevice(account);
-  await stubList(page, []);
+  await stubTemplateList(page, []);
 
   await openTab(page, "Library");
   await captureScreenWithText(page, "No templates yet", "list-empty");
@@ -143,7 +143,7 @@ test("preview", async ({ account, createAccount, openDevice }) => {
     HERNIA_REPAIR,
   );
   const page = await openDevice(account);
-  await stubList(page, [{ ...template, isMine: false }, ...LISTED_TEMPLATES]);
+  await stubTemplateList(page, [{ ...template, isMine: false }, ...LISTED_TEMPLATES]);
   await openTab(page, "Library");
 
   await clickButton(page, /Cesarean delivery/);

@@ -63,7 +63,7 @@ test("restored draft", async ({ account, openDevice }) => {
 
 test("first sync", async ({ account, openSignedOutDevice }) => {
   const page = await openSignedOutDevice();
-  // The first pull never answers.
+  // The first pull gets no response.
   await page.route("**/sync/pull*", () => {});
   await signInOnDevice(page, account.email);
   await openTab(page, "Schedule");

@@ -12,8 +12,8 @@ import { waitForStableDom } from "./waitForStableDom";
  * and tablet variants differ only in layout, so they are taken in one scheme.
  */
 export async function saveScreenshots(page: Page, name: string): Promise<void> {
-  const feature = path.parse(test.info().file).name;
-  const outputDirectory = path.join(REPOSITORY_ROOT, "screenshots", feature);
+  const scenarioName = path.parse(test.info().file).name;
+  const outputDirectory = path.join(REPOSITORY_ROOT, "screenshots", scenarioName);
   const saveScreenshot = (variant: string, colorScheme = "dark") =>
     page.screenshot({
       animations: "disabled",

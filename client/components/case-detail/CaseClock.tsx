@@ -14,9 +14,6 @@ import { formatDuration, formatElapsedTime } from "@/lib/formatDuration";
 import { joinDetails } from "@/lib/joinDetails";
 import { spacing } from "@/theme";
 
-// The clock is already large, and "10:00:00" must fit a 320-point screen.
-const CLOCK_MAX_FONT_SCALE = 1.2;
-
 interface CaseClockProps {
   status: CaseStatus;
   durationMin: number;
@@ -72,7 +69,6 @@ function ClockFace({
           role="timer"
           variant={isCompact ? "title" : "clock"}
           color={elapsedMin === null ? "textMuted" : "text"}
-          maxFontSizeMultiplier={CLOCK_MAX_FONT_SCALE}
           isTabular={status !== "completed"}
         >
           {text}

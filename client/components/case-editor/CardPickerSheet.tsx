@@ -77,7 +77,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
         )}
         ListEmptyComponent={
           <EmptyView
-            icon={SearchX}
+            isAnnounced icon={SearchX}
             title="No matching cards"
             message="Try another procedure or surgeon."
           />

@@ -10,6 +10,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { useCard } from "@/hooks/useCard";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import type { CaseFormMethods } from "@/hooks/useCaseForm";
 import type { Card } from "@/lib/cards/cardSchema";
 import { getLinkedCardFields } from "@/lib/cases/linkedCard";
@@ -24,6 +25,8 @@ export function LinkedCardField({
   form: CaseFormMethods;
 }): ReactElement {
   const card = useCard(useWatch({ control: form.control, name: "cardId" }));
+  // On a small phone, or with large text, the procedure needs the icon's width.
+  const hasIcon = !useIsShortScreen();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   function linkCard(selectedCard: Card): void {
@@ -51,7 +54,7 @@ export function LinkedCardField({
               <ListRow
                 title={card.procedure}
                 subtitle={joinDetails("Linked card", card.surgeonName)}
-                leading={<IconTile {...getSpecialtyStyle(card.specialty)} />}
+                leading={hasIcon && <IconTile {...getSpecialtyStyle(card.specialty)} />}
                 onPress={() => setIsPickerOpen(true)}
               />
             </View>
