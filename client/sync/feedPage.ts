@@ -25,6 +25,23 @@ export function filterFeedPage(
   };
 }
 
+/** Returns at least one page, each of at most `maxRecordCount` records. The first has the removals. */
+export function splitFeedPage(
+  page: PullResponse,
+  maxRecordCount: number,
+): PullResponse[] {
+  const chunks = [{ ...page, records: page.records.slice(0, maxRecordCount) }];
+  for (
+    let offset = maxRecordCount;
+    offset < page.records.length;
+    offset += maxRecordCount
+  ) {
+    const records = page.records.slice(offset, offset + maxRecordCount);
+    chunks.push({ ...page, records, removals: [] });
+  }
+  return chunks;
+}
+
 /** Skips records with an unsynced change: the server sends them again once it has answered it. */
 export function storeFeedPage(
   batch: WriteBatch,

@@ -7,7 +7,7 @@ import type { WriteBatch } from "@/storage/writeBatch";
 
 import { requeueAfterRestore } from "./changeQueue";
 import { CheckpointTracker } from "./checkpointTracker";
-import { filterFeedPage, storeFeedPage } from "./feedPage";
+import { filterFeedPage, splitFeedPage, storeFeedPage } from "./feedPage";
 import {
   matchResults,
   MAX_CHANGES_PER_PUSH,
@@ -19,6 +19,17 @@ import type { SyncEngineOptions, SyncListeners } from "./types";
 
 /** Statuses with which the server or a proxy refuses a whole push because of its body. */
 const INVALID_BODY_STATUSES = [400, 413, 422];
+
+/** About 1 MB a write, so that a save, a frame or the next request can start between two writes. */
+const CARDS_PER_WRITE = 100;
+
+interface PullProgress {
+  checkpoint: Checkpoint;
+  pageCount: number;
+  receivedCount: number;
+  /** The cases and milestones that are not stored yet. */
+  casePages: PullResponse[];
+}
 
 /** Exchanges changes between a loaded repository and the server. Calls must not overlap. */
 export class Replicator {
@@ -146,44 +157,66 @@ export class Replicator {
     }
   }
 
-  /**
-   * Stores cards as they arrive. A page of cases rewrites most of their shared keys, so they are
-   * stored only each time that the page count has doubled, which keeps a first sync linear.
-   */
+  /** Requests each page while it stores the previous one. */
   private async pullFeed(
     start: Checkpoint,
     signal: AbortSignal,
   ): Promise<Checkpoint> {
-    let checkpoint = start;
-    let receivedCount = 0;
-    const casePages: PullResponse[] = [];
-    for (let pageCount = 1; ; pageCount += 1) {
-      const page = await this.fetchPage(checkpoint, signal);
-      const now = this.options.getNow();
-      const lastSyncedAt = page.hasMore
-        ? checkpoint.lastSyncedAt
-        : now.toISOString();
-      checkpoint = { cursor: page.cursor, lastSyncedAt };
-
-      await this.repository.writeBatch((batch) =>
-        storeFeedPage(batch, filterFeedPage(page, "cards"), now),
-      );
-      casePages.push(filterFeedPage(page, "cases"));
-      if (!page.hasMore || casePages.length >= pageCount / 2) {
-        await this.writeWithCheckpoint((batch) => {
-          for (const casePage of casePages.splice(0))
-            storeFeedPage(batch, casePage, now);
-        }, checkpoint);
-      }
-
-      receivedCount += page.records.length;
-      this.getListeners().onStatusChanged?.({ receivedCount, lastSyncedAt });
-      if (!page.hasMore) return checkpoint;
+    const progress: PullProgress = {
+      checkpoint: start,
+      pageCount: 0,
+      receivedCount: 0,
+      casePages: [],
+    };
+    let page = await this.fetchPage(start.cursor, signal);
+    while (page.hasMore) {
+      const tasks = [
+        this.fetchPage(page.cursor, signal),
+        this.storePage(page, progress),
+      ] as const;
+      // If one task fails, the other must not run on into the next cycle.
+      await Promise.allSettled(tasks);
+      [page] = await Promise.all(tasks);
     }
+    await this.storePage(page, progress);
+    return progress.checkpoint;
+  }
+
+  /**
+   * Stores cards as they arrive. A page of cases rewrites most of their shared keys, so they are
+   * stored only each time that the page count has doubled, which keeps a first sync linear.
+   */
+  private async storePage(
+    page: PullResponse,
+    progress: PullProgress,
+  ): Promise<void> {
+    const now = this.options.getNow();
+    const lastSyncedAt = page.hasMore
+      ? progress.checkpoint.lastSyncedAt
+      : now.toISOString();
+    progress.checkpoint = { cursor: page.cursor, lastSyncedAt };
+    progress.pageCount += 1;
+    progress.receivedCount += page.records.length;
+    const { checkpoint, pageCount, receivedCount, casePages } = progress;
+
+    const cardPage = filterFeedPage(page, "cards");
+    for (const chunk of splitFeedPage(cardPage, CARDS_PER_WRITE)) {
+      await this.repository.writeBatch((batch) =>
+        storeFeedPage(batch, chunk, now),
+      );
+    }
+    casePages.push(filterFeedPage(page, "cases"));
+    if (!page.hasMore || casePages.length >= pageCount / 2) {
+      await this.writeWithCheckpoint((batch) => {
+        for (const casePage of casePages.splice(0))
+          storeFeedPage(batch, casePage, now);
+      }, checkpoint);
+    }
+    this.getListeners().onStatusChanged?.({ receivedCount, lastSyncedAt });
   }
 
   private async fetchPage(
-    { cursor }: Checkpoint,
+    cursor: string | null,
     signal: AbortSignal,
   ): Promise<PullResponse> {
     const page = await fetchFeedPage(this.options.http, cursor, signal);

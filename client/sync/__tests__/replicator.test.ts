@@ -38,7 +38,7 @@ function createEngineWithFeed(records) {
     http: createHttpClient({ httpAdapter: api.httpAdapter }),
     getNow: () => new Date(),
   });
-  return { engine, store, link };
+  return { engine, store, link, api };
 }
 
 it("rewrites a shared key a logarithmic number of times in a long pull", async () => {
@@ -68,7 +68,7 @@ it("pulls buffered cases again after an interruption", async () => {
   expect(engine.listEntries()).toHaveLength(CASE_COUNT);
 });
 
-it("stores the cards of each page before it requests the next", async () => {
+it("keeps the cards of every page that arrived before a failed request", async () => {
   const cards = Array.from({ length: 8 }, () => buildCard());
   const { engine, link } = createEngineWithFeed({ cards });
   link.pageLimit = 7;
@@ -76,4 +76,26 @@ it("stores the cards of each page before it requests the next", async () => {
   await expect(engine.runCycle()).rejects.toThrow("Network Error");
 
   expect(engine.listEntries()).toHaveLength(7);
+});
+
+it("stores every card of a page that takes several writes", async () => {
+  const cards = Array.from({ length: 201 }, () => buildCard());
+  const { engine, api } = createEngineWithFeed({ cards });
+  api.setRoute("GET /sync/pull", () => ({ data: api.feed.readPage() }));
+
+  await engine.runCycle();
+
+  expect(engine.listEntries()).toHaveLength(cards.length);
+});
+
+it("pulls a page again if its write failed while the next page arrived", async () => {
+  const cards = [buildCard(), buildCard()];
+  const { engine, store, api } = createEngineWithFeed({ cards });
+  store.onWrite = jest.fn().mockRejectedValueOnce(new Error("Disk full"));
+  await expect(engine.runCycle()).rejects.toThrow("Storage write failed");
+  expect(api.requests).toHaveLength(2);
+
+  await engine.runCycle();
+
+  expect(engine.listEntries()).toHaveLength(2);
 });
