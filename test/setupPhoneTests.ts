@@ -12,7 +12,7 @@ jest.mock(
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
 // The test renderer paints no frames, so a screen mounts whole.
-jest.mock("@/hooks/useHasPainted", () => ({ useHasPainted: () => true }));
+jest.mock("@/hooks/useAfterPaint", () => ({ useAfterPaint: (value) => value }));
 
 setUpTests();
 // The first render of a test file also loads the app's modules.

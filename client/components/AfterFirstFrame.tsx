@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useHasPainted } from "@/hooks/useMountStages";
 
 /** Mounts the lower part of a screen during its transition, which therefore starts sooner. */
 export function AfterFirstFrame({

@@ -6,7 +6,7 @@ import {
 } from "react-native";
 import { useReducedMotion } from "react-native-reanimated";
 
-import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
+import { useCanMountOffscreen } from "@/hooks/useMountStages";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import { spacing } from "@/theme";
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
+import { useCanMountOffscreen } from "@/hooks/useMountStages";
 import { getSearchWords, matchesWordPrefixes } from "@/lib/searchText";
 
 import { Chip } from "./Chip";

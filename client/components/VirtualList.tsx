@@ -5,7 +5,7 @@ import {
 } from "@shopify/flash-list";
 import type { ReactElement, Ref } from "react";
 
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useHasPainted } from "@/hooks/useMountStages";
 
 /** The height of the rows that are rendered beyond each edge of the viewport. */
 const DRAW_DISTANCE = 250;

@@ -4,6 +4,7 @@ import type { ZodType } from "zod";
 
 import { runAndReportError, showErrorToast } from "@/stores/overlayStore";
 import {
+  isUserValueAbsent,
   readUserValue,
   removeUserValue,
   writeUserValue,
@@ -19,7 +20,9 @@ export function useStoredDraft<Draft>(
   name: string,
   schema: ZodType<Draft>,
 ): Draft | null | undefined {
-  const [draft, setDraft] = useState<Draft | null>();
+  const [draft, setDraft] = useState<Draft | null | undefined>(() =>
+    isUserValueAbsent(name) ? null : undefined,
+  );
 
   useEffect(() => {
     readUserValue(name, schema).then(setDraft, (error: unknown) => {

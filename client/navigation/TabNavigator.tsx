@@ -1,5 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 
 import { useCaseReminders } from "@/hooks/useCaseReminders";
 import { useUnpaidShareNotice } from "@/hooks/useUnpaidShareNotice";
@@ -7,6 +7,8 @@ import { AccountScreen } from "@/screens/account/AccountScreen";
 import { CardListScreen } from "@/screens/cards/CardListScreen";
 import { LibraryScreen } from "@/screens/library/LibraryScreen";
 import { ScheduleScreen } from "@/screens/schedule/ScheduleScreen";
+import { runAndReportError } from "@/stores/overlayStore";
+import { indexUserValues } from "@/stores/userValues";
 
 import { TabBar } from "./TabBar";
 import type { TabRouteParams } from "./types";
@@ -14,6 +16,7 @@ import type { TabRouteParams } from "./types";
 const Tabs = createBottomTabNavigator<TabRouteParams>();
 
 export function TabNavigator(): ReactElement {
+  useEffect(() => runAndReportError(indexUserValues), []);
   useCaseReminders();
   useUnpaidShareNotice();
   return (

@@ -67,7 +67,14 @@ export function startAccountRuntime(
     stopScheduler();
     return engine.close();
   }
-  return { userId, http: client.http, engine, scheduler, closeAccount };
+  return {
+    userId,
+    http: client.http,
+    engine,
+    scheduler,
+    valueIndex: { names: new Set(), isComplete: false },
+    closeAccount,
+  };
 }
 
 function startScheduler(

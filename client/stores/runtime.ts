@@ -10,6 +10,8 @@ export interface AccountRuntime {
   http: AxiosInstance;
   engine: SyncEngine;
   scheduler: SyncScheduler;
+  /** The names of the user values that may exist. */
+  valueIndex: { names: Set<string>; isComplete: boolean };
   /** Resolves once nothing of this account writes to storage any more. */
   closeAccount(): Promise<void>;
 }

@@ -5,6 +5,7 @@
 import type { ZodType } from "zod";
 
 import type { KeyValueStore } from "@/services/types";
+import { wrapStorageError } from "@/storage/errors";
 import {
   readJsonValue,
   removeValue,
@@ -27,7 +28,11 @@ export function readUserValue<Value>(
   );
 }
 
-export function writeUserValue(name: string, value: unknown): Promise<void> {
+export async function writeUserValue(
+  name: string,
+  value: unknown,
+): Promise<void> {
+  getAccountRuntime().valueIndex.names.add(name);
   return enqueueOperation(name, (store, key) =>
     writeJsonValue(store, key, value),
   );
@@ -35,6 +40,24 @@ export function writeUserValue(name: string, value: unknown): Promise<void> {
 
 export function removeUserValue(name: string): Promise<void> {
   return enqueueOperation(name, removeValue);
+}
+
+/** Lists the stored names once, for `isUserValueAbsent`. */
+export async function indexUserValues(): Promise<void> {
+  const { valueIndex } = getAccountRuntime();
+  await enqueueOperation("", async (store, prefix) => {
+    for (const key of await wrapStorageError("read", store.getAllKeys())) {
+      if (key.startsWith(prefix))
+        valueIndex.names.add(key.slice(prefix.length));
+    }
+    valueIndex.isComplete = true;
+  });
+}
+
+/** Returns true only if `readUserValue` is certain to resolve to null, so that a screen need not wait for it. */
+export function isUserValueAbsent(name: string): boolean {
+  const { names, isComplete } = getAccountRuntime().valueIndex;
+  return isComplete && !names.has(name);
 }
 
 async function enqueueOperation<Result>(

@@ -5,7 +5,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { JumpBar } from "@/components/JumpBar";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
-import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
+import { useCanMountOffscreen } from "@/hooks/useMountStages";
 import { useSectionJump } from "@/hooks/useSectionJump";
 import { spacing } from "@/theme";
 

@@ -7,6 +7,7 @@ import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { EmptyView } from "@/components/EmptyView";
 import { FilterHeader } from "@/components/FilterHeader";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import {
   countSpecialties,
@@ -39,8 +40,10 @@ export function CardBrowser({
   const specialtyKey = specialties.some(({ key }) => key === selectedKey)
     ? selectedKey
     : null;
+  // The tapped chip answers first, and the list follows it.
+  const appliedKey = useAfterPaint(specialtyKey);
   const matches = searchCards(cards, query);
-  const visibleCards = filterBySpecialty(matches, specialtyKey);
+  const visibleCards = filterBySpecialty(matches, appliedKey);
   const matchCounts = new Map(
     countSpecialties(matches).map(({ key, count }) => [key, count]),
   );
@@ -76,7 +79,7 @@ export function CardBrowser({
       </FilterHeader>
       <GroupedCardList
         cards={visibleCards}
-        filterKey={`${specialtyKey}:${query}`}
+        filterKey={`${appliedKey}:${query}`}
       >
         {query === "" && header}
         {visibleCards.length === 0 && (

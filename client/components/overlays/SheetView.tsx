@@ -6,7 +6,7 @@ import { Button } from "@/components/Button";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
+import { useCanMountOffscreen } from "@/hooks/useMountStages";
 import type { SheetProps } from "@/stores/sheetStore";
 import { sizes, spacing } from "@/theme";
 

@@ -1,5 +1,5 @@
 import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { BottomBar } from "@/components/BottomBar";
@@ -42,6 +42,8 @@ export function CaseDetailScreen({
 function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
   const dateFormat = useDateFormat();
   const timeline = useTimeline(surgicalCase.id);
+  // The tapped button answers first, and the list follows it.
+  const listedTimeline = useDeferredValue(timeline);
   const status = useCaseStatus(surgicalCase);
   const [draft, setDraft] = useState<MilestoneDraft | null>(null);
   const recordMilestone = useMilestoneRecorder({
@@ -88,10 +90,10 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
               <CaseLinks surgicalCase={surgicalCase} />
             </>
           )}
-          {timeline.length > 0 && (
+          {listedTimeline.length > 0 && (
             <CaseTimeline
               surgicalCase={surgicalCase}
-              timeline={timeline}
+              timeline={listedTimeline}
               onEdit={setDraft}
             />
           )}

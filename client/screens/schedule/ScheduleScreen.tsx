@@ -1,7 +1,7 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
 import NotebookText from "lucide-react-native/icons/notebook-text";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
@@ -31,6 +31,9 @@ export function ScheduleScreen({
   }
   const dayKey = selection?.dayKey ?? todayKey;
   const cases = useCasesAroundMonth(dayKey);
+  // The calendar answers first, and the agenda follows it.
+  const agendaCases = useDeferredValue(cases);
+  const agendaDayKey = useDeferredValue(dayKey);
 
   // Today is stored as no selection, so the screen follows the date past midnight.
   function selectDay(selectedKey: string): void {
@@ -63,7 +66,7 @@ export function ScheduleScreen({
           todayKey={todayKey}
           onSelectDay={selectDay}
         />
-        <DayAgenda cases={cases} dayKey={dayKey} />
+        <DayAgenda cases={agendaCases} dayKey={agendaDayKey} />
       </ScreenScrollView>
       <AddButton
         label="New case"

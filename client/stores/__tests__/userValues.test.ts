@@ -3,7 +3,13 @@ import { z } from "zod";
 import { createDeferred } from "@test/createDeferred";
 import { startStores } from "@test/startStores";
 
-import { readUserValue, removeUserValue, writeUserValue } from "../userValues";
+import {
+  indexUserValues,
+  isUserValueAbsent,
+  readUserValue,
+  removeUserValue,
+  writeUserValue,
+} from "../userValues";
 
 it("reads a written value", async () => {
   await startStores();
@@ -35,4 +41,30 @@ it("keeps a slow write from outliving a later removal", async () => {
   ]);
 
   expect(await readUserValue("draft", z.string())).toBeNull();
+});
+
+describe("isUserValueAbsent", () => {
+  it("is false before the values are indexed", async () => {
+    await startStores();
+
+    expect(isUserValueAbsent("draft")).toBe(false);
+  });
+
+  it("is true for a name that was never written", async () => {
+    await startStores();
+
+    await indexUserValues();
+
+    expect(isUserValueAbsent("draft")).toBe(true);
+  });
+
+  it("is false as soon as a write starts", async () => {
+    await startStores();
+    await indexUserValues();
+
+    const write = writeUserValue("draft", "text");
+
+    expect(isUserValueAbsent("draft")).toBe(false);
+    await write;
+  });
 });

@@ -1,14 +1,37 @@
 import { act, renderHook } from "@testing-library/react-native";
 
-import { useCanMountOffscreen } from "@/hooks/useCanMountOffscreen";
-import { useHasPainted } from "@/hooks/useHasPainted";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
+import { useCanMountOffscreen, useHasPainted } from "@/hooks/useMountStages";
 
-jest.unmock("@/hooks/useHasPainted");
+jest.unmock("@/hooks/useAfterPaint");
 jest.useFakeTimers();
 
 function advanceFrame() {
   act(() => jest.runOnlyPendingTimers());
 }
+
+describe("useAfterPaint", () => {
+  it("keeps the previous value until the next frame", () => {
+    const { result, rerender } = renderHook(useAfterPaint, {
+      initialProps: "old",
+    });
+
+    rerender("new");
+
+    expect(result.current).toBe("old");
+  });
+
+  it("returns the new value after that frame", () => {
+    const { result, rerender } = renderHook(useAfterPaint, {
+      initialProps: "old",
+    });
+    rerender("new");
+
+    advanceFrame();
+
+    expect(result.current).toBe("new");
+  });
+});
 
 describe("useHasPainted", () => {
   it("is false in the first frame", () => {
