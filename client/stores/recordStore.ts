@@ -8,14 +8,11 @@ import {
   RecordNotFoundError,
   type RecordWrite,
 } from "@/sync/localWrites";
-import type { SyncScheduler } from "@/sync/syncScheduler";
 
 import type { RecordMaps } from "./recordMaps";
 import { getAccountRuntime } from "./runtime";
 
 export type { CardEditBase, RecordWrite };
-
-const SYNC_DELAY_MS = 30;
 
 interface RecordState extends RecordMaps {
   hasLoadedCards: boolean;
@@ -39,18 +36,13 @@ export const cardEditBaseSchema: z.ZodType<CardEditBase> = z.object({
   receivedAt: z.string().nullable(),
 });
 
-/** A sync starts with a storage write of its own, which must not delay the paint of the save. */
-function requestSyncAfterPaint(scheduler: SyncScheduler): void {
-  setTimeout(() => void scheduler.requestSync(), SYNC_DELAY_MS);
-}
-
 /** Resolves once `writes` are stored on the device, and starts a sync. Rejects if storage fails. */
 export async function writeRecords(
   writes: readonly RecordWrite[],
 ): Promise<void> {
   const { engine, scheduler } = getAccountRuntime();
   await engine.writeRecords(writes);
-  requestSyncAfterPaint(scheduler);
+  void scheduler.requestSync();
 }
 
 /** Returns what `saveCardEdit` needs to detect someone else's edit. It is JSON-serializable. */
@@ -66,7 +58,7 @@ export async function saveCardEdit(
 ): Promise<void> {
   const { engine, scheduler } = getAccountRuntime();
   await engine.saveCardEdit(base, content);
-  requestSyncAfterPaint(scheduler);
+  void scheduler.requestSync();
 }
 
 /** Stores a record that the server created, such as a downloaded template, ahead of the next pull. */

@@ -119,9 +119,8 @@ it("sends smaller batches after a timeout", async () => {
     if (changes.length > 2)
       throw new AxiosError("Timeout", AxiosError.ETIMEDOUT);
   });
-  await createCards([buildCard(), buildCard(), buildCard(), buildCard()]);
-  await syncNow();
 
+  await createCards([buildCard(), buildCard(), buildCard(), buildCard()]);
   await syncNow();
 
   expect(useSyncStore.getState().pendingCount).toBe(0);
