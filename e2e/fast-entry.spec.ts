@@ -2,9 +2,15 @@ import { buildCard } from "@test/factories/cards";
 import { pullRecords, pushRecords } from "@test/server/records";
 
 import { openCard } from "./support/cards";
-import { clickButton, fillField, getVisibleText } from "./support/controls";
+import {
+  clickButton,
+  fillField,
+  getButton,
+  getVisibleText,
+} from "./support/controls";
 import { setDictationStartError, speakText } from "./support/dictation";
 import { expect, test as baseTest } from "./support/fixtures";
+import { waitForStableDom } from "./support/waitForStableDom";
 
 /** `page` shows the editor of a card without items. */
 const test = baseTest.extend({
@@ -42,6 +48,21 @@ test("a suture tapped twice appears once with quantity 2", async ({
   await expectSavedItems(page, account, [
     { libraryItemId: "vicryl-3-0-sh", kind: "suture", quantity: 2 },
   ]);
+});
+
+test("a double tap on Done does not press Save under the picker", async ({
+  page,
+}) => {
+  await clickButton(page, "Add items");
+  await waitForStableDom(page);
+  // The sheet must still be closing at the second tap, on a machine of any speed.
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await getButton(page, "Done").dblclick({ position: { x: 24, y: 8 } });
+
+  await page.clock.resume();
+  await waitForStableDom(page);
+  await expect(getButton(page, "Save")).toBeVisible();
 });
 
 test("dictated text is inserted at the cursor", async ({ page }) => {

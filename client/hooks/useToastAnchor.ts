@@ -1,24 +1,30 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { useCallback, useId, useRef } from "react";
+import { createContext, use, useCallback, useId, useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
 import { removeBarHeight, setBarHeight } from "@/stores/overlayLayoutStore";
 
+/** True inside a hidden sheet, whose bar is laid out below the screen. */
+export const IsBarHiddenContext = createContext(false);
+
 /** Returns the `onLayout` of a bar at the bottom edge. Toasts appear above the bar while its screen is focused. */
 export function useToastAnchor(): (event: LayoutChangeEvent) => void {
   const navigation = useNavigation();
+  const isHidden = use(IsBarHiddenContext);
   const barId = useId();
   const heightRef = useRef(0);
 
   useFocusEffect(
     useCallback(() => {
+      if (isHidden) return undefined;
       setBarHeight(barId, heightRef.current);
       return () => removeBarHeight(barId);
-    }, [barId]),
+    }, [barId, isHidden]),
   );
 
   return function handleLayout({ nativeEvent }) {
     heightRef.current = nativeEvent.layout.height;
-    if (navigation.isFocused()) setBarHeight(barId, heightRef.current);
+    if (!isHidden && navigation.isFocused())
+      setBarHeight(barId, heightRef.current);
   };
 }

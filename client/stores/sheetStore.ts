@@ -20,16 +20,21 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+export interface MountedSheet extends SheetProps {
+  /** Its `Sheet` has unmounted, and it is sliding out. */
+  isClosing?: boolean;
+}
+
 interface SheetState {
   /** In the order of mounting: the topmost sheet is last. */
-  sheetsById: ReadonlyMap<string, SheetProps>;
+  sheetsById: ReadonlyMap<string, MountedSheet>;
 }
 
 export const useSheetStore = create<SheetState>(() => ({
   sheetsById: new Map(),
 }));
 
-export function setSheet(sheetId: string, props: SheetProps): void {
+export function setSheet(sheetId: string, props: MountedSheet): void {
   useSheetStore.setState(({ sheetsById }) => ({
     sheetsById: new Map(sheetsById).set(sheetId, props),
   }));
@@ -39,7 +44,7 @@ export function setSheet(sheetId: string, props: SheetProps): void {
 export function removeSheet(sheetId: string): void {
   const props = useSheetStore.getState().sheetsById.get(sheetId);
   if (!props) return;
-  const closingProps = { ...props, isHidden: true };
+  const closingProps = { ...props, isHidden: true, isClosing: true };
   setSheet(sheetId, closingProps);
   setTimeout(() => {
     const sheetsById = new Map(useSheetStore.getState().sheetsById);

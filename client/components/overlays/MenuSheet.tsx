@@ -29,7 +29,7 @@ function MenuRow({ action }: { action: MenuAction }): ReactElement {
   const color = action.isDestructive ? "danger" : "text";
 
   function handlePress(): void {
-    // The rows stay tappable while the sheet slides out.
+    // A second tap can be queued before the native view stops taking touches.
     const wasOpen = closeMenu();
     if (wasOpen) runAndReportError(action.onPress);
   }

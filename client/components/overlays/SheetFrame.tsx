@@ -30,6 +30,7 @@ const DISMISS_VELOCITY = 800;
 
 interface SheetFrameProps {
   isHidden: boolean;
+  isClosing: boolean;
   isFullHeight: boolean;
   /** Whether a swipe down or a tap on the backdrop calls `onDismiss`. */
   canDismiss: boolean;
@@ -40,6 +41,7 @@ interface SheetFrameProps {
 /** A sheet's backdrop and its surface, which slides in and out, follows a drag and stays above the keyboard. */
 export function SheetFrame({
   isHidden,
+  isClosing,
   isFullHeight,
   canDismiss,
   onDismiss,
@@ -78,9 +80,12 @@ export function SheetFrame({
       else dragOffset.set(withTiming(0, TIMING));
     });
 
+  // A closing sheet absorbs the second tap of a double tap, which would press the control under it.
+  const hiddenPointerEvents = isClosing ? "box-only" : "none";
+
   return (
     <Animated.View
-      pointerEvents={isHidden ? "none" : "auto"}
+      pointerEvents={isHidden ? hiddenPointerEvents : "auto"}
       style={styles.layer}
     >
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>

@@ -7,7 +7,8 @@ import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useCanMountOffscreen } from "@/hooks/useMountStages";
-import type { SheetProps } from "@/stores/sheetStore";
+import { IsBarHiddenContext } from "@/hooks/useToastAnchor";
+import type { MountedSheet } from "@/stores/sheetStore";
 import { sizes, spacing } from "@/theme";
 
 import { SheetFrame } from "./SheetFrame";
@@ -19,11 +20,12 @@ export function SheetView({
   onClose,
   closeLabel = "Close",
   isHidden = false,
+  isClosing = false,
   isFullHeight = false,
   isForm = false,
   isTopmost,
   children,
-}: SheetProps & { isTopmost: boolean }): ReactElement | null {
+}: MountedSheet & { isTopmost: boolean }): ReactElement | null {
   const paddingBottom = useBottomPadding();
   const canMountOffscreen = useCanMountOffscreen();
   useAndroidBack(onClose, { isEnabled: !isHidden });
@@ -45,6 +47,7 @@ export function SheetView({
   return (
     <SheetFrame
       isHidden={isHidden}
+      isClosing={isClosing}
       isFullHeight={isFullHeight}
       canDismiss={!isForm}
       onDismiss={onClose}
@@ -60,10 +63,10 @@ export function SheetView({
         style={styles.dialog}
       >
         {isFullHeight ? (
-          <>
+          <IsBarHiddenContext value={isHidden}>
             {header}
             {children}
-          </>
+          </IsBarHiddenContext>
         ) : (
           <SheetScrollView>
             {header}

@@ -111,6 +111,37 @@ it("dismisses a toast when a sheet opens", async () => {
   expect(screen.queryByText("Step removed")).not.toBeOnTheScreen();
 });
 
+describe("the supply picker's bottom bar", () => {
+  const BAR_HEIGHT = 80;
+
+  beforeEach(async () => {
+    const button = await screen.findByText("Custom item", {
+      includeHiddenElements: true,
+    });
+    fireEvent(button, "layout", {
+      nativeEvent: { layout: { height: BAR_HEIGHT } },
+    });
+  });
+
+  it("does not raise a toast while the picker is hidden", () => {
+    act(() => showToast({ message: "Step removed" }));
+
+    expect(getBottomOffset(screen.getByText("Step removed"))).toBeLessThan(
+      BAR_HEIGHT,
+    );
+  });
+
+  it("raises a toast while the picker is open", async () => {
+    await pressButton("Add items");
+
+    act(() => showToast({ message: "Step removed" }));
+
+    expect(getBottomOffset(screen.getByText("Step removed"))).toBeGreaterThan(
+      BAR_HEIGHT,
+    );
+  });
+});
+
 describe("a screen reader", () => {
   it("hears each field error", async () => {
     const announcements = recordAnnouncements();
