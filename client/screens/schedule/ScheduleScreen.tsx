@@ -25,7 +25,8 @@ export function ScheduleScreen({
   // Setting a route parameter for each tap would render both navigators.
   const [selection, setSelection] = useState(route.params);
   const [appliedParams, setAppliedParams] = useState(route.params);
-  if (route.params !== appliedParams) {
+  // A tab press clears `route.params`, which must not clear the selection.
+  if (route.params && route.params !== appliedParams) {
     setAppliedParams(route.params);
     setSelection(route.params);
   }

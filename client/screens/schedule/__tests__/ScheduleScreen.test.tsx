@@ -4,9 +4,23 @@ import { useSyncStore } from "@/stores/syncStore";
 import { renderSchedule } from "@test/caseScreens";
 import { setUpClock } from "@test/clock";
 import { buildCase, buildMilestone } from "@test/factories/cases";
-import { findButton, pressButton, selectOption } from "@test/interactions";
+import {
+  fillField,
+  findButton,
+  pressButton,
+  selectOption,
+  selectTab,
+} from "@test/interactions";
 import { renderApp } from "@test/renderApp";
 import { setUpTimeZone, toTimestamp } from "@test/timeZone";
+
+async function saveNewCase() {
+  await pressButton("New case");
+  await fillField("Procedure", "Appendectomy");
+  await fillField("OR", "OR 3");
+  await pressButton("Save");
+  await findButton(/Appendectomy/);
+}
 
 describe.each(["Pacific/Auckland", "Pacific/Honolulu"])("in %s", (timeZone) => {
   setUpTimeZone(timeZone);
@@ -51,6 +65,17 @@ describe("in UTC", () => {
     await pressButton("Today");
 
     expect(screen.getByRole("radio", { name: /January 12/ })).toBeChecked();
+  });
+
+  it("keeps a day selected after a save when the user returns from another tab", async () => {
+    await renderSchedule();
+    await saveNewCase();
+    await selectOption(/January 20/);
+
+    await selectTab("Cards");
+    await selectTab("Schedule");
+
+    expect(screen.getByRole("radio", { name: /January 20/ })).toBeChecked();
   });
 
   it("collapses to a week and moves by weeks", async () => {
