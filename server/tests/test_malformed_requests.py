@@ -32,6 +32,14 @@ def test_malformed_body_returns_a_json_error(client, method, path, body, expecte
     assert response.json["error"].keys() >= {"code", "message"}
 
 
+def test_invalid_field_nested_to_the_limit_of_orjson_returns_400(client):
+    body = b'{"role":' + b"[" * 1020 + b"]" * 1020 + b"}"
+
+    response = client.patch("/account", data=body, content_type="application/json")
+
+    assert response.status_code == 400
+
+
 def test_oversized_body_is_refused_without_being_read(client):
     stream = BytesIO(b" " * (limits.MAX_BODY_BYTES + 1))
 

@@ -10,6 +10,7 @@ from pydantic import BaseModel, ValidationError
 from pydantic.alias_generators import to_camel
 from spectree import Response, SecurityScheme, SpecTree
 from spectree.models import SecureType, SecuritySchemeData
+from werkzeug.exceptions import BadRequest
 
 from scrubset import limits
 from scrubset.errors import convert_validation_error
@@ -86,7 +87,11 @@ def api_operation(
                 verify_jwt_in_request(refresh=token_type == "refresh")
             if has_body:
                 parse_json_body()
-            return validated_view(**path_parameters)
+            try:
+                return validated_view(**path_parameters)
+            except RecursionError as error:
+                # orjson parses deeper nesting than spectree can serialize in a validation error.
+                raise BadRequest("The request body is too deeply nested") from error
 
         return call_view
 
