@@ -103,7 +103,9 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
       ["mesh", "Polypropylene mesh"],
     ]);
 
-    await expect(page.getByRole("textbox", { name: "Gloves" })).toHaveValue("7.5");
+    await expect(page.getByRole("textbox", { name: "Gloves" })).toHaveValue(
+      "7.5",
+    );
     await saveCard(page, HERNIA_REPAIR);
   });
 
@@ -135,7 +137,11 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
 
   await test.step("pick for the whole day", async () => {
     await clickButton(page, "Day pick list");
-    for (const name of ["Lap chole tray", "Trocar", "Monocryl, PS-2 · Open 2"]) {
+    for (const name of [
+      "Lap chole tray",
+      "Trocar",
+      "Monocryl, PS-2 · Open 2",
+    ]) {
       await page.getByRole("checkbox", { name }).click();
     }
     await clickButton(page, "Mark Minor tray missing");
@@ -164,7 +170,9 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
       "Patient out": "09:17",
     });
     await getRow(page, "Review unused items").click();
-    await page.getByRole("checkbox", { name: "Specimen retrieval bag" }).click();
+    await page
+      .getByRole("checkbox", { name: "Specimen retrieval bag" })
+      .click();
     await clickButton(page, "Save 1 unused item");
 
     await expect(page.getByRole("timer")).toHaveText("1 h 15 min");
@@ -227,8 +235,12 @@ test("a new scrub tech prepares, runs and shares a day of cases", async ({
 
     await expect(getRow(page, "Withdraw from library")).toBeVisible();
     const { data: list } = await account.api.get("/templates?mine=true");
-    const { data: template } = await account.api.get(`/templates/${list.templates[0].id}`);
-    expect(JSON.stringify(template)).toContain("Call the surgeon before draping");
+    const { data: template } = await account.api.get(
+      `/templates/${list.templates[0].id}`,
+    );
+    expect(JSON.stringify(template)).toContain(
+      "Call the surgeon before draping",
+    );
     await clickButton(page, "Back");
     await clickButton(page, "Back");
   });

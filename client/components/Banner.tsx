@@ -8,7 +8,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { getTint, MAX_FONT_SCALE, radii, spacing, textStyles, useColors } from "@/theme";
+import {
+  getTint,
+  MAX_FONT_SCALE,
+  radii,
+  spacing,
+  textStyles,
+  useColors,
+} from "@/theme";
 
 import { AppText } from "./AppText";
 import { Button } from "./Button";

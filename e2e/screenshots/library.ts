@@ -143,7 +143,10 @@ test("preview", async ({ account, createAccount, openDevice }) => {
     HERNIA_REPAIR,
   );
   const page = await openDevice(account);
-  await stubTemplateList(page, [{ ...template, isMine: false }, ...LISTED_TEMPLATES]);
+  await stubTemplateList(page, [
+    { ...template, isMine: false },
+    ...LISTED_TEMPLATES,
+  ]);
   await openTab(page, "Library");
 
   await clickButton(page, /Cesarean delivery/);

@@ -13,7 +13,11 @@ import { waitForStableDom } from "./waitForStableDom";
  */
 export async function saveScreenshots(page: Page, name: string): Promise<void> {
   const scenarioName = path.parse(test.info().file).name;
-  const outputDirectory = path.join(REPOSITORY_ROOT, "screenshots", scenarioName);
+  const outputDirectory = path.join(
+    REPOSITORY_ROOT,
+    "screenshots",
+    scenarioName,
+  );
   const saveScreenshot = (variant: string, colorScheme = "dark") =>
     page.screenshot({
       animations: "disabled",

@@ -77,7 +77,8 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
         )}
         ListEmptyComponent={
           <EmptyView
-            isAnnounced icon={SearchX}
+            isAnnounced
+            icon={SearchX}
             title="No matching cards"
             message="Try another procedure or surgeon."
           />

@@ -10,8 +10,8 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { useCard } from "@/hooks/useCard";
-import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import type { CaseFormMethods } from "@/hooks/useCaseForm";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import type { Card } from "@/lib/cards/cardSchema";
 import { getLinkedCardFields } from "@/lib/cases/linkedCard";
 import { joinDetails } from "@/lib/joinDetails";
@@ -54,7 +54,9 @@ export function LinkedCardField({
               <ListRow
                 title={card.procedure}
                 subtitle={joinDetails("Linked card", card.surgeonName)}
-                leading={hasIcon && <IconTile {...getSpecialtyStyle(card.specialty)} />}
+                leading={
+                  hasIcon && <IconTile {...getSpecialtyStyle(card.specialty)} />
+                }
                 onPress={() => setIsPickerOpen(true)}
               />
             </View>

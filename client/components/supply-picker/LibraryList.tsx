@@ -96,7 +96,8 @@ export function LibraryList({
           />
         ) : (
           <EmptyView
-            isAnnounced icon={SearchX}
+            isAnnounced
+            icon={SearchX}
             title="Not in the library"
             message="Check the size and spelling, or add it as a custom item."
           />
