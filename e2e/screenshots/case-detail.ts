@@ -1,8 +1,8 @@
 import { buildCard } from "@test/factories/cards";
 import { pushRecords } from "@test/server/records";
 
-import { openCard } from "../support/cards";
 import { captureScreen } from "../support/captureScreen";
+import { openCard } from "../support/cards";
 import {
   editMilestoneTime,
   getRow,

@@ -1,9 +1,8 @@
 import { buildCase } from "@test/factories/cases";
 import { pushRecords } from "@test/server/records";
 
-import { chooseCardAction, openCard } from "../support/cards";
-import { buildLongTextCard } from "../support/sampleCards";
 import { captureScreen } from "../support/captureScreen";
+import { chooseCardAction, openCard } from "../support/cards";
 import {
   buildCaseDayOptions,
   getRow,
@@ -12,6 +11,7 @@ import {
 } from "../support/cases";
 import { test } from "../support/caseScenario";
 import { clickButton } from "../support/controls";
+import { buildLongTextCard } from "../support/sampleCards";
 
 test("pick lists", async ({ page }) => {
   await openCase(page, "cholecystectomy");
