@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  title: { flexGrow: 1, flexBasis: "40%" },
+  title: { flexGrow: 1, flexBasis: "40%", paddingVertical: spacing.sm },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
