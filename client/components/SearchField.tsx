@@ -1,6 +1,7 @@
 import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
+import type { TextInputProps } from "react-native";
 
 import { useDictation } from "@/hooks/useDictation";
 
@@ -9,7 +10,10 @@ import { MicrophoneButton } from "./dictation/MicrophoneButton";
 import { IconButton } from "./IconButton";
 import { InputBox } from "./InputBox";
 
-export interface SearchFieldProps {
+export interface SearchFieldProps extends Pick<
+  TextInputProps,
+  "selection" | "onSelectionChange" | "selectTextOnFocus"
+> {
   /** Read by screen readers. */
   label: string;
   placeholder: string;
@@ -23,11 +27,13 @@ export function SearchField({
   placeholder,
   value,
   onChangeText,
+  ...selectionProps
 }: SearchFieldProps): ReactElement {
   const dictation = useDictation({ onPhrase: onChangeText });
   return (
     <DictationFeedback dictation={dictation}>
       <InputBox
+        {...selectionProps}
         role="searchbox"
         aria-label={label}
         icon={Search}

@@ -11,6 +11,8 @@ import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
 import type { ItemKind } from "@/lib/cards/cardSchema";
+import type { TextSelection } from "@/lib/insertDictatedText";
+import type { ItemAddition } from "@/lib/supply-library/itemAdditions";
 import { LIBRARY_CATEGORIES } from "@/lib/supply-library/libraryItems";
 import {
   buildBrowseSections,
@@ -48,6 +50,7 @@ export function LibraryBrowser({
     null,
   );
   const [searchText, setSearchText] = useState("");
+  const [textSelection, setTextSelection] = useState<TextSelection>();
   const query = useSearchQuery(searchText);
 
   const filter = selectedFilter ?? (recentIds.length > 0 ? "recent" : "suture");
@@ -62,7 +65,19 @@ export function LibraryBrowser({
   function selectFilter(nextFilter: PickerFilter): void {
     setRecentIds(latestRecentIds);
     setSelectedFilter(nextFilter);
-    setSearchText("");
+    changeSearchText("");
+  }
+
+  /** Also selects the search text, so that the next search replaces it. */
+  function addItem(addition: ItemAddition): string | null {
+    if (searchText !== "")
+      setTextSelection({ start: 0, end: searchText.length });
+    return additions.addItem(addition);
+  }
+
+  function changeSearchText(text: string): void {
+    setTextSelection(undefined);
+    setSearchText(text);
   }
 
   return (
@@ -71,7 +86,11 @@ export function LibraryBrowser({
         label="Search supplies and sutures"
         placeholder="Search items"
         value={searchText}
-        onChangeText={setSearchText}
+        selection={textSelection}
+        selectTextOnFocus
+        onChangeText={changeSearchText}
+        // A selection that stays controlled makes the cursor jump.
+        onSelectionChange={() => setTextSelection(undefined)}
       >
         {query === "" && (
           <ChipBar
@@ -87,7 +106,7 @@ export function LibraryBrowser({
         key={query === "" ? filter : "search"}
         sections={sections}
         query={query}
-        additions={additions}
+        additions={{ ...additions, addItem }}
       />
       <BottomBar>
         <View style={styles.buttons}>

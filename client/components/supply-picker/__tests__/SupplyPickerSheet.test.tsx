@@ -79,6 +79,18 @@ describe("browsing", () => {
     expect(await screen.findByText("Positioning · Yellofin")).toBeOnTheScreen();
   });
 
+  it("selects the search text after an addition", async () => {
+    await renderPicker();
+    await fillField(SEARCH_LABEL, "bone wax");
+
+    await pressButton("Add Bone wax");
+
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveProp("selection", {
+      start: 0,
+      end: 8,
+    });
+  });
+
   it("starts a custom item from the search text", async () => {
     await renderPicker();
 
