@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { ListGroup } from "@/components/ListGroup";
+import { useStructuralSharing } from "@/hooks/useStructuralSharing";
 import type { CardItem } from "@/lib/cards/cardSchema";
 
 import { ItemRow } from "./ItemRow";
@@ -11,9 +12,11 @@ interface ItemListProps {
 }
 
 export function ItemList({ items, onPressItem }: ItemListProps): ReactElement {
+  // Callers regroup the items on every change to the card.
+  const stableItems = useStructuralSharing(items);
   return (
     <ListGroup>
-      {items.map((item) => (
+      {stableItems.map((item) => (
         <ItemRow key={item.id} item={item} onPress={onPressItem} />
       ))}
     </ListGroup>

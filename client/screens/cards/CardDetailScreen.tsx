@@ -24,6 +24,7 @@ import { useCard } from "@/hooks/useCard";
 import { useCardActions } from "@/hooks/useCardActions";
 import { useCardPermissions } from "@/hooks/useCardPermissions";
 import { useNow } from "@/hooks/useNow";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { useTeamName } from "@/hooks/useTeamName";
 import { formatLastUpdate, formatSurgeon } from "@/lib/cards/cardLabels";
 import type { Card } from "@/lib/cards/cardSchema";
@@ -50,7 +51,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
   const actions = useCardActions(card);
   const cardId = card.id;
 
-  function openItemMenu(itemId: string): void {
+  const openItemMenu = useStableCallback((itemId: string) => {
     const item = card.items.find(({ id }) => id === itemId);
     if (!item) return;
     showMenu({
@@ -63,7 +64,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
         },
       ],
     });
-  }
+  });
 
   return (
     <Screen>
