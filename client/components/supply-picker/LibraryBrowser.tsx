@@ -87,7 +87,7 @@ export function LibraryBrowser({
         placeholder="Search items"
         value={searchText}
         selection={textSelection}
-        selectTextOnFocus
+        selectTextOnFocus={searchText !== ""}
         onChangeText={changeSearchText}
         // A selection that stays controlled makes the cursor jump.
         onSelectionChange={() => setTextSelection(undefined)}
