@@ -4,6 +4,7 @@ from alembic.migration import MigrationContext
 from sqlalchemy import inspect
 
 from scrubset.database import Base, db
+from tests.support.changes import build_item
 from tests.support.databases import create_temporary_database
 
 
@@ -24,3 +25,14 @@ def test_migrations_downgrade_to_an_empty_database(create_configured_app):
         flask_migrate.downgrade(revision="base")
 
         assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+
+def test_lz4_migration_keeps_an_existing_card(app, client):
+    with app.app_context():
+        flask_migrate.downgrade(revision="0004")
+    card = client.create_card(items=[build_item() for _ in range(100)])
+
+    with app.app_context():
+        flask_migrate.upgrade()
+
+    assert client.pull_record(card["id"]) == card
