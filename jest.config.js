@@ -35,6 +35,8 @@ function createPhoneProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker grows to 3 GB over the screen tests unless it is restarted.
+  workerIdleMemoryLimit: "1GB",
   projects: [
     {
       displayName: "logic",
