@@ -25,11 +25,12 @@ export function useStoredDraft<Draft>(
   );
 
   useEffect(() => {
+    if (draft !== undefined) return;
     readUserValue(name, schema).then(setDraft, (error: unknown) => {
       showErrorToast(error);
       setDraft(null);
     });
-  }, [name, schema]);
+  }, [draft, name, schema]);
 
   return draft;
 }

@@ -7,7 +7,7 @@ import { readUserValue, writeUserValue } from "@/stores/userValues";
 
 const VALUE_NAME = "recentLibraryItemIds";
 
-export const recentItemsQuery = queryOptions({
+const recentItemsQuery = queryOptions({
   queryKey: [VALUE_NAME],
   queryFn: async () =>
     (await readUserValue(VALUE_NAME, z.array(z.string()))) ?? [],

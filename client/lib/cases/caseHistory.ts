@@ -45,7 +45,7 @@ function listCaseHistory(cases: Iterable<Case>): Case[] {
     .sort(compareStartDescending);
 }
 
-/** Returns the start of `listCaseHistory`. It sorts the whole history only if the last months are too few. */
+/** Returns the latest `SUGGESTION_CASE_COUNT` cases. It sorts all of `cases` only if `RECENT_PERIOD_MS` holds fewer. */
 function listRecentCases(cases: Iterable<Case>, now: Date): Case[] {
   const allCases = Array.from(cases);
   const period = { start: now.getTime() - RECENT_PERIOD_MS, end: Infinity };

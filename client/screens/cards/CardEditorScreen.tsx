@@ -8,7 +8,7 @@ import { Screen } from "@/components/Screen";
 import { EditorHeader } from "@/components/ScreenHeader";
 import { useCardEditor } from "@/hooks/useCardEditor";
 import { useStoredDraft } from "@/hooks/useDraft";
-import { useSupplyPickerPreload } from "@/hooks/useSupplyPickerPreload";
+import { useSupplyIndexPreload } from "@/hooks/useSupplyIndexPreload";
 import type { RootScreenProps } from "@/navigation/types";
 import {
   type CardDraft,
@@ -44,7 +44,7 @@ function CardEditor({
   initialDraft: CardDraft;
 }): ReactElement {
   const { form, saveCard } = useCardEditor(initialDraft);
-  useSupplyPickerPreload();
+  useSupplyIndexPreload();
   return (
     <Screen>
       <EditorHeader

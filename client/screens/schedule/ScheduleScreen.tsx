@@ -23,14 +23,14 @@ export function ScheduleScreen({
   const { navigate } = useNavigation();
   const todayKey = useTodayKey();
   // Setting a route parameter for each tap would render both navigators.
-  const [selection, setSelection] = useState(route.params);
+  const [selectedDayKey, setSelectedDayKey] = useState(route.params?.dayKey);
   const [appliedParams, setAppliedParams] = useState(route.params);
   // A tab press clears `route.params`, which must not clear the selection.
   if (route.params && route.params !== appliedParams) {
     setAppliedParams(route.params);
-    setSelection(route.params);
+    setSelectedDayKey(route.params.dayKey);
   }
-  const dayKey = selection?.dayKey ?? todayKey;
+  const dayKey = selectedDayKey ?? todayKey;
   const cases = useCasesAroundMonth(dayKey);
   // The calendar answers first, and the agenda follows it.
   const agendaCases = useDeferredValue(cases);
@@ -38,9 +38,7 @@ export function ScheduleScreen({
 
   // Today is stored as no selection, so the screen follows the date past midnight.
   function selectDay(selectedKey: string): void {
-    setSelection({
-      dayKey: selectedKey === todayKey ? undefined : selectedKey,
-    });
+    setSelectedDayKey(selectedKey === todayKey ? undefined : selectedKey);
   }
 
   return (
