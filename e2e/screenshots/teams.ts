@@ -135,6 +135,25 @@ test("unreachable server", async ({ createAccount, openDevice }) => {
   await captureScreen(page, "list-loading");
 });
 
+test("unreachable server and an outdated stored list", async ({
+  createAccount,
+  openDevice,
+}) => {
+  const owner = await createAccount({ plan: "premium" });
+  const storedTeam = await createTeamWithMembers(owner);
+  const page = await openDevice(owner);
+  await openTeam(page);
+  await page.route("**/teams", (route) => route.fulfill({ status: 503 }));
+  await page.reload();
+  await openTeam(page);
+
+  // The stored list is unusable once it holds none of the user's teams.
+  await createTeamWithMembers(owner, { name: "Ortho team" });
+  await owner.api.delete(`/teams/${storedTeam.id}`);
+  await page.getByText("Couldn’t load this team").waitFor();
+  await captureScreen(page, "detail-error");
+});
+
 test("offline", async ({ createAccount, openDevice }) => {
   const owner = await createAccount({ plan: "premium" });
   await createTeamWithMembers(owner);
