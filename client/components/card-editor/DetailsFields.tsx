@@ -36,7 +36,7 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
         label={CARD_FIELD_LABELS.surgeonName}
         autoCapitalize="words"
         autoCorrect={false}
-        placeholder="Whose card is this?"
+        placeholder="Surgeon’s name"
         suggestions={listDistinctLabels(surgeonNames)}
       />
       <SurgeonProfileOffer form={form} recentCards={recentCards} />
@@ -53,7 +53,7 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
           label={CARD_FIELD_LABELS.specialty}
           autoCapitalize="words"
           autoCorrect={false}
-          placeholder="Choose or type one"
+          placeholder="Choose or type"
           suggestions={listDistinctLabels([
             ...specialties,
             ...COMMON_SPECIALTIES,

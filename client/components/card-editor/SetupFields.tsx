@@ -30,7 +30,7 @@ export function SetupFields({ form }: CardFormProps): ReactElement {
         control={control}
         name="music"
         label={CARD_FIELD_LABELS.music}
-        placeholder="Station, genre or none"
+        placeholder="Station or genre"
       />
       <FormTextField
         control={control}

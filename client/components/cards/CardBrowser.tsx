@@ -64,7 +64,7 @@ export function CardBrowser({
     <>
       <FilterHeader
         label="Search cards"
-        placeholder="Procedure or surgeon"
+        placeholder="Search cards"
         value={searchText}
         onChangeText={setSearchText}
       >

@@ -51,7 +51,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
     <>
       <FilterHeader
         label="Search cards"
-        placeholder="Procedure or surgeon"
+        placeholder="Search cards"
         value={query}
         onChangeText={setQuery}
       />

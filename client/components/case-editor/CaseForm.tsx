@@ -69,7 +69,7 @@ export function CaseForm({
             control={control}
             name="orName"
             label="OR"
-            placeholder="Room number or name"
+            placeholder="Number or name"
             autoCorrect={false}
             suggestions={recentValues.orName}
           />

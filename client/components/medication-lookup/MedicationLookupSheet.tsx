@@ -37,7 +37,7 @@ function MedicationSearch({
     <>
       <FilterHeader
         label="Search medications"
-        placeholder="Generic or brand name"
+        placeholder="Name or brand"
         value={searchText}
         onChangeText={setSearchText}
       />

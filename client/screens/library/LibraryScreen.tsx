@@ -49,7 +49,7 @@ export function LibraryScreen(): ReactElement {
       />
       <FilterHeader
         label="Search templates"
-        placeholder="Search templates"
+        placeholder="Search library"
         value={searchText}
         onChangeText={setSearchText}
       >
