@@ -14,12 +14,13 @@ import { clickButton, getButton } from "./support/controls";
 import { expect, test as baseTest } from "./support/fixtures";
 import { VIEWPORTS } from "./support/viewports";
 
-/** `page` is a 320×568 phone with two cards and a case. */
+/** `page` is a 320×568 phone with two cards, and a case whose card has an alert. */
 const test = baseTest.extend({
   page: async ({ account, openDevice }, use) => {
+    const card = buildCard({ alertText: "Latex-free" });
     await pushRecords(account, {
-      cards: [buildCard(), buildCard({ procedure: "Appendectomy" })],
-      cases: [buildCase({ surgeonName: "Dr. Rivera" })],
+      cards: [card, buildCard({ procedure: "Appendectomy" })],
+      cases: [buildCase({ cardId: card.id, surgeonName: "Dr. Rivera" })],
     });
     await use(
       await openDevice(account, {

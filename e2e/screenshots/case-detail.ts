@@ -92,4 +92,6 @@ test("first case", async ({ account, openDevice }) => {
   await clickButton(page, "Start now");
   await page.getByText("Set the OR").waitFor();
   await captureScreen(page, "room-not-set");
+  await recordMilestone(page, "Patient in room");
+  await captureScreen(page, "alert-undo");
 });

@@ -7,6 +7,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { Panel } from "@/components/Panel";
 import { useCard } from "@/hooks/useCard";
+import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import type { Case, CaseStatus, Milestone } from "@/lib/cases/caseSchema";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { spacing } from "@/theme";
@@ -28,9 +29,11 @@ export function CaseSummary({
   const { procedure, surgeonName, cardId, durationMin } = surgicalCase;
   const card = useCard(cardId);
   const alertText = isActiveStatus(status) ? card?.alertText : null;
+  // On a short screen the alert, the milestone buttons and their toast need the panel's padding.
+  const Container = useIsShortScreen() && isActiveStatus(status) ? View : Panel;
   return (
     <>
-      <Panel>
+      <Container>
         <View>
           <AppText role="heading" aria-level={2} variant="heading">
             {procedure}
@@ -58,7 +61,7 @@ export function CaseSummary({
           durationMin={durationMin}
           timeline={timeline}
         />
-      </Panel>
+      </Container>
       {alertText ? <Banner tone="warning" title={alertText} /> : null}
     </>
   );
