@@ -3,6 +3,7 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { buildCase, buildMilestone } from "@test/factories/cases";
+import { createAccount, signIn } from "@test/server/accounts";
 import { createBackup, restoreBackup } from "@test/server/database";
 import { pullRecords } from "@test/server/records";
 import { setUpDevServer } from "@test/server/setUpDevServer";
@@ -65,6 +66,25 @@ it("reapplies newer edits, although a device with the backup's content syncs aft
 
   expect(listCardNotes(tablet).originals).toEqual(["Newer"]);
   expect(tablet.listRecords("case")).toMatchObject([{ orName: "OR 7" }]);
+});
+
+it("uploads the records of a session that the backup lacks, after the next sign-in", async () => {
+  const account = await createAccount(server.url);
+  let phone;
+  await revertServerAfter(async () => {
+    phone = await createSyncedDevice(await signIn(server.url, account.email));
+    await phone.createCard({ notes: "Newer" });
+    await phone.runSync();
+  });
+  await expect(phone.runSync()).rejects.toMatchObject({ status: 401 });
+
+  Object.assign(phone.account, await signIn(server.url, account.email));
+  phone.restart();
+  await phone.runSync();
+
+  expect((await pullRecords(account)).cards).toMatchObject([
+    { notes: "Newer" },
+  ]);
 });
 
 it("keeps a deletion that was still queued", async () => {

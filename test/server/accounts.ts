@@ -42,7 +42,7 @@ export async function readSignInCode(
 }
 
 /** Starts a session through the development route, which has no code and no rate limit. */
-async function signIn(
+export async function signIn(
   apiUrl: string,
   email: string,
 ): Promise<TestAccount> {
