@@ -1,7 +1,7 @@
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 import { DeviceEventEmitter, Platform } from "react-native";
 
-import { createDeviceDictation } from "../deviceDictation";
+import { setUpMockRecognizer, startSession } from "./mockRecognizer";
 
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageTag: "en-GB" }],
@@ -10,11 +10,7 @@ jest.mock("expo-speech-recognition", () => ({
   ExpoSpeechRecognitionModule: {},
 }));
 
-const isAndroid = Platform.OS === "android";
-
-function setAndroidApiLevel(apiLevel) {
-  jest.spyOn(Platform, "Version", "get").mockReturnValue(apiLevel);
-}
+setUpMockRecognizer();
 
 async function emitNativeEvent(name, event = null) {
   DeviceEventEmitter.emit(name, event);
@@ -23,117 +19,6 @@ async function emitNativeEvent(name, event = null) {
 
 function emitResult(transcript, isFinal) {
   return emitNativeEvent("result", { isFinal, results: [{ transcript }] });
-}
-
-async function startSession({
-  isContinuous = false,
-  dictation = createDeviceDictation(),
-} = {}) {
-  const events = [];
-  dictation.start((event) => events.push(event), {
-    isContinuous,
-    contextualStrings: ["Vicryl"],
-  });
-  await jest.advanceTimersByTimeAsync(0);
-  const getPhrases = () =>
-    events.filter((event) => event.isFinal).map((event) => event.text);
-  return { dictation, events, getPhrases };
-}
-
-async function expectRefusal(errorReason) {
-  const { events } = await startSession();
-
-  expect(recognizer.start).not.toHaveBeenCalled();
-  expect(events).toEqual([{ type: "end", errorReason }]);
-}
-
-beforeEach(() => {
-  jest.useFakeTimers();
-  if (isAndroid) setAndroidApiLevel(33);
-  Object.assign(recognizer, {
-    addListener: (name, listener) =>
-      DeviceEventEmitter.addListener(name, listener),
-    start: jest.fn(),
-    stop: jest.fn(),
-    abort: jest.fn(),
-    setAudioSessionActiveIOS: jest.fn(),
-    supportsOnDeviceRecognition: () => true,
-    getSupportedLocales: async () => ({
-      locales: ["en-GB"],
-      installedLocales: ["en-GB"],
-    }),
-    requestMicrophonePermissionsAsync: async () => ({ granted: true }),
-    androidTriggerOfflineModelDownload: jest.fn(),
-  });
-});
-
-afterEach(() => {
-  DeviceEventEmitter.removeAllListeners();
-  jest.useRealTimers();
-});
-
-it("requires on-device recognition in the device's locale", async () => {
-  await startSession();
-
-  expect(recognizer.start).toHaveBeenCalledWith(
-    expect.objectContaining({
-      requiresOnDeviceRecognition: true,
-      lang: "en-GB",
-      contextualStrings: ["Vicryl"],
-    }),
-  );
-});
-
-it("does not start without on-device support", async () => {
-  recognizer.supportsOnDeviceRecognition = () => false;
-
-  await expectRefusal("unsupported");
-});
-
-it("does not start without the microphone permission", async () => {
-  recognizer.requestMicrophonePermissionsAsync = async () => ({
-    granted: false,
-  });
-
-  await expectRefusal("permission-denied");
-});
-
-it("does not start when a check throws", async () => {
-  recognizer.requestMicrophonePermissionsAsync = () =>
-    Promise.reject(new Error("No activity"));
-
-  await expectRefusal("failed");
-});
-
-if (isAndroid) {
-  it("does not start below API level 33", async () => {
-    setAndroidApiLevel(32);
-
-    await expectRefusal("unsupported");
-  });
-
-  it.each([
-    [["en-GB", "en-US"], "model-missing"],
-    [["en-US"], "unsupported"],
-  ])(
-    "does not start without the locale's model, given support for %j",
-    async (locales, errorReason) => {
-      recognizer.getSupportedLocales = async () => ({
-        locales,
-        installedLocales: ["en-US"],
-      });
-
-      await expectRefusal(errorReason);
-    },
-  );
-
-  it("downloads the model of the device's locale", async () => {
-    await createDeviceDictation().downloadModel();
-
-    expect(recognizer.androidTriggerOfflineModelDownload).toHaveBeenCalledWith({
-      locale: "en-GB",
-    });
-  });
 }
 
 it("does not start when stopped during the permission prompt", async () => {
@@ -182,7 +67,9 @@ it("deactivates the iOS audio session only after the last task", async () => {
   await emitNativeEvent("end");
 
   expect(recognizer.setAudioSessionActiveIOS.mock.calls).toEqual(
-    isAndroid ? [] : [[false, { notifyOthersOnDeactivation: true }]],
+    Platform.OS === "android"
+      ? []
+      : [[false, { notifyOthersOnDeactivation: true }]],
   );
 });
 
