@@ -6,7 +6,7 @@ REMOTE_PEER = {"environ_overrides": {"REMOTE_ADDR": "192.0.2.7"}}
 
 
 @pytest.mark.parametrize(
-    "options",
+    "request_options",
     [
         REMOTE_PEER,
         REMOTE_PEER | {"headers": {"X-Forwarded-For": "127.0.0.1"}},
@@ -14,11 +14,13 @@ REMOTE_PEER = {"environ_overrides": {"REMOTE_ADDR": "192.0.2.7"}}
         {"headers": {"Origin": "https://example.com"}},
     ],
 )
-def test_codes_and_sessions_are_refused_beyond_loopback(client, options):
+def test_codes_and_sessions_require_a_loopback_peer_host_and_origin(client, request_options):
     parameters = {"email": client.email}
 
-    assert client.get("/dev/sign-in-code", query_string=parameters, **options).status_code == 403
-    assert client.post("/dev/sessions", json=parameters, **options).status_code == 403
+    code_response = client.get("/dev/sign-in-code", query_string=parameters, **request_options)
+    session_response = client.post("/dev/sessions", json=parameters, **request_options)
+
+    assert (code_response.status_code, session_response.status_code) == (403, 403)
 
 
 def test_phone_on_the_network_completes_a_purchase(client):

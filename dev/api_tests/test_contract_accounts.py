@@ -4,14 +4,15 @@ from tests.support.changes import build_timestamp
 from tests.support.clients import build_bearer_header
 
 
-def request_code(client):
+def request_credentials(client):
+    """Requests a sign-in code, and returns the body for POST /auth/verify."""
     assert client.post("/auth/code", json={"email": client.email.upper()}).status_code == 204
     code = client.get("/dev/sign-in-code", query_string={"email": client.email}).json["code"]
     return {"email": client.email, "code": code}
 
 
 def test_code_signs_in_to_the_account_of_the_email(client):
-    session = client.post("/auth/verify", json=request_code(client)).json
+    session = client.post("/auth/verify", json=request_credentials(client)).json
 
     response = client.get("/account", headers=build_bearer_header(session["accessToken"]))
 
@@ -19,7 +20,7 @@ def test_code_signs_in_to_the_account_of_the_email(client):
 
 
 def test_code_works_once(client):
-    body = request_code(client)
+    body = request_credentials(client)
     client.post("/auth/verify", json=body)
 
     response = client.post("/auth/verify", json=body)

@@ -16,7 +16,7 @@ def test_pushed_record_is_pulled_by_its_owner_only(client, sign_in, build_change
 
     record = client.save_record(change)
 
-    assert record["data"] | change["data"] == record["data"]
+    assert {field: record["data"][field] for field in change["data"]} == change["data"]
     assert (record["version"], record["updatedAt"]) == (1, change["updatedAt"])
     assert sign_in().pull_page()["records"] == []
 

@@ -16,14 +16,20 @@ def add_fault(client, kind, path_prefix, **options):
     assert client.post("/dev/faults", json=body).status_code == 204
 
 
-@pytest.mark.parametrize(("kind", "status"), [("conflict", 409), ("payment_required", 402)])
-def test_fault_applies_to_the_given_number_of_matching_requests(premium_client, kind, status):
+@pytest.mark.parametrize(
+    ("kind", "expected_status"), [("conflict", 409), ("payment_required", 402)]
+)
+def test_fault_applies_to_the_given_number_of_matching_requests(
+    premium_client, kind, expected_status
+):
     add_fault(premium_client, kind, "/teams", count=2)
+    # A CORS preflight does not count.
     premium_client.options("/teams")
+    paths = ["/account", "/teams", "/teams", "/teams"]
 
-    statuses = [premium_client.get(path).status_code for path in ["/account", *["/teams"] * 3]]
+    statuses = [premium_client.get(path).status_code for path in paths]
 
-    assert statuses == [200, status, status, 200]
+    assert statuses == [200, expected_status, expected_status, 200]
 
 
 def test_cleared_fault_does_not_apply(client):
@@ -60,7 +66,7 @@ def test_forced_402_refuses_sharing(premium_client):
     assert premium_client.push_change(change)["status"] == 402
 
 
-def test_forced_timeout_applies_the_request_and_withholds_the_response(client, monkeypatch):
+def test_forced_timeout_applies_the_request_and_returns_504_after_the_delay(client, monkeypatch):
     delays = []
     monkeypatch.setattr(faults.gevent, "sleep", delays.append)
     add_fault(client, "timeout", "/sync/push", delaySeconds=30)

@@ -24,11 +24,11 @@ TIMEOUT_SECONDS = 60
 
 
 @contextmanager
-def run_module(name, *options, **variables):
+def run_module(module_name, *options, **environment_variables):
     with subprocess.Popen(
-        [sys.executable, "-m", name, "--port", "0", *options],
+        [sys.executable, "-m", module_name, "--port", "0", *options],
         cwd=REPOSITORY_ROOT,
-        env=os.environ | variables,
+        env=os.environ | environment_variables,
         stdout=subprocess.PIPE,
         stderr=subprocess.STDOUT,
         text=True,

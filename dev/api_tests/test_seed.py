@@ -51,7 +51,9 @@ def test_second_run_changes_nothing(app):
     ("login_name", "expected_status"),
     [("premium", 200), ("editor", 200), ("viewer", 403), ("expired", 403), ("free", 403)],
 )
-def test_logins_have_their_rights_in_the_team(sign_in, login_name, expected_status):
+def test_only_an_owner_or_editor_with_a_paid_plan_edits_a_shared_card(
+    sign_in, login_name, expected_status
+):
     records = sign_in("viewer@example.com").pull_page()["records"]
     shared_card = next(record for record in records if record["data"]["teamId"])
 
@@ -65,7 +67,7 @@ def test_templates_name_no_surgeon(client):
 
     previews = [client.get(f"/templates/{template['id']}").text for template in templates]
 
-    assert len(previews) == sum(len(login.published_cards) for login in LOGINS)
+    assert len(previews) == sum(len(login.published_card_names) for login in LOGINS)
     assert "Dr." not in "".join(previews)
 
 
@@ -79,6 +81,7 @@ def test_medications_match_their_labels():
         if item["kind"] == "medication"
     }
 
+    assert medications
     assert medications <= labels
 
 

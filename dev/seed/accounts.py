@@ -19,7 +19,7 @@ def seed_accounts(app: Flask) -> None:
     """Once the logins exist, a run only adds missing cases, so a developer's changes survive."""
     now = get_current_time()
     owner = SeedClient(app, TEAM_OWNER.email)
-    if not owner.send_request("GET", "/sync/pull")["records"]:
+    if not owner.pull_records():
         _create_logins(app, owner, now)
     for login in LOGINS:
         if login.workdays:
@@ -33,19 +33,20 @@ def _create_logins(app: Flask, owner: SeedClient, now: datetime) -> None:
     template_ids = []
     for login in LOGINS:
         client = SeedClient(app, login.email)
+        is_new_account = client.user["displayName"] == ""
         profile = {"displayName": login.display_name, "role": login.role}
         client.send_request("PATCH", "/account", profile)
-        # Joining, sharing and publishing need a current plan, so the login's own is set last.
+        # Joining, sharing and publishing need a paid plan, so `login.plan` is set last.
         _purchase_premium(client)
         if login.team_role in ("editor", "viewer"):
             client.send_request("POST", "/teams/join", {"inviteCode": team["inviteCode"]})
             member_path = f"/teams/{team['id']}/members/{client.user['id']}"
             owner.send_request("PATCH", member_path, {"role": login.team_role})
-        if not client.user["displayName"]:
+        if is_new_account:
             _push_cards(client, login, team, now)
-            template_ids += [_publish_card(client, name) for name in login.published_cards]
-        plan = {"plan": login.plan, "expiresAt": now + timedelta(days=login.plan_days_left)}
-        client.send_request("POST", "/dev/purchases", plan)
+            template_ids += [_publish_card(client, name) for name in login.published_card_names]
+        expires_at = now + timedelta(days=login.days_until_plan_expiry)
+        client.send_request("POST", "/dev/purchases", {"plan": login.plan, "expiresAt": expires_at})
     _download_templates(app, template_ids)
 
 
@@ -55,9 +56,10 @@ def _purchase_premium(client: SeedClient) -> None:
 
 def _push_cards(client: SeedClient, login: Login, team: JsonObject, now: datetime) -> None:
     changes = []
-    for index, name in enumerate((*login.shared_cards, *login.private_cards)):
+    for index, name in enumerate(login.shared_card_names + login.private_card_names):
+        # Gives each card a different age.
         updated_at = now - timedelta(days=3 + 20 * index)
-        team_id = team["id"] if name in login.shared_cards else None
+        team_id = team["id"] if name in login.shared_card_names else None
         data = read_sample_card(name) | {"teamId": team_id}
         changes.append(client.build_creation("card", name, data, updated_at))
     client.push_changes(changes)

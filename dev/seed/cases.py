@@ -1,4 +1,4 @@
-"""Generates a login's cases: six months of log, today's list and two weeks ahead."""
+"""Generates a login's cases, from six months ago to two weeks ahead."""
 
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass
@@ -25,7 +25,7 @@ MILESTONE_FRACTIONS = {
 }
 # Reviews mark these as unused, so that some cards show a suggestion to hold them.
 RARELY_USED_LIBRARY_ITEM_IDS = ("anti-fog-solution", "peanut-sponge", "bovie-tip-extended")
-UNUSED_PROBABILITY = 0.9
+UNUSED_ITEM_PROBABILITY = 0.9
 COLLEAGUE_NAMES_BY_ROLE = {
     "Anesthesia": ("Dr. Novak", "Dr. Ito"),
     "First assist": ("Chris Adeyemi", "Maya Torres"),
@@ -34,6 +34,7 @@ COLLEAGUE_NAMES_BY_ROLE = {
 
 @dataclass(frozen=True)
 class SampleCase:
+    # Determines the case's id and seeds its random values.
     name: str
     card: JsonObject
     or_name: str
@@ -45,23 +46,23 @@ def seed_cases(client: SeedClient, login: Login, now: datetime) -> None:
     """Adds the cases that the account lacks, so the schedule follows the current date."""
     records = client.pull_records()
     stored_ids = {record["id"] for record in records}
-    card_ids = {client.derive_id(name) for name in (*login.private_cards, *login.shared_cards)}
+    card_names = login.private_card_names + login.shared_card_names
+    card_ids = {client.derive_id(name) for name in card_names}
     cards = [record for record in records if record["id"] in card_ids]
     if not cards:
         return
     cards.sort(key=lambda card: card["data"]["procedure"])
-    changes = [
-        change
-        for day in _list_workdays(login, now.astimezone().date())
-        for case in _generate_day_cases(day, cards)
-        if client.derive_id(case.name) not in stored_ids
-        for change in _build_changes(client, login, case, now)
-    ]
+    changes: list[JsonObject] = []
+    for day in _list_workdays(login, now.astimezone().date()):
+        for case in _generate_day_cases(day, cards):
+            if client.derive_id(case.name) not in stored_ids:
+                changes += _build_changes(client, login, case, now)
     client.push_changes(changes)
 
 
 def _list_workdays(login: Login, today: date) -> list[date]:
-    days = (today + timedelta(offset) for offset in range(-PAST_DAY_COUNT, FUTURE_DAY_COUNT + 1))
+    offsets = range(-PAST_DAY_COUNT, FUTURE_DAY_COUNT + 1)
+    days = (today + timedelta(days=offset) for offset in offsets)
     return [day for day in days if day == today or day.weekday() in login.workdays]
 
 
@@ -80,14 +81,18 @@ def _build_changes(
     client: SeedClient, login: Login, case: SampleCase, now: datetime
 ) -> Iterator[JsonObject]:
     random = Random(case.name)
-    times = {name: at for name, at in _generate_milestone_times(case, random).items() if at <= now}
+    past_milestone_times = {
+        milestone_type: at
+        for milestone_type, at in _generate_milestone_times(case, random).items()
+        if at <= now
+    }
     data = _build_scheduled_case(login, case, random)
-    if "out_room" in times:
-        data |= _build_completion(case, times["out_room"], random)
-    elif times:
+    if "out_room" in past_milestone_times:
+        data |= _build_completion(case, past_milestone_times["out_room"], random)
+    elif past_milestone_times:
         data["status"] = "in_progress"
     yield client.build_creation("case", case.name, data, now)
-    for milestone_type, at in times.items():
+    for milestone_type, at in past_milestone_times.items():
         milestone = {"caseId": client.derive_id(case.name), "type": milestone_type, "at": at}
         yield client.build_creation("milestone", f"{case.name}/{milestone_type}", milestone, at)
 
@@ -121,7 +126,7 @@ def _build_completion(case: SampleCase, completed_at: datetime, random: Random) 
         item["id"]
         for item in case.card["data"]["items"]
         if item["libraryItemId"] in RARELY_USED_LIBRARY_ITEM_IDS
-        and random.random() < UNUSED_PROBABILITY
+        and random.random() < UNUSED_ITEM_PROBABILITY
     ]
     return {
         "status": "completed",

@@ -7,17 +7,17 @@ from scrubset.teams.roles import TeamRole
 
 @dataclass(frozen=True, kw_only=True)
 class Login:
-    """A test login. Cards are named by their file in `cards/`."""
+    """A test login. A card name is the stem of a file in `cards/`."""
 
     email: str
     display_name: str
     role: UserRole
     plan: Plan = "premium"
-    plan_days_left: int = 365
+    days_until_plan_expiry: int = 365
     team_role: TeamRole | None = None
-    private_cards: tuple[str, ...] = ()
-    shared_cards: tuple[str, ...] = ()
-    published_cards: tuple[str, ...] = ()
+    private_card_names: tuple[str, ...] = ()
+    shared_card_names: tuple[str, ...] = ()
+    published_card_names: tuple[str, ...] = ()
     # The weekdays that have cases; Monday is 0.
     workdays: tuple[int, ...] = ()
 
@@ -27,14 +27,14 @@ TEAM_OWNER = Login(
     display_name="Sam Lee",
     role="tech",
     team_role="owner",
-    private_cards=("carotid-endarterectomy", "open-inguinal-hernia-repair"),
-    shared_cards=(
+    private_card_names=("carotid-endarterectomy", "open-inguinal-hernia-repair"),
+    shared_card_names=(
         "laparoscopic-cholecystectomy",
         "laparoscopic-appendectomy",
         "total-knee-arthroplasty",
         "total-hip-arthroplasty",
     ),
-    published_cards=("laparoscopic-appendectomy", "total-hip-arthroplasty"),
+    published_card_names=("laparoscopic-appendectomy", "total-hip-arthroplasty"),
     workdays=(0, 1, 3, 4),
 )
 
@@ -46,9 +46,9 @@ LOGINS = (
         role="nurse",
         plan="enterprise",
         team_role="editor",
-        private_cards=("carotid-endarterectomy", "tonsillectomy", "ureteroscopy"),
-        shared_cards=("cesarean-delivery",),
-        published_cards=(
+        private_card_names=("carotid-endarterectomy", "tonsillectomy", "ureteroscopy"),
+        shared_card_names=("cesarean-delivery",),
+        published_card_names=(
             "cesarean-delivery",
             "carotid-endarterectomy",
             "tonsillectomy",
@@ -60,24 +60,24 @@ LOGINS = (
         display_name="Priya Nair",
         role="nurse",
         team_role="viewer",
-        private_cards=("ureteroscopy",),
+        private_card_names=("ureteroscopy",),
     ),
     Login(
         email="expired@example.com",
         display_name="Alex Morgan",
         role="tech",
-        plan_days_left=-14,
+        days_until_plan_expiry=-14,
         team_role="editor",
-        private_cards=("tonsillectomy",),
-        shared_cards=("lumbar-microdiscectomy",),
-        published_cards=("lumbar-microdiscectomy",),
+        private_card_names=("tonsillectomy",),
+        shared_card_names=("lumbar-microdiscectomy",),
+        published_card_names=("lumbar-microdiscectomy",),
     ),
     Login(
         email="free@example.com",
         display_name="Jordan Kim",
         role="nurse",
         plan="free",
-        private_cards=("open-inguinal-hernia-repair", "tonsillectomy", "ureteroscopy"),
+        private_card_names=("open-inguinal-hernia-repair", "tonsillectomy", "ureteroscopy"),
         workdays=(2,),
     ),
 )

@@ -40,11 +40,14 @@ def _derive_id(path: str) -> str:
 
 
 def _expand_item(item: JsonObject) -> JsonObject:
-    return _read_library()[item["libraryItemId"]] | item if "libraryItemId" in item else item
+    """Adds the `kind` and `name` of the item's `libraryItemId`, if it has one."""
+    if "libraryItemId" not in item:
+        return item
+    return _read_library_items_by_id()[item["libraryItemId"]] | item
 
 
 @cache
-def _read_library() -> dict[str, JsonObject]:
+def _read_library_items_by_id() -> dict[str, JsonObject]:
     return {
         item["id"]: {"kind": kind, "name": item["name"]}
         for kind, file_name in LIBRARY_FILES_BY_KIND.items()
