@@ -28,6 +28,10 @@ from tests.support.processes import (
 
 TIMEOUT_SECONDS = 60
 EMAIL = "nurse@example.com"
+REDIS_OUTAGE_REQUESTS = [
+    ("/sync/push", {"changes": [build_new_card()]}, 200),
+    ("/auth/code", {"email": EMAIL}, 503),
+]
 
 
 @pytest.fixture(scope="module")
@@ -115,10 +119,7 @@ def test_logs_are_json_and_hold_no_text_code_or_token(app, cluster, mailbox):
     assert [value for value in private_values if value in log_text] == []
 
 
-@pytest.mark.parametrize(
-    ("path", "body", "expected_status"),
-    [("/sync/push", {"changes": [build_new_card()]}, 200), ("/auth/code", {"email": EMAIL}, 503)],
-)
+@pytest.mark.parametrize(("path", "body", "expected_status"), REDIS_OUTAGE_REQUESTS)
 def test_redis_outage_fails_sign_in_but_not_sync(
     request, cluster, client, path, body, expected_status
 ):
@@ -130,14 +131,16 @@ def test_redis_outage_fails_sign_in_but_not_sync(
     assert response.status_code == expected_status
 
 
-def test_push_is_answered_while_redis_is_unresponsive(request, cluster, client):
+@pytest.mark.parametrize(("path", "body", "expected_status"), REDIS_OUTAGE_REQUESTS)
+def test_unresponsive_redis_fails_sign_in_but_not_sync(
+    request, cluster, client, path, body, expected_status
+):
     cluster.broker.process.send_signal(signal.SIGSTOP)
     request.addfinalizer(lambda: cluster.broker.process.send_signal(signal.SIGCONT))
-    body = {"changes": [build_new_card()]}
 
-    response = post_json(cluster.http_server, "/sync/push", body, client.access_token)
+    response = post_json(cluster.http_server, path, body, client.access_token)
 
-    assert response.status_code == 200
+    assert response.status_code == expected_status
 
 
 def test_sigterm_waits_only_for_running_requests(request, cluster, client):
