@@ -13,8 +13,11 @@ CODE_LIFETIME_MINUTES = 10
 logger = logging.getLogger(__name__)
 
 
-# SMTP errors are subclasses of OSError. The retries end well within the code's lifetime.
-@shared_task(autoretry_for=(OSError,), retry_backoff=2, max_retries=6, acks_late=True)
+# SMTP errors are subclasses of OSError. The retries span 126 seconds, well within the code's
+# lifetime. Celery's jitter can shorten each delay to 0, so that a brief outage exhausts them.
+@shared_task(
+    autoretry_for=(OSError,), retry_backoff=2, retry_jitter=False, max_retries=6, acks_late=True
+)
 def send_code_email(email: str, code: str) -> None:
     body = (
         f"Your Scrubset sign-in code is {code}\n\n"
