@@ -25,6 +25,13 @@ def test_grant_without_expiry_renews_an_expired_plan(client, run_grant):
     assert pull_plan(client) == ("enterprise", None)
 
 
+@pytest.mark.parametrize(("date", "is_past"), [("2020-01-01", True), ("2099-01-01", False)])
+def test_grant_warns_only_of_a_past_expiry(client, run_grant, date, is_past):
+    result = run_grant(client.email, "premium", "--expires-at", date)
+
+    assert ("in the past" in result.stderr) is is_past
+
+
 def test_granting_free_revokes_paid_features(create_client, run_grant):
     client = create_client(plan="premium")
 

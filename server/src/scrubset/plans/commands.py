@@ -7,6 +7,7 @@ from sqlalchemy import select
 
 from scrubset.accounts.models import User
 from scrubset.accounts.plan_rules import Plan
+from scrubset.clock import get_current_time
 from scrubset.database import db
 from scrubset.plans.service import grant_plan
 
@@ -34,3 +35,5 @@ def grant_plan_by_email(email: str, plan: Plan, expires_at: datetime | None) -> 
     grant_plan(user, plan, expiry)
     expiry_text = f"expires {expiry.isoformat()}" if expiry else "no expiry"
     click.echo(f"{user.email}: {plan}, {expiry_text}")
+    if expiry and expiry <= get_current_time():
+        click.echo("Warning: --expires-at is in the past, so the plan is not active", err=True)
