@@ -28,7 +28,8 @@ def restore_backup(create_configured_app, tmp_path):
     with create_temporary_database() as url:
 
         def restore_and_reset_epoch(*clients):
-            subprocess.run(["pg_restore", "--no-owner", "-d", url, tmp_path / "dump"], check=True)
+            options = ["--single-transaction", "--no-owner", "--dbname", url]
+            subprocess.run(["pg_restore", *options, tmp_path / "dump"], check=True)
             restored_app = create_configured_app(database_url=url)
             restored_app.test_cli_runner().invoke(args="sync reset-epoch", catch_exceptions=False)
             for client in clients:
