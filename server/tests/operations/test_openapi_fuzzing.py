@@ -12,6 +12,7 @@ from schemathesis.specs.openapi.checks import (
 
 from scrubset.openapi import OPENAPI_PATH
 from tests.support.clients import build_bearer_header
+from tests.support.templates import publish_template
 
 REFRESH_TOKEN_PATHS = {"/auth/refresh", "/auth/logout"}
 CHECKS = [
@@ -30,12 +31,27 @@ def premium_client(create_client):
     return create_client(plan="premium")
 
 
+@pytest.fixture
+def stored_ids(premium_client, create_client, insert_team):
+    member = create_client()
+    return {
+        "team_id": insert_team(premium_client, viewers=[member]),
+        "user_id": str(member.user_id),
+        "template_id": publish_template(premium_client)["id"],
+    }
+
+
 @schema.parametrize()
 @settings(max_examples=30, deadline=None, database=None, suppress_health_check=list(HealthCheck))
-def test_operation_conforms_to_its_schema(case, app, premium_client):
+def test_operation_conforms_to_its_schema(case, app, premium_client, stored_ids):
     is_refresh = case.path in REFRESH_TOKEN_PATHS
     token = premium_client.refresh_token if is_refresh else premium_client.access_token
     # Schemathesis does not decompress the responses of a WSGI app.
     headers = build_bearer_header(token) | {"Accept-Encoding": "identity"}
 
     case.call_and_validate(app=app, headers=headers, checks=CHECKS)
+
+    # A generated id matches no row, so that request never gets past 404.
+    if case.path_parameters:
+        case.path_parameters = {name: stored_ids[name] for name in case.path_parameters}
+        case.call_and_validate(app=app, headers=headers, checks=CHECKS)
