@@ -10,7 +10,7 @@ const untranspiledPackages = [
   "@expo",
   "@react-navigation",
   "standard-navigation",
-  "lucide-react-native",
+  "lucide-static",
 ];
 
 function createPhoneProject(platform) {
@@ -23,7 +23,6 @@ function createPhoneProject(platform) {
     ],
     resolver: "react-native-worklets/jest/resolver",
     moduleNameMapper,
-    transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
       `/node_modules/(?!(${untranspiledPackages.join("|")}))`,
       "/node_modules/react-native-(reanimated|worklets)/plugin/",

@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
 import { useOverlayLayoutStore } from "@/stores/overlayLayoutStore";
@@ -31,7 +30,7 @@ export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
         hasToast && { marginBottom: TOAST_MARGIN + toastHeight },
       ]}
     >
-      <Icon icon={Plus} color="onAccentFill" size={28} />
+      <Icon name="plus" color="onAccentFill" size="xl" />
     </Touchable>
   );
 }

@@ -3,10 +3,10 @@ import { StyleSheet, Text, type TextProps } from "react-native";
 
 import {
   type ColorName,
-  createThemedStyles,
   getMaxFontScale,
   textStyles,
   type TextVariant,
+  useTextColorStyles,
 } from "@/theme";
 
 interface AppTextProps extends TextProps {
@@ -25,7 +25,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={getMaxFontScale(variant)}
@@ -42,12 +42,6 @@ export function AppText({
 }
 
 const variantStyles = StyleSheet.create(textStyles);
-
-const useColorStyles = createThemedStyles((colors) =>
-  Object.fromEntries(
-    Object.entries(colors).map(([name, color]) => [name, { color }]),
-  ),
-);
 
 const styles = StyleSheet.create({
   centered: { textAlign: "center" },

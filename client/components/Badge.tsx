@@ -1,8 +1,13 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type ColorName, getTint, radii, spacing, useColors } from "@/theme";
+import {
+  type ColorName,
+  type IconName,
+  radii,
+  spacing,
+  useTintStyles,
+} from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -10,7 +15,7 @@ import { Icon } from "./Icon";
 interface BadgeProps {
   label: string;
   color?: ColorName;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 export function Badge({
@@ -18,10 +23,10 @@ export function Badge({
   color = "textMuted",
   icon,
 }: BadgeProps): ReactElement {
-  const colors = useColors();
+  const tintStyles = useTintStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: getTint(colors[color]) }]}>
-      {icon && <Icon icon={icon} color={color} size={14} />}
+    <View style={[styles.badge, tintStyles[color]]}>
+      {icon && <Icon name={icon} color={color} size="xs" />}
       <AppText variant="caption" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,20 +1,14 @@
-import type { LucideIcon } from "lucide-react-native";
-import CircleAlert from "lucide-react-native/icons/circle-alert";
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import Info from "lucide-react-native/icons/info";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import {
-  getTint,
+  type IconName,
   MAX_FONT_SCALE,
   radii,
   spacing,
   textStyles,
-  useColors,
+  useTintStyles,
 } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -23,18 +17,18 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 
 const TONE_ICONS = {
-  info: Info,
-  success: CircleCheck,
-  warning: TriangleAlert,
-  danger: CircleAlert,
-};
+  info: "info",
+  success: "circle-check",
+  warning: "triangle-alert",
+  danger: "circle-alert",
+} satisfies Record<string, IconName>;
 
 interface BannerProps {
   /** A "danger" banner is announced to screen readers. */
   tone: keyof typeof TONE_ICONS;
   title: string;
   message?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   action?: { label: string; onPress: () => void };
   onDismiss?: () => void;
 }
@@ -47,7 +41,7 @@ export function Banner({
   action,
   onDismiss,
 }: BannerProps): ReactElement {
-  const colors = useColors();
+  const tintStyles = useTintStyles();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const titleLineHeight = textStyles.bodyStrong.lineHeight * fontScale;
   const isError = tone === "danger";
@@ -55,10 +49,10 @@ export function Banner({
   return (
     <View
       role={isError ? "alert" : undefined}
-      style={[styles.banner, { backgroundColor: getTint(colors[tone]) }]}
+      style={[styles.banner, tintStyles[tone]]}
     >
       <View style={[styles.icon, { height: titleLineHeight }]}>
-        <Icon icon={icon ?? TONE_ICONS[tone]} color={tone} />
+        <Icon name={icon ?? TONE_ICONS[tone]} color={tone} />
       </View>
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone}>
@@ -70,7 +64,7 @@ export function Banner({
       {onDismiss && (
         <View style={styles.dismiss}>
           <IconButton
-            icon={X}
+            icon="x"
             label="Dismiss"
             variant="plain"
             onPress={onDismiss}

@@ -1,4 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import {
   ActivityIndicator,
@@ -10,6 +9,7 @@ import {
   type ColorName,
   createThemedStyles,
   getTint,
+  type IconName,
   radii,
   sizes,
   spacing,
@@ -34,7 +34,7 @@ interface ButtonProps {
   onPress: () => void;
   /** "pill" is for headers; "link" and "plain" have no fill. */
   variant?: keyof typeof LABEL_COLORS;
-  icon?: LucideIcon;
+  icon?: IconName;
   accessibilityLabel?: string;
   isDisabled?: boolean;
   isLoading?: boolean;
@@ -65,7 +65,7 @@ export function Button({
       {isLoading && (
         <ActivityIndicator aria-hidden color={colors[labelColor]} />
       )}
-      {icon && !isLoading && <Icon icon={icon} color={labelColor} />}
+      {icon && !isLoading && <Icon name={icon} color={labelColor} />}
       <AppText
         variant="bodyStrong"
         color={labelColor}

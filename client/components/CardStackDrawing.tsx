@@ -1,24 +1,20 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { G, Path, Rect, Svg } from "react-native-svg";
 
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
-import { useColors } from "@/theme";
+import { type IconName, useColors } from "@/theme";
 
 import { Icon } from "./Icon";
 
 const CARD_SHAPE = { x: 20, y: 18, width: 160, height: 116, rx: 14 };
 
 /** Two tilted cards. The front one shows `icon`, or a checklist without it. */
-export function CardStackDrawing({
-  icon,
-}: {
-  icon?: LucideIcon;
-}): ReactElement {
+export function CardStackDrawing({ icon }: { icon?: IconName }): ReactElement {
   const colors = useColors();
+  const isShortScreen = useIsShortScreen();
   // On a short screen the full size pushes the empty state's button out of view.
-  const scale = useIsShortScreen() ? 0.6 : 1;
+  const scale = isShortScreen ? 0.6 : 1;
   const cardProps = {
     ...CARD_SHAPE,
     fill: colors.surface,
@@ -54,7 +50,11 @@ export function CardStackDrawing({
       </Svg>
       {icon && (
         <View style={styles.icon}>
-          <Icon icon={icon} color="accentText" size={44 * scale} />
+          <Icon
+            name={icon}
+            color="accentText"
+            size={isShortScreen ? "lg" : "xxl"}
+          />
         </View>
       )}
     </View>

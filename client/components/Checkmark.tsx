@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -11,7 +10,7 @@ export function Checkmark({ isChecked }: { isChecked: boolean }): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.circle, isChecked && styles.checked]}>
-      {isChecked && <Icon icon={Check} color="surface" size={18} />}
+      {isChecked && <Icon name="check" color="surface" />}
     </View>
   );
 }

@@ -1,9 +1,8 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
 import { useServices } from "@/hooks/useServices";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { createThemedStyles, type IconName, sizes, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -21,7 +20,7 @@ interface ChipProps {
   isSelected?: boolean;
   /** Gives a button the look of a selected chip. */
   isHighlighted?: boolean;
-  icon?: LucideIcon;
+  icon?: IconName;
   accessibilityLabel?: string;
   onLayout?: (event: LayoutChangeEvent) => void;
 }
@@ -50,7 +49,7 @@ export function Chip({
       }}
       style={[styles.chip, isHighlighted && styles.selected]}
     >
-      {icon && <Icon icon={icon} color={color} size={sizes.iconSmall} />}
+      {icon && <Icon name={icon} color={color} size="sm" />}
       <AppText variant="label" color={color} style={styles.label}>
         {label}
       </AppText>

@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Component, type ReactNode } from "react";
 
 import { Button } from "./Button";
@@ -28,7 +27,7 @@ export class CrashBoundary extends Component<
         <ScreenScrollView>
           <EmptyView
             isAnnounced
-            icon={TriangleAlert}
+            icon="triangle-alert"
             title="Something went wrong"
             message="Everything you saved is still on this phone."
           >

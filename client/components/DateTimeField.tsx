@@ -1,5 +1,3 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Clock from "lucide-react-native/icons/clock";
 import { type ReactElement, useState } from "react";
 import { Keyboard } from "react-native";
 
@@ -41,7 +39,10 @@ export function DateTimeField({
         }}
         style={[styles.box, fieldProps.error !== undefined && styles.invalid]}
       >
-        <Icon icon={mode === "date" ? CalendarDays : Clock} color="textMuted" />
+        <Icon
+          name={mode === "date" ? "calendar-days" : "clock"}
+          color="textMuted"
+        />
         <AppText isTabular style={styles.text}>
           {text}
         </AppText>

@@ -1,9 +1,8 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { spacing } from "@/theme";
+import { type IconName, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { CardStackDrawing } from "./CardStackDrawing";
@@ -11,7 +10,7 @@ import { CardStackDrawing } from "./CardStackDrawing";
 interface EmptyViewProps {
   title: string;
   message: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** Set for an error or an empty search result, which appear away from a screen reader's focus. */
   isAnnounced?: boolean;
   /** The buttons that say what to do next. */

@@ -1,25 +1,37 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, Text } from "react-native";
 
-import { type ColorName, sizes, useColors } from "@/theme";
+import {
+  type ColorName,
+  getIconGlyph,
+  type IconName,
+  type IconSize,
+  iconStyles,
+  useTextColorStyles,
+} from "@/theme";
 
 interface IconProps {
-  icon: LucideIcon;
+  name: IconName;
   color?: ColorName;
-  size?: number;
+  size?: IconSize;
 }
 
 /** A decorative stroke icon. The control around it carries the label. */
 export function Icon({
-  icon: Glyph,
+  name,
   color = "text",
-  size = sizes.icon,
+  size = "md",
 }: IconProps): ReactElement {
-  const colors = useColors();
+  const colorStyles = useTextColorStyles();
   return (
-    <Glyph aria-hidden color={colors[color]} size={size} style={styles.icon} />
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      style={[sizeStyles[size], colorStyles[color]]}
+    >
+      {getIconGlyph(name)}
+    </Text>
   );
 }
 
-const styles = StyleSheet.create({ icon: { flexShrink: 0 } });
+const sizeStyles = StyleSheet.create(iconStyles);

@@ -1,7 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 
-import { type ColorName, createThemedStyles, radii, sizes } from "@/theme";
+import {
+  type ColorName,
+  createThemedStyles,
+  type IconName,
+  radii,
+  sizes,
+} from "@/theme";
 
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
@@ -14,7 +19,7 @@ const ICON_COLORS = {
 } satisfies Record<string, ColorName>;
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconName;
   /** Read by screen readers. */
   label: string;
   onPress: () => void;
@@ -38,7 +43,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      <Icon icon={icon} color={ICON_COLORS[variant]} />
+      <Icon name={icon} color={ICON_COLORS[variant]} />
     </Touchable>
   );
 }

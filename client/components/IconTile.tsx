@@ -1,13 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { type ColorName, getTint, radii, useColors } from "@/theme";
+import { type ColorName, type IconName, radii, useTintStyles } from "@/theme";
 
 import { Icon } from "./Icon";
 
 interface IconTileProps {
-  icon: LucideIcon;
+  icon: IconName;
   color?: ColorName;
 }
 
@@ -16,10 +15,10 @@ export function IconTile({
   icon,
   color = "accentText",
 }: IconTileProps): ReactElement {
-  const colors = useColors();
+  const tintStyles = useTintStyles();
   return (
-    <View style={[styles.tile, { backgroundColor: getTint(colors[color]) }]}>
-      <Icon icon={icon} color={color} />
+    <View style={[styles.tile, tintStyles[color]]}>
+      <Icon name={icon} color={color} />
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import type { LucideIcon } from "lucide-react-native";
 import { type ReactElement, type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
 import {
   createThemedStyles,
+  type IconName,
   MAX_FONT_SCALE,
   radii,
   sizes,
@@ -17,7 +17,7 @@ import { Icon } from "./Icon";
 
 export interface InputBoxProps extends TextInputProps {
   ref?: Ref<TextInput>;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** Buttons inside the box, after the text. */
   trailing?: ReactNode;
   isInvalid?: boolean;
@@ -50,7 +50,7 @@ export function InputBox({
     >
       {icon && (
         <View style={styles.icon}>
-          <Icon icon={icon} color="textMuted" />
+          <Icon name={icon} color="textMuted" />
         </View>
       )}
       <TextInput

@@ -1,4 +1,3 @@
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement, ReactNode } from "react";
 import { type AccessibilityProps, StyleSheet, View } from "react-native";
 
@@ -49,7 +48,7 @@ export function ListRow({
         {children}
       </View>
       {trailing}
-      {hasChevron && <Icon icon={ChevronRight} color="textMuted" />}
+      {hasChevron && <Icon name="chevron-right" color="textMuted" />}
     </>
   );
   if (onPress) {

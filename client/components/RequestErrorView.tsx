@@ -1,5 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 
 import { getErrorMessage } from "@/stores/errorMessages";
@@ -26,7 +24,7 @@ export function RequestErrorView({
   return (
     <EmptyView
       isAnnounced
-      icon={isOnline ? CloudAlert : CloudOff}
+      icon={isOnline ? "cloud-alert" : "cloud-off"}
       title={isOnline ? title : "You’re offline"}
       message={getErrorMessage(error)}
     >

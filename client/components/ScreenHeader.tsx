@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -29,7 +28,7 @@ export function ScreenHeader({
     <View style={styles.header}>
       {leading ?? (
         <IconButton
-          icon={ChevronLeft}
+          icon="chevron-left"
           label="Back"
           onPress={() => navigation.goBack()}
         />

@@ -1,5 +1,3 @@
-import Search from "lucide-react-native/icons/search";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import type { TextInputProps } from "react-native";
 
@@ -36,7 +34,7 @@ export function SearchField({
         {...selectionProps}
         role="searchbox"
         aria-label={label}
-        icon={Search}
+        icon="search"
         placeholder={placeholder}
         value={value}
         onChangeText={(text) => {
@@ -51,7 +49,7 @@ export function SearchField({
           <>
             {value !== "" && (
               <IconButton
-                icon={X}
+                icon="x"
                 label="Clear search"
                 variant="plain"
                 onPress={() => onChangeText("")}

@@ -1,5 +1,3 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -37,7 +35,7 @@ export function Stepper({
   return (
     <View style={styles.stepper}>
       <IconButton
-        icon={Minus}
+        icon="minus"
         label={`Decrease ${label}`}
         isDisabled={value <= minimum}
         onPress={() => handleStep(-1)}
@@ -46,7 +44,7 @@ export function Stepper({
         {value}
       </AppText>
       <IconButton
-        icon={Plus}
+        icon="plus"
         label={`Increase ${label}`}
         isDisabled={value >= maximum}
         onPress={() => handleStep(1)}

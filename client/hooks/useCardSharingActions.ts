@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Lock from "lucide-react-native/icons/lock";
-import Users from "lucide-react-native/icons/users";
 
 import type { Card } from "@/lib/cards/cardSchema";
 import { getCardPermissions } from "@/lib/teams/cardPermissions";
@@ -50,7 +48,7 @@ export function useCardSharingActions(card: Card): MenuAction[] {
     return [
       {
         label: "Share to team",
-        icon: Users,
+        icon: "users",
         badge,
         onPress: () => startSharing(card.id),
       },
@@ -61,7 +59,7 @@ export function useCardSharingActions(card: Card): MenuAction[] {
   return [
     {
       label: "Stop sharing",
-      icon: Lock,
+      icon: "lock",
       onPress: canUndo ? unshareWithUndo : unshareAfterConfirmation,
     },
   ];

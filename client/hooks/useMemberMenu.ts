@@ -1,7 +1,3 @@
-import Eye from "lucide-react-native/icons/eye";
-import Pencil from "lucide-react-native/icons/pencil";
-import UserMinus from "lucide-react-native/icons/user-minus";
-
 import { removeMember, updateMember } from "@/api/teams";
 import { getMemberName } from "@/lib/teams/teamMembers";
 import { TEAM_ROLE_LABELS } from "@/lib/teams/teamRoles";
@@ -19,10 +15,14 @@ import { useTeamCache } from "./useTeams";
 const ASSIGNABLE_ROLES = [
   {
     role: "editor",
-    icon: Pencil,
+    icon: "pencil",
     description: "Edits team cards and shares their own",
   },
-  { role: "viewer", icon: Eye, description: "Reads and duplicates team cards" },
+  {
+    role: "viewer",
+    icon: "eye",
+    description: "Reads and duplicates team cards",
+  },
 ] as const;
 
 /** Returns a function that opens the owner's menu for a member of `team`. */
@@ -63,7 +63,7 @@ export function useMemberMenu(team: Team): (member: TeamMember) => void {
         })),
         {
           label: "Remove from team",
-          icon: UserMinus,
+          icon: "user-minus",
           isDestructive: true,
           onPress: () => handleRemove(member),
         },

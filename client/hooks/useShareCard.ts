@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Plus from "lucide-react-native/icons/plus";
-import Users from "lucide-react-native/icons/users";
 
 import type { Membership } from "@/api/types";
 import { canContribute } from "@/lib/teams/teamRoles";
@@ -35,7 +33,7 @@ function promptForTeam(cardId: string, onCreateTeam: () => void): void {
       {
         label: "New team",
         description: "Create a team and share this card with it",
-        icon: Plus,
+        icon: "plus",
         onPress: onCreateTeam,
       },
     ],
@@ -49,14 +47,14 @@ function buildTeamAction(
   if (canContribute(role)) {
     return {
       label: teamName,
-      icon: Users,
+      icon: "users",
       onPress: () => shareCard(cardId, teamId, teamName),
     };
   }
   return {
     label: teamName,
     description: "Viewers can’t share cards",
-    icon: Users,
+    icon: "users",
     onPress: () =>
       showToast({ message: "Ask the team’s owner to make you an editor." }),
   };

@@ -1,8 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import KeyRound from "lucide-react-native/icons/key-round";
-import LogOut from "lucide-react-native/icons/log-out";
-import Pencil from "lucide-react-native/icons/pencil";
-import Trash from "lucide-react-native/icons/trash";
 
 import { dissolveTeam, removeMember, replaceInviteCode } from "@/api/teams";
 import type { Team } from "@/lib/teams/teamSchema";
@@ -58,22 +54,22 @@ export function useTeamMenuActions(team: Team, userId: string): MenuAction[] {
     return [
       {
         label: "Leave team",
-        icon: LogOut,
+        icon: "log-out",
         isDestructive: true,
         onPress: handleLeave,
       },
     ];
   }
   return [
-    { label: "Rename team", icon: Pencil, onPress: handleRename },
+    { label: "Rename team", icon: "pencil", onPress: handleRename },
     {
       label: "Replace invite code",
-      icon: KeyRound,
+      icon: "key-round",
       onPress: handleReplaceCode,
     },
     {
       label: "Dissolve team",
-      icon: Trash,
+      icon: "trash",
       isDestructive: true,
       onPress: handleDissolve,
     },

@@ -1,8 +1,4 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import CircleUserRound from "lucide-react-native/icons/circle-user-round";
-import Layers from "lucide-react-native/icons/layers";
-import LibraryBig from "lucide-react-native/icons/library-big";
 import type { ReactElement } from "react";
 import { Platform, View, type ViewProps } from "react-native";
 
@@ -10,15 +6,15 @@ import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { Touchable } from "@/components/Touchable";
 import { useToastAnchor } from "@/hooks/useToastAnchor";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { createThemedStyles, type IconName, sizes, spacing } from "@/theme";
 
 import type { TabRouteParams } from "./types";
 
-const TAB_ICONS = {
-  Cards: Layers,
-  Schedule: CalendarDays,
-  Library: LibraryBig,
-  Account: CircleUserRound,
+const TAB_ICONS: Record<keyof TabRouteParams, IconName> = {
+  Cards: "layers",
+  Schedule: "calendar-days",
+  Library: "library-big",
+  Account: "circle-user-round",
 };
 
 // Four labels share one line. iOS shows a label at full size on a long press.
@@ -66,9 +62,9 @@ export function TabBar({
             style={styles.tab}
           >
             <Icon
-              icon={TAB_ICONS[route.name as keyof TabRouteParams]}
+              name={TAB_ICONS[route.name as keyof TabRouteParams]}
               color={color}
-              size={sizes.iconLarge}
+              size="lg"
             />
             <AppText
               variant="caption"

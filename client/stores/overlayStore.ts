@@ -1,5 +1,6 @@
-import type { LucideIcon } from "lucide-react-native";
 import { create } from "zustand";
+
+import type { IconName } from "@/theme";
 
 import { getErrorMessage } from "./errorMessages";
 import { closeSheets } from "./sheetStore";
@@ -26,7 +27,7 @@ export interface Dialog {
 export interface MenuAction {
   label: string;
   onPress: Action;
-  icon?: LucideIcon;
+  icon?: IconName;
   description?: string;
   badge?: string;
   isSelected?: boolean;

@@ -21,9 +21,6 @@ export const sizes = {
   primaryButton: 56,
   milestoneButton: 80,
   addButton: 60,
-  iconSmall: 16,
-  icon: 20,
-  iconLarge: 24,
   maxContentWidth: 720,
 } as const;
 

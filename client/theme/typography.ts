@@ -2,6 +2,7 @@ import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
 import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Lucide from "lucide-static/font/lucide.ttf";
 import type { TextStyle } from "react-native";
 
 export const fontAssets = {
@@ -9,6 +10,7 @@ export const fontAssets = {
   Inter_500Medium,
   Inter_600SemiBold,
   Inter_700Bold,
+  Lucide,
 };
 
 const regular = { fontFamily: "Inter_400Regular" };

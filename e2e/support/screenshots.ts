@@ -67,10 +67,10 @@ function enlargeText(): () => void {
       lineHeight: scaleLength(lineHeight),
     };
   }
-  // react-native-web sets `dir` on every Text and TextInput.
+  // react-native-web sets `dir` on every Text and TextInput. Icons keep their size.
   const elements = [
     ...document.querySelectorAll("[dir=auto], [dir=auto] span"),
-  ];
+  ].filter((element) => getComputedStyle(element).fontFamily !== "Lucide");
   // All sizes are read first, because nested text inherits the enlarged size.
   const keyframes = elements.map(buildKeyframe);
   const animations = elements.map((element, index) =>

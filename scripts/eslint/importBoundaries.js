@@ -14,12 +14,6 @@ const CLIENT_PATTERNS = [
     message: "client/ ships to users; pass stand-ins in through Services.",
   },
   {
-    regex: "^lucide-react-native(/icons)?$",
-    allowTypeImports: true,
-    message:
-      "Metro bundles all icons; import lucide-react-native/icons/<name>.",
-  },
-  {
     regex: "^date-fns$",
     allowTypeImports: true,
     message: "Metro bundles all functions; import date-fns/<name>.",

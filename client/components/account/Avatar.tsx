@@ -1,11 +1,10 @@
-import User from "lucide-react-native/icons/user";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Icon } from "@/components/Icon";
 import { getInitials } from "@/lib/account/profile";
-import { createThemedStyles, getTint, radii, sizes } from "@/theme";
+import { createThemedStyles, getTint, radii } from "@/theme";
 
 interface AvatarProps {
   name: string;
@@ -19,7 +18,7 @@ export function Avatar({ name, isLarge = false }: AvatarProps): ReactElement {
   return (
     <View aria-hidden style={[styles.circle, isLarge && styles.large]}>
       {initials === "" ? (
-        <Icon icon={User} color="accentText" size={sizes.iconLarge} />
+        <Icon name="user" color="accentText" size="lg" />
       ) : (
         <AppText
           allowFontScaling={false}

@@ -1,6 +1,3 @@
-import Download from "lucide-react-native/icons/download";
-import Upload from "lucide-react-native/icons/upload";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -11,17 +8,17 @@ export function PlanBenefits(): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={Users} />}
+        leading={<IconTile icon="users" />}
         title="One card for the whole team"
         subtitle="Fix it once, and every phone has it."
       />
       <ListRow
-        leading={<IconTile icon={Download} />}
+        leading={<IconTile icon="download" />}
         title="Start from a template"
         subtitle="Download from the public library."
       />
       <ListRow
-        leading={<IconTile icon={Upload} />}
+        leading={<IconTile icon="upload" />}
         title="Publish your own"
         subtitle="The surgeon’s name stays private."
       />

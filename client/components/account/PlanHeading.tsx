@@ -1,4 +1,3 @@
-import Crown from "lucide-react-native/icons/crown";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -19,7 +18,7 @@ export function PlanHeading({
   return (
     <View style={styles.heading}>
       <View style={styles.tile}>
-        <Icon icon={Crown} color="onAccentFill" size={36} />
+        <Icon name="crown" color="onAccentFill" size="xxl" />
       </View>
       <AppText role="heading" variant="title" isCentered>
         {title}

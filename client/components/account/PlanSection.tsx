@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Crown from "lucide-react-native/icons/crown";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -29,7 +27,7 @@ export function PlanSection(): ReactElement {
       <SectionTitle variant="overline" title="Plan" />
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={Crown} />}
+          leading={<IconTile icon="crown" />}
           title={title}
           subtitle={detail}
           hasChevron
@@ -42,7 +40,7 @@ export function PlanSection(): ReactElement {
           )}
         </ListRow>
         <ListRow
-          leading={<IconTile icon={RefreshCw} />}
+          leading={<IconTile icon="refresh-cw" />}
           title="Restore purchases"
           subtitle={restore.isRunning ? "Checking…" : null}
           onPress={restore.runAction}

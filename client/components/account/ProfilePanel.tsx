@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -38,7 +37,7 @@ export function ProfilePanel({ user }: { user: User }): ReactElement {
           <Badge label={PLAN_LABELS[user.plan]} color="accentText" />
         )}
       </View>
-      <Icon icon={ChevronRight} color="textMuted" />
+      <Icon name="chevron-right" color="textMuted" />
     </Panel>
   );
 }

@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import LogOut from "lucide-react-native/icons/log-out";
-import UserX from "lucide-react-native/icons/user-x";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -18,13 +16,13 @@ export function SessionSection({ email }: { email: string }): ReactElement {
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={LogOut} color="textMuted" />}
+        leading={<IconTile icon="log-out" color="textMuted" />}
         title="Sign out"
         subtitle={email}
         onPress={signOutAction.runAction}
       />
       <ListRow
-        leading={<IconTile icon={UserX} color="danger" />}
+        leading={<IconTile icon="user-x" color="danger" />}
         title="Delete account"
         titleColor="danger"
         hasChevron

@@ -1,9 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Moon from "lucide-react-native/icons/moon";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
-import Smartphone from "lucide-react-native/icons/smartphone";
-import Sun from "lucide-react-native/icons/sun";
-import SunMoon from "lucide-react-native/icons/sun-moon";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -14,9 +9,9 @@ import { showMenu } from "@/stores/overlayStore";
 import { setAppearance, usePreferenceStore } from "@/stores/preferenceStore";
 
 const APPEARANCE_OPTIONS = [
-  { value: "system", label: "System", icon: Smartphone },
-  { value: "light", label: "Light", icon: Sun },
-  { value: "dark", label: "Dark", icon: Moon },
+  { value: "system", label: "System", icon: "smartphone" },
+  { value: "light", label: "Light", icon: "sun" },
+  { value: "dark", label: "Dark", icon: "moon" },
 ] as const;
 
 export function SettingsSection(): ReactElement {
@@ -39,7 +34,7 @@ export function SettingsSection(): ReactElement {
       <SectionTitle variant="overline" title="Settings" />
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={SunMoon} />}
+          leading={<IconTile icon="sun-moon" />}
           title="Appearance"
           subtitle={
             APPEARANCE_OPTIONS.find(({ value }) => value === appearance)?.label
@@ -48,7 +43,7 @@ export function SettingsSection(): ReactElement {
           onPress={showAppearanceMenu}
         />
         <ListRow
-          leading={<IconTile icon={ShieldCheck} />}
+          leading={<IconTile icon="shield-check" />}
           title="Privacy"
           subtitle="No patient information"
           hasChevron

@@ -1,8 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import CloudCheck from "lucide-react-native/icons/cloud-check";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import LogIn from "lucide-react-native/icons/log-in";
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ComponentProps, ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -14,12 +9,12 @@ const STATE_TILES: Record<
   SyncSummary["state"],
   ComponentProps<typeof IconTile>
 > = {
-  expired: { icon: LogIn, color: "warning" },
-  attention: { icon: CloudAlert, color: "warning" },
-  offline: { icon: CloudOff, color: "textMuted" },
-  failed: { icon: CloudAlert, color: "textMuted" },
-  syncing: { icon: RefreshCw, color: "info" },
-  synced: { icon: CloudCheck, color: "success" },
+  expired: { icon: "log-in", color: "warning" },
+  attention: { icon: "cloud-alert", color: "warning" },
+  offline: { icon: "cloud-off", color: "textMuted" },
+  failed: { icon: "cloud-alert", color: "textMuted" },
+  syncing: { icon: "refresh-cw", color: "info" },
+  synced: { icon: "cloud-check", color: "success" },
 };
 
 export function SyncSummaryRow({

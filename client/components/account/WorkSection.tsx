@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import FileUp from "lucide-react-native/icons/file-up";
-import Trash from "lucide-react-native/icons/trash";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -18,20 +15,20 @@ export function WorkSection(): ReactElement {
       <SectionTitle variant="overline" title="Work" />
       <ListGroup>
         <ListRow
-          leading={<IconTile icon={Users} />}
+          leading={<IconTile icon="users" />}
           title="Teams"
           subtitle={memberships.map(({ teamName }) => teamName).join(", ")}
           hasChevron
           onPress={() => navigation.navigate("Teams")}
         />
         <ListRow
-          leading={<IconTile icon={FileUp} />}
+          leading={<IconTile icon="file-up" />}
           title="Import and export"
           hasChevron
           onPress={() => navigation.navigate("ImportExport")}
         />
         <ListRow
-          leading={<IconTile icon={Trash} />}
+          leading={<IconTile icon="trash" />}
           title="Recently deleted"
           hasChevron
           onPress={() => navigation.navigate("RecentlyDeleted")}

@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -32,7 +31,7 @@ export function AddItemsButton({
     <>
       <Button
         variant="secondary"
-        icon={Plus}
+        icon="plus"
         label="Add items"
         onPress={() => setItemsAtOpening(items)}
       />

@@ -1,5 +1,3 @@
-import Search from "lucide-react-native/icons/search";
-import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -55,7 +53,7 @@ export function ItemSheet({
           <>
             <Button
               variant="link"
-              icon={Search}
+              icon="search"
               label="Look up label"
               style={styles.lookup}
               onPress={() => setLookupQuery(form.getValues("name"))}
@@ -93,7 +91,7 @@ export function ItemSheet({
         ) : (
           <Button
             variant="danger"
-            icon={Trash}
+            icon="trash"
             label="Remove from card"
             onPress={actions.removeItem}
           />

@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -19,7 +18,7 @@ export function MedicationFields({ form }: CardFormProps): ReactElement {
       )}
       <Button
         variant="secondary"
-        icon={Plus}
+        icon="plus"
         label="Add medication"
         onPress={() => openNewItem("", "medication")}
       />

@@ -1,7 +1,3 @@
-import ArrowDown from "lucide-react-native/icons/arrow-down";
-import ArrowUp from "lucide-react-native/icons/arrow-up";
-import Plus from "lucide-react-native/icons/plus";
-import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useState } from "react";
 import { useFieldArray } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -77,7 +73,7 @@ export function StepFields({ form }: CardFormProps): ReactElement {
       ))}
       <Button
         variant="secondary"
-        icon={Plus}
+        icon="plus"
         label="Add step"
         onPress={() => addStep(fields.length)}
       />
@@ -103,21 +99,21 @@ function StepButtons({
     <View style={styles.buttons}>
       <IconButton
         variant="plain"
-        icon={ArrowUp}
+        icon="arrow-up"
         label={`Move ${name} up`}
         isDisabled={index === 0}
         onPress={() => onMove(index, index - 1)}
       />
       <IconButton
         variant="plain"
-        icon={ArrowDown}
+        icon="arrow-down"
         label={`Move ${name} down`}
         isDisabled={isLast}
         onPress={() => onMove(index, index + 1)}
       />
       <IconButton
         variant="plain"
-        icon={Trash}
+        icon="trash"
         label={`Remove ${name}`}
         onPress={() => onRemove(index)}
       />

@@ -1,4 +1,3 @@
-import UserRoundCheck from "lucide-react-native/icons/user-round-check";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 
@@ -50,7 +49,7 @@ export function SurgeonProfileOffer({
   return (
     <Banner
       tone="info"
-      icon={UserRoundCheck}
+      icon="user-round-check"
       title={`From ${surgeonName?.trim()}’s other cards`}
       message={formatProfile(profile)}
       action={{ label: "Use these details", onPress: applyProfile }}

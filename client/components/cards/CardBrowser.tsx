@@ -1,5 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
-import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 
 import { AddButton } from "@/components/AddButton";
@@ -85,7 +83,7 @@ export function CardBrowser({
         {visibleCards.length === 0 && (
           <EmptyView
             isAnnounced
-            icon={SearchX}
+            icon="search-x"
             title="No matching cards"
             message="Try the start of a procedure or a surgeon’s name, like “lap chole”."
           >
@@ -96,7 +94,7 @@ export function CardBrowser({
             />
             <Button
               variant="link"
-              icon={Plus}
+              icon="plus"
               label="New card"
               onPress={onCreateCard}
             />

@@ -1,4 +1,3 @@
-import BadgeCheck from "lucide-react-native/icons/badge-check";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -32,7 +31,7 @@ export function CardFreshness({
           </AppText>
           <Button
             variant="secondary"
-            icon={BadgeCheck}
+            icon="badge-check"
             label="Mark as checked"
             onPress={onMarkChecked}
           />

@@ -1,10 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import BadgeCheck from "lucide-react-native/icons/badge-check";
-import Copy from "lucide-react-native/icons/copy";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Globe from "lucide-react-native/icons/globe";
-import Play from "lucide-react-native/icons/play";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -35,12 +29,12 @@ export function CardHeaderActions({
     <>
       <Button
         variant="pill"
-        icon={Play}
+        icon="play"
         label="Start now"
         onPress={startCase.runAction}
       />
       <IconButton
-        icon={Ellipsis}
+        icon="ellipsis"
         label="Card actions"
         onPress={() =>
           showMenu({ title: "Card actions", actions: menuActions })
@@ -59,16 +53,16 @@ function useCardMenuActions(card: Card, actions: CardActions): MenuAction[] {
   const runPaidAction = usePaidAction();
 
   const menuActions: (MenuAction | false)[] = [
-    { label: "Duplicate", icon: Copy, onPress: actions.openDuplicate },
+    { label: "Duplicate", icon: "copy", onPress: actions.openDuplicate },
     canEdit && {
       label: "Mark as checked",
-      icon: BadgeCheck,
+      icon: "badge-check",
       onPress: actions.markChecked,
     },
     ...sharingActions,
     (canShare || canUnshare) && {
       label: "Publish as template",
-      icon: Globe,
+      icon: "globe",
       badge: hasPaidPlan ? undefined : "Premium",
       onPress: () =>
         runPaidAction("publish-template", async () =>
@@ -78,7 +72,7 @@ function useCardMenuActions(card: Card, actions: CardActions): MenuAction[] {
     ...getPrintMenuActions(printActions),
     canDelete && {
       label: "Delete",
-      icon: Trash,
+      icon: "trash",
       isDestructive: true,
       onPress: actions.confirmDelete,
     },

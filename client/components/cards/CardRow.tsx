@@ -1,5 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
-import GitCompare from "lucide-react-native/icons/git-compare";
 import type { ReactElement } from "react";
 
 import { Badge } from "@/components/Badge";
@@ -35,10 +33,10 @@ export function CardRow({ card, onPress }: CardRowProps): ReactElement {
       <BadgeRow>
         {hasUnseenUpdate && <Badge label="Updated" color="info" />}
         {card.conflictOfId !== null && (
-          <Badge label="Conflicted copy" color="warning" icon={GitCompare} />
+          <Badge label="Conflicted copy" color="warning" icon="git-compare" />
         )}
         {isRejected && (
-          <Badge label="Not synced" color="danger" icon={CloudAlert} />
+          <Badge label="Not synced" color="danger" icon="cloud-alert" />
         )}
       </BadgeRow>
     </ListRow>

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import GitCompare from "lucide-react-native/icons/git-compare";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -32,7 +31,7 @@ export function ConflictBanner({ card }: { card: Card }): ReactElement | null {
     return (
       <Banner
         tone="info"
-        icon={GitCompare}
+        icon="git-compare"
         title="This card has a conflicted copy"
         message="Two edits clashed. Both versions were kept."
         action={buildCompareAction(copy.id)}
@@ -47,7 +46,7 @@ export function ConflictBanner({ card }: { card: Card }): ReactElement | null {
   return (
     <Banner
       tone="info"
-      icon={GitCompare}
+      icon="git-compare"
       title="Conflicted copy"
       message={
         original

@@ -1,4 +1,3 @@
-import CloudDownload from "lucide-react-native/icons/cloud-download";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -13,7 +12,7 @@ export function FirstSyncBanner(): ReactElement | null {
   return (
     <Banner
       tone="info"
-      icon={CloudDownload}
+      icon="cloud-download"
       title="Getting your cards and cases"
       message={
         receivedCount === 0 ? "Connecting…" : `${receivedCount} received so far`

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -15,7 +14,7 @@ export function MissingCardScreen(): ReactElement {
       <ScreenHeader />
       <ScreenScrollView>
         <EmptyView
-          icon={FileX}
+          icon="file-x"
           title="This card is gone"
           message="It was deleted, or is no longer shared with you."
         >

@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -25,7 +23,7 @@ export function NoCardsView(): ReactElement {
   const retry = useAsyncAction(syncNow);
   const newCardButton = (
     <Button
-      icon={Plus}
+      icon="plus"
       label="New card"
       onPress={() => navigation.navigate("CardEditor")}
     />
@@ -50,7 +48,7 @@ export function NoCardsView(): ReactElement {
   if (isUnreachable) {
     return (
       <EmptyView
-        icon={CloudOff}
+        icon="cloud-off"
         title="Waiting for a connection"
         message="Cards in your account arrive once you’re connected. You can write a new one now."
       >

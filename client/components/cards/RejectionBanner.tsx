@@ -1,4 +1,3 @@
-import CloudAlert from "lucide-react-native/icons/cloud-alert";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -20,7 +19,7 @@ export function RejectionBanner({
   return (
     <Banner
       tone="danger"
-      icon={CloudAlert}
+      icon="cloud-alert"
       title="Not synced"
       message={getRejectionMessage(rejection.invalidPaths, items)}
     />

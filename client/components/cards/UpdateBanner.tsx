@@ -1,5 +1,4 @@
 import { useIsFocused } from "@react-navigation/native";
-import History from "lucide-react-native/icons/history";
 import { type ReactElement, useEffect, useState } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -28,7 +27,7 @@ export function UpdateBanner({ card }: { card: Card }): ReactElement | null {
     <>
       <Banner
         tone="info"
-        icon={History}
+        icon="history"
         title={
           isUpdatedByTeammate(update.after) && update.after.updatedByName
             ? `Updated by ${update.after.updatedByName}`

@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -23,7 +21,7 @@ export function CaseActionButton({
   if (status === "cancelled") {
     return (
       <Button
-        icon={RotateCcw}
+        icon="rotate-ccw"
         label="Un-cancel case"
         onPress={() => changeStatus("uncancel")}
       />
@@ -32,7 +30,7 @@ export function CaseActionButton({
   return (
     <Button
       variant={hasPatientLeft ? "primary" : "secondary"}
-      icon={Check}
+      icon="check"
       label="Complete case"
       isDisabled={!canApplyStatusAction("complete", status)}
       onPress={() => changeStatus("complete")}

@@ -1,8 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import ListChecks from "lucide-react-native/icons/list-checks";
-import MapPin from "lucide-react-native/icons/map-pin";
-import NotebookText from "lucide-react-native/icons/notebook-text";
-import PackageOpen from "lucide-react-native/icons/package-open";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -57,7 +53,7 @@ export function CaseLinks({
         <ListRow
           title="Set the OR"
           subtitle="Start now will use it next time."
-          leading={<IconTile icon={MapPin} />}
+          leading={<IconTile icon="map-pin" />}
           hasChevron
           onPress={() => navigate("CaseEditor", { caseId })}
         />
@@ -66,7 +62,7 @@ export function CaseLinks({
         <ListRow
           title="Review unused items"
           subtitle={describeReview(surgicalCase)}
-          leading={<IconTile icon={PackageOpen} />}
+          leading={<IconTile icon="package-open" />}
           hasChevron
           onPress={openReview}
         />
@@ -75,7 +71,7 @@ export function CaseLinks({
         <ListRow
           title="Pick list"
           subtitle={describePickProgress(getPickProgress(lines))}
-          leading={<IconTile icon={ListChecks} />}
+          leading={<IconTile icon="list-checks" />}
           hasChevron
           onPress={() => navigate("PickList", { caseId })}
         />
@@ -84,7 +80,7 @@ export function CaseLinks({
         <ListRow
           title="Case log"
           subtitle="This case is in your log."
-          leading={<IconTile icon={NotebookText} />}
+          leading={<IconTile icon="notebook-text" />}
           hasChevron
           onPress={openCaseLog}
         />

@@ -1,9 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Ban from "lucide-react-native/icons/ban";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Pencil from "lucide-react-native/icons/pencil";
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
@@ -19,8 +14,8 @@ import {
 } from "@/stores/overlayStore";
 
 const STATUS_ACTIONS = [
-  { action: "reopen", label: "Reopen case", icon: RotateCcw },
-  { action: "cancel", label: "Cancel case", icon: Ban },
+  { action: "reopen", label: "Reopen case", icon: "rotate-ccw" },
+  { action: "cancel", label: "Cancel case", icon: "ban" },
 ] as const;
 
 interface CaseMenuButtonProps {
@@ -52,7 +47,7 @@ export function CaseMenuButton({
   const actions: MenuAction[] = [
     {
       label: "Edit case",
-      icon: Pencil,
+      icon: "pencil",
       onPress: () => navigation.navigate("CaseEditor", { caseId }),
     },
     ...STATUS_ACTIONS.filter(({ action }) =>
@@ -63,14 +58,14 @@ export function CaseMenuButton({
     })),
     {
       label: "Delete case",
-      icon: Trash,
+      icon: "trash",
       isDestructive: true,
       onPress: confirmAndDelete,
     },
   ];
   return (
     <IconButton
-      icon={Ellipsis}
+      icon="ellipsis"
       label="Case actions"
       onPress={() => showMenu({ title: "Case actions", actions })}
     />

@@ -1,4 +1,3 @@
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -112,7 +111,7 @@ function TimelineRow({
     >
       <BadgeRow>
         {isFlagged && (
-          <Badge icon={TriangleAlert} label="Check time" color="warning" />
+          <Badge icon="triangle-alert" label="Check time" color="warning" />
         )}
       </BadgeRow>
     </ListRow>

@@ -1,11 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
-import Check from "lucide-react-native/icons/check";
-import Flag from "lucide-react-native/icons/flag";
-import Hand from "lucide-react-native/icons/hand";
-import LogIn from "lucide-react-native/icons/log-in";
-import LogOut from "lucide-react-native/icons/log-out";
-import Slice from "lucide-react-native/icons/slice";
-import Spline from "lucide-react-native/icons/spline";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -24,15 +16,15 @@ import {
   findLatestMilestone,
   getNextMilestoneType,
 } from "@/lib/cases/timeline";
-import { createThemedStyles, sizes, spacing } from "@/theme";
+import { createThemedStyles, type IconName, sizes, spacing } from "@/theme";
 
-const MILESTONE_ICONS: Record<MilestoneType, LucideIcon> = {
-  in_room: LogIn,
-  time_out: Hand,
-  incision: Slice,
-  closure: Spline,
-  out_room: LogOut,
-  custom: Flag,
+const MILESTONE_ICONS: Record<MilestoneType, IconName> = {
+  in_room: "log-in",
+  time_out: "hand",
+  incision: "slice",
+  closure: "spline",
+  out_room: "log-out",
+  custom: "flag",
 };
 
 interface MilestoneGridProps {
@@ -101,13 +93,9 @@ function MilestoneButton({
     >
       <View style={styles.topRow}>
         {time ? (
-          <Icon icon={Check} color="success" size={sizes.iconLarge} />
+          <Icon name="check" color="success" size="lg" />
         ) : (
-          <Icon
-            icon={MILESTONE_ICONS[type]}
-            color={color}
-            size={sizes.iconLarge}
-          />
+          <Icon name={MILESTONE_ICONS[type]} color={color} size="lg" />
         )}
         {isNext && (
           <AppText variant="detailStrong" color={color}>

@@ -1,4 +1,3 @@
-import Trash from "lucide-react-native/icons/trash";
 import { type ReactElement, useRef, useState } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -187,7 +186,7 @@ function DeleteButton({
   return (
     <Button
       variant="danger"
-      icon={Trash}
+      icon="trash"
       label="Delete"
       accessibilityLabel="Delete entry"
       onPress={runAction}

@@ -1,4 +1,3 @@
-import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 
 import { EmptyView } from "@/components/EmptyView";
@@ -78,7 +77,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
         ListEmptyComponent={
           <EmptyView
             isAnnounced
-            icon={SearchX}
+            icon="search-x"
             title="No matching cards"
             message="Try another procedure or surgeon."
           />

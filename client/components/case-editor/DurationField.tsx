@@ -1,4 +1,3 @@
-import Timer from "lucide-react-native/icons/timer";
 import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -51,7 +50,7 @@ export function DurationField({
       {median && (
         <Button
           variant="link"
-          icon={Timer}
+          icon="timer"
           label={`Your median: ${formatDuration(median.durationMin)} (${formatCount(median.caseCount, "case")})`}
           onPress={() => onChange(String(median.durationMin))}
           style={styles.median}

@@ -1,5 +1,3 @@
-import Link from "lucide-react-native/icons/link";
-import X from "lucide-react-native/icons/x";
 import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -61,7 +59,7 @@ export function LinkedCardField({
               />
             </View>
             <IconButton
-              icon={X}
+              icon="x"
               variant="plain"
               label="Unlink card"
               onPress={() =>
@@ -73,7 +71,7 @@ export function LinkedCardField({
           <ListRow
             title="Link a card"
             subtitle="Fills in the case and adds a pick list"
-            leading={<IconTile icon={Link} />}
+            leading={<IconTile icon="link" />}
             hasChevron
             onPress={() => setIsPickerOpen(true)}
           />

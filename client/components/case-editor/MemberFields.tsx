@@ -1,6 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
-import UserPlus from "lucide-react-native/icons/user-plus";
-import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useFieldArray, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -57,7 +54,7 @@ export function MemberFields({
           />
           <Button
             variant="secondary"
-            icon={UserPlus}
+            icon="user-plus"
             label="Add team member"
             onPress={() => append({ name: "", role: "" })}
           />
@@ -100,7 +97,7 @@ function MemberRow({ control, index, onRemove }: MemberRowProps): ReactElement {
       </View>
       <View style={styles.remove}>
         <IconButton
-          icon={X}
+          icon="x"
           variant="plain"
           label={`Remove ${position}`}
           onPress={onRemove}
@@ -131,7 +128,7 @@ function MemberSuggestions({
       {suggestions.map(({ name, role }) => (
         <Chip
           key={name}
-          icon={Plus}
+          icon="plus"
           label={joinDetails(name, role)}
           accessibilityLabel={`Add ${joinDetails(name, role)}`}
           onPress={() => onSelect({ name, role }, targetIndex)}

@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactElement } from "react";
 
 import { Chip } from "@/components/Chip";
@@ -139,7 +137,7 @@ function FieldFilterChip({
     <Chip
       label={value ?? name}
       accessibilityLabel={`${name}: ${value ?? any}`}
-      icon={value === null ? ChevronDown : Check}
+      icon={value === null ? "chevron-down" : "check"}
       isHighlighted={value !== null}
       onPress={showOptions}
     />

@@ -1,5 +1,4 @@
 import { minutesInHour } from "date-fns/constants";
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 
 import { AfterFirstFrame } from "@/components/AfterFirstFrame";
@@ -36,7 +35,7 @@ export function LogOverview({
       <LogFilterBar log={log} onChange={onChangeSelection} />
       {log.entries.length === 0 ? (
         <EmptyView
-          icon={SearchX}
+          icon="search-x"
           title="No matching cases"
           message="No completed case fits these dates and filters."
         >

@@ -1,5 +1,3 @@
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -66,7 +64,7 @@ export function MonthChart({
         <View style={styles.pager}>
           {maxOffset > 0 && (
             <IconButton
-              icon={ChevronLeft}
+              icon="chevron-left"
               label="Earlier months"
               variant="plain"
               isDisabled={offset === maxOffset}
@@ -78,7 +76,7 @@ export function MonthChart({
           </AppText>
           {maxOffset > 0 && (
             <IconButton
-              icon={ChevronRight}
+              icon="chevron-right"
               label="Later months"
               variant="plain"
               isDisabled={offset === 0}

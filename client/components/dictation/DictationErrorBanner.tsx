@@ -1,4 +1,3 @@
-import MicOff from "lucide-react-native/icons/mic-off";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -72,7 +71,7 @@ export function DictationErrorBanner({
   return (
     <Banner
       tone={reason === "no-speech" ? "info" : "warning"}
-      icon={MicOff}
+      icon="mic-off"
       action={actions[reason]}
       onDismiss={onDismiss}
       {...text}

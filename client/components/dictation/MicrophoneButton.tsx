@@ -1,6 +1,3 @@
-import Mic from "lucide-react-native/icons/mic";
-import MicOff from "lucide-react-native/icons/mic-off";
-import Square from "lucide-react-native/icons/square";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
@@ -19,7 +16,8 @@ export function MicrophoneButton({
 }: MicrophoneButtonProps): ReactElement {
   const { haptics } = useServices();
   const isActive = dictation.status !== "idle";
-  const idleIcon = dictation.errorReason === "permission-denied" ? MicOff : Mic;
+  const idleIcon =
+    dictation.errorReason === "permission-denied" ? "mic-off" : "mic";
 
   function toggleDictation(): void {
     haptics.playSelection();
@@ -29,7 +27,7 @@ export function MicrophoneButton({
 
   return (
     <IconButton
-      icon={isActive ? Square : idleIcon}
+      icon={isActive ? "square" : idleIcon}
       label={isActive ? "Stop dictating" : `Dictate ${fieldLabel}`}
       variant={isActive ? "inset" : "plain"}
       onPress={toggleDictation}

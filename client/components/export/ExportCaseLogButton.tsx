@@ -1,5 +1,3 @@
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
-import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
@@ -30,7 +28,7 @@ export function ExportCaseLogButton(caseLog: PrintableCaseLog): ReactElement {
         ...getPrintMenuActions(printActions),
         {
           label: "Export as CSV",
-          icon: FileSpreadsheet,
+          icon: "file-spreadsheet",
           onPress: () => csvExport.runAction(),
         },
       ],
@@ -39,7 +37,7 @@ export function ExportCaseLogButton(caseLog: PrintableCaseLog): ReactElement {
 
   return (
     <IconButton
-      icon={Share}
+      icon="share"
       label="Print or export"
       isDisabled={
         entries.length === 0 || printActions.isRunning || csvExport.isRunning

@@ -1,5 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
-import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
 
 import { Icon } from "@/components/Icon";
@@ -7,9 +5,10 @@ import { IconTile } from "@/components/IconTile";
 import { ListRow } from "@/components/ListRow";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { formatCount } from "@/lib/formatCount";
+import type { IconName } from "@/theme";
 
 interface ExportRowProps {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   /** Null while the records load. */
   count: number | null;
@@ -42,7 +41,7 @@ export function ExportRow({
       leading={<IconTile icon={icon} />}
       title={title}
       subtitle={isRunning ? "Preparing the file…" : formatCount(count, noun)}
-      trailing={<Icon icon={Share} color="textMuted" />}
+      trailing={<Icon name="share" color="textMuted" />}
       onPress={runAction}
     />
   );

@@ -1,4 +1,3 @@
-import Printer from "lucide-react-native/icons/printer";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/IconButton";
@@ -18,7 +17,7 @@ export function PrintPickListButton(pickList: PrintablePickList): ReactElement {
   );
   return (
     <IconButton
-      icon={Printer}
+      icon="printer"
       label="Print or share"
       isDisabled={pickList.lines.length === 0 || printActions.isRunning}
       onPress={() =>

@@ -1,6 +1,3 @@
-import FileText from "lucide-react-native/icons/file-text";
-import Printer from "lucide-react-native/icons/printer";
-
 import type { PrintActions } from "@/hooks/usePrintActions";
 import type { MenuAction } from "@/stores/overlayStore";
 
@@ -9,7 +6,7 @@ export function getPrintMenuActions({
   sharePdf,
 }: PrintActions): MenuAction[] {
   return [
-    { label: "Print", icon: Printer, onPress: printDocument },
-    { label: "Share as PDF", icon: FileText, onPress: sharePdf },
+    { label: "Print", icon: "printer", onPress: printDocument },
+    { label: "Share as PDF", icon: "file-text", onPress: sharePdf },
   ];
 }

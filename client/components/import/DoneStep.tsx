@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -20,7 +19,7 @@ export function DoneStep({
   return (
     <ScreenScrollView>
       <EmptyView
-        icon={Check}
+        icon="check"
         title={`${formatCount(cardCount, "card")} imported`}
         message="Imported cards are private to you. Look each one over before its first case."
       >

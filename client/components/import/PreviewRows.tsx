@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CircleX from "lucide-react-native/icons/circle-x";
-import Eye from "lucide-react-native/icons/eye";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -21,8 +18,8 @@ import { joinDetails } from "@/lib/joinDetails";
 import { spacing } from "@/theme";
 
 const SEVERITY_BADGES = {
-  error: { label: "Left out", color: "danger", icon: CircleX },
-  warning: { label: "Check", color: "warning", icon: TriangleAlert },
+  error: { label: "Left out", color: "danger", icon: "circle-x" },
+  warning: { label: "Check", color: "warning", icon: "triangle-alert" },
 } as const;
 
 interface PreviewCardRowProps {
@@ -56,7 +53,7 @@ export function PreviewCardRow({
         </CheckRow>
       </View>
       <IconButton
-        icon={Eye}
+        icon="eye"
         variant="plain"
         label={`View ${content.procedure}`}
         onPress={() => navigation.navigate("ImportCardPreview", { content })}

@@ -1,5 +1,3 @@
-import ClipboardPaste from "lucide-react-native/icons/clipboard-paste";
-import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -69,14 +67,14 @@ function SourceChoices({
   return (
     <ListGroup>
       <ListRow
-        leading={<IconTile icon={FileSpreadsheet} />}
+        leading={<IconTile icon="file-spreadsheet" />}
         title="Choose a file"
         subtitle="Excel (.xlsx), CSV or TSV"
         hasChevron
         onPress={fileSelection.runAction}
       />
       <ListRow
-        leading={<IconTile icon={ClipboardPaste} />}
+        leading={<IconTile icon="clipboard-paste" />}
         title="Paste rows"
         subtitle="Copied from a spreadsheet or a list"
         hasChevron

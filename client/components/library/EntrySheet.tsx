@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import EyeOff from "lucide-react-native/icons/eye-off";
 import { type ReactElement, useEffect } from "react";
 import { useForm, useFormState, useWatch } from "react-hook-form";
 
@@ -101,7 +100,7 @@ export function EntrySheet({
       {!entry.isRequired && (
         <Button
           variant="secondary"
-          icon={EyeOff}
+          icon="eye-off"
           label="Leave out"
           onPress={excludeEntry}
         />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import LibraryBig from "lucide-react-native/icons/library-big";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -9,7 +8,7 @@ export function NoTemplatesView({ title }: { title: string }): ReactElement {
   const navigation = useNavigation();
   return (
     <EmptyView
-      icon={LibraryBig}
+      icon="library-big"
       title={title}
       message="To share a setup with everyone, open a card and choose “Publish as template”."
     >

@@ -1,4 +1,3 @@
-import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -7,7 +6,6 @@ import { Icon } from "@/components/Icon";
 import { ListRow } from "@/components/ListRow";
 import { getEntryError } from "@/lib/templates/entryForm";
 import type { PublicEntry } from "@/lib/templates/templateDraft";
-import { sizes } from "@/theme";
 
 import { MarkedText } from "./MarkedText";
 
@@ -29,7 +27,7 @@ export function PublicEntryRow({
           {entry.detail !== undefined && (
             <AppText style={styles.detail}>{entry.detail}</AppText>
           )}
-          <Icon icon={Pencil} color="textMuted" size={sizes.iconSmall} />
+          <Icon name="pencil" color="textMuted" size="sm" />
         </>
       }
       onPress={onPress}

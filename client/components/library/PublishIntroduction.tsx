@@ -1,4 +1,3 @@
-import Globe from "lucide-react-native/icons/globe";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,7 +39,7 @@ export function PublishIntroduction({
     <View style={styles.container}>
       <Banner
         tone="info"
-        icon={Globe}
+        icon="globe"
         title="Everything below becomes public"
         message="Tap a line to edit it or leave it out. The Surgeon and Facility fields stay private."
       />

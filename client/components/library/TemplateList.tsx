@@ -1,6 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
 import type { FlashListRef } from "@shopify/flash-list";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -104,7 +103,7 @@ function ListHeader({
       {result.isRefetchError && (
         <Banner
           tone="info"
-          icon={CloudOff}
+          icon="cloud-off"
           title="This list may be out of date"
           message={getErrorMessage(result.error)}
         />

@@ -1,6 +1,3 @@
-import Download from "lucide-react-native/icons/download";
-import Flag from "lucide-react-native/icons/flag";
-import Layers from "lucide-react-native/icons/layers";
 import { type ReactElement, useState } from "react";
 
 import type { Template } from "@/api/templates";
@@ -37,7 +34,7 @@ export function TemplatePreview({ template }: TemplateProps): ReactElement {
         trailing={
           !isMine && (
             <IconButton
-              icon={Flag}
+              icon="flag"
               label="Report template"
               onPress={() => setIsReporting(true)}
             />
@@ -58,7 +55,7 @@ export function TemplatePreview({ template }: TemplateProps): ReactElement {
         badges={
           <>
             <Badge
-              icon={Download}
+              icon="download"
               label={formatCount(template.downloads, "download")}
             />
             {isMine && <Badge label="Yours" color="info" />}
@@ -92,11 +89,11 @@ function DownloadButton({ template }: TemplateProps): ReactElement {
   const download = useDownloadTemplate(template.id);
   if (download.isComplete)
     return (
-      <Button icon={Layers} label="Open my copy" onPress={download.openCard} />
+      <Button icon="layers" label="Open my copy" onPress={download.openCard} />
     );
   return (
     <Button
-      icon={Download}
+      icon="download"
       label={hasPaidPlan ? "Download to my cards" : "Download with Premium"}
       isLoading={download.isRunning}
       onPress={download.startDownload}

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Download from "lucide-react-native/icons/download";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -13,7 +12,7 @@ import { ListRow } from "@/components/ListRow";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { formatCount } from "@/lib/formatCount";
 import { joinDetails } from "@/lib/joinDetails";
-import { sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 export function TemplateRow({
   template,
@@ -40,7 +39,7 @@ export function TemplateRow({
           }
         >
           <View style={styles.downloads}>
-            <Icon icon={Download} color="textMuted" size={sizes.iconSmall} />
+            <Icon name="download" color="textMuted" size="sm" />
             <AppText variant="detail" color="textMuted">
               {formatCount(downloads, "download")}
             </AppText>

@@ -1,6 +1,3 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
-import Pill from "lucide-react-native/icons/pill";
-import SearchX from "lucide-react-native/icons/search-x";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/Button";
@@ -40,7 +37,7 @@ export function LabelResults({
   if (query === "" || typedName === "") {
     return (
       <EmptyView
-        icon={Pill}
+        icon="pill"
         title="Find a medication"
         message="The lookup fills in the name. You enter the dose."
       />
@@ -50,7 +47,7 @@ export function LabelResults({
     return (
       <EmptyView
         isAnnounced
-        icon={CloudOff}
+        icon="cloud-off"
         title={isOnline ? "Couldn’t look that up" : "You’re offline"}
         message="You can still use the name as you typed it."
       >
@@ -68,7 +65,7 @@ export function LabelResults({
     return (
       <EmptyView
         isAnnounced
-        icon={SearchX}
+        icon="search-x"
         title="No matching label"
         message="Try the generic name, or use the name as you typed it."
       >

@@ -1,4 +1,3 @@
-import Check from "lucide-react-native/icons/check";
 import type { ReactElement } from "react";
 
 import { Badge } from "@/components/Badge";
@@ -41,13 +40,13 @@ function MenuRow({ action }: { action: MenuAction }): ReactElement {
       title={action.label}
       titleColor={color}
       subtitle={action.description}
-      leading={action.icon && <Icon icon={action.icon} color={color} />}
+      leading={action.icon && <Icon name={action.icon} color={color} />}
       trailing={
         <>
           {action.badge !== undefined && (
             <Badge label={action.badge} color="accentText" />
           )}
-          {action.isSelected && <Icon icon={Check} color="accentText" />}
+          {action.isSelected && <Icon name="check" color="accentText" />}
         </>
       }
       onPress={handlePress}

@@ -1,4 +1,3 @@
-import Lightbulb from "lucide-react-native/icons/lightbulb";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -36,7 +35,7 @@ export function HoldSuggestions({
           <Banner
             key={item.id}
             tone="info"
-            icon={Lightbulb}
+            icon="lightbulb"
             onDismiss={() => dismissSuggestion(item.id)}
             title={item.name}
             message={`Opened but not used in ${unusedCount} of your last ${reviewedCount} reviewed cases.`}

@@ -1,4 +1,3 @@
-import ListChecks from "lucide-react-native/icons/list-checks";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/EmptyView";
@@ -21,7 +20,7 @@ export function NoItemsScreen({
     <Screen>
       <ScreenHeader title={screenTitle} />
       <ScreenScrollView>
-        <EmptyView icon={ListChecks} title="No items" message={message}>
+        <EmptyView icon="list-checks" title="No items" message={message}>
           <GoBackButton />
         </EmptyView>
       </ScreenScrollView>

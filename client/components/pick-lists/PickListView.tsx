@@ -1,4 +1,3 @@
-import PackageCheck from "lucide-react-native/icons/package-check";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -101,7 +100,7 @@ export function PickListView<Line extends PickLine>({
       />
       {visibleLines.length === 0 && (
         <EmptyView
-          icon={PackageCheck}
+          icon="package-check"
           title={
             filter === "missing" ? "Nothing is missing" : "Nothing left to pick"
           }

@@ -1,5 +1,3 @@
-import PackageX from "lucide-react-native/icons/package-x";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
@@ -70,7 +68,7 @@ export function PickRow({
       </Touchable>
       <IconButton
         variant="plain"
-        icon={isMissing ? Undo2 : PackageX}
+        icon={isMissing ? "undo-2" : "package-x"}
         label={`Mark ${item.name} ${isMissing ? "not missing" : "missing"}`}
         onPress={() => onChangeStatus(isMissing ? null : "missing")}
       />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -63,7 +62,7 @@ export function DayAgenda({ cases, dayKey }: DayAgendaProps): ReactElement {
       ))}
       {dayCases.length === 0 && (
         <EmptyView
-          icon={CalendarDays}
+          icon="calendar-days"
           title="No cases scheduled"
           message="Tap + to add one."
         />

@@ -1,4 +1,3 @@
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -17,7 +16,7 @@ export function FirstSyncNotice(): ReactElement {
   return (
     <Banner
       tone="info"
-      icon={CloudOff}
+      icon="cloud-off"
       title="Waiting for a connection"
       message="Cases in your account arrive once you’re connected."
       action={{ label: "Try again", onPress: retry.runAction }}

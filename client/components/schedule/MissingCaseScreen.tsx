@@ -1,4 +1,3 @@
-import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/EmptyView";
@@ -20,7 +19,7 @@ export function MissingCaseScreen(): ReactElement {
           <SkeletonList label="Loading case" />
         ) : (
           <EmptyView
-            icon={CalendarX}
+            icon="calendar-x"
             title="Case deleted"
             message="This case is no longer in your schedule or log."
           >

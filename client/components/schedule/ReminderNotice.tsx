@@ -1,4 +1,3 @@
-import BellOff from "lucide-react-native/icons/bell-off";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -37,7 +36,7 @@ export function ReminderNotice(): ReactElement | null {
   return (
     <Banner
       tone="warning"
-      icon={BellOff}
+      icon="bell-off"
       {...text}
       action={{ label: actionLabel, onPress: () => runAndReportError(action) }}
     />

@@ -1,7 +1,3 @@
-import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { Activity, type ReactElement, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
@@ -70,13 +66,13 @@ export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
             onPress={() => onSelectDay(todayKey)}
           />
           <IconButton
-            icon={ChevronLeft}
+            icon="chevron-left"
             label={`Previous ${unit}`}
             variant="plain"
             onPress={() => changePeriod(-1)}
           />
           <IconButton
-            icon={ChevronRight}
+            icon="chevron-right"
             label={`Next ${unit}`}
             variant="plain"
             onPress={() => changePeriod(1)}
@@ -119,9 +115,9 @@ function UnitToggle({ dayKey, unit, onChange }: UnitToggleProps): ReactElement {
         {isNarrow ? formatShortMonthYear(day) : formatMonth(day)}
       </AppText>
       <Icon
-        icon={unit === "month" ? ChevronUp : ChevronDown}
+        name={unit === "month" ? "chevron-up" : "chevron-down"}
         color="textMuted"
-        size={sizes.iconSmall}
+        size="sm"
       />
     </Touchable>
   );

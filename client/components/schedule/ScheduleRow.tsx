@@ -1,6 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Moon from "lucide-react-native/icons/moon";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -64,14 +62,14 @@ export function ScheduleRow({
             {joinDetails(formatOperatingRoom(orName), surgeonName)}
           </AppText>
           {toDayKey(start) !== dayKey && (
-            <Badge icon={Moon} label={`From ${formatShortDate(start)}`} />
+            <Badge icon="moon" label={`From ${formatShortDate(start)}`} />
           )}
           {toDayKey(end - 1) !== dayKey && (
-            <Badge icon={Moon} label={`Until ${formatShortDate(end)}`} />
+            <Badge icon="moon" label={`Until ${formatShortDate(end)}`} />
           )}
           {status !== "scheduled" && <CaseStatusBadge status={status} />}
           {status === "scheduled" && hasOverlap && (
-            <Badge icon={TriangleAlert} label="Overlap" color="warning" />
+            <Badge icon="triangle-alert" label="Overlap" color="warning" />
           )}
         </View>
       </View>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { isSameDay } from "date-fns/isSameDay";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -114,7 +113,7 @@ function UpNextPanel({
             </AppText>
           )}
         </View>
-        <Icon icon={ChevronRight} color="textMuted" />
+        <Icon name="chevron-right" color="textMuted" />
       </View>
       {hasPickList && (
         <View aria-hidden>

@@ -1,4 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
@@ -85,7 +84,7 @@ export function ChoicePromptView({
       {customAddition && (
         <Button
           variant="secondary"
-          icon={Plus}
+          icon="plus"
           label="Add as a custom item"
           onPress={() => onCommand({ type: "add", addition: customAddition })}
         />

@@ -1,5 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -21,8 +19,8 @@ const EXAMPLE_PHRASES = [
 ];
 
 const BADGES = {
-  added: { label: "Added", color: "success", icon: Check },
-  removed: { label: "Removed", color: "warning", icon: Undo2 },
+  added: { label: "Added", color: "success", icon: "check" },
+  removed: { label: "Removed", color: "warning", icon: "undo-2" },
 } as const;
 
 interface HandsFreeOutcomeViewProps {

@@ -1,6 +1,3 @@
-import List from "lucide-react-native/icons/list";
-import Mic from "lucide-react-native/icons/mic";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -47,7 +44,7 @@ export function HandsFreeView({
         {dictation.status === "idle" ? (
           <DictationFeedback dictation={dictation}>
             <Button
-              icon={Mic}
+              icon="mic"
               label="Resume listening"
               onPress={dictation.startListening}
             />
@@ -95,7 +92,7 @@ export function HandsFreeView({
         secondary={
           <Button
             variant="secondary"
-            icon={Undo2}
+            icon="undo-2"
             label="Undo"
             isDisabled={history.length === 0}
             onPress={() => runCommand({ type: "undo" })}
@@ -104,7 +101,7 @@ export function HandsFreeView({
       >
         <Button
           variant="secondary"
-          icon={List}
+          icon="list"
           label="Back to list"
           onPress={onBrowse}
         />

@@ -1,5 +1,3 @@
-import AudioLines from "lucide-react-native/icons/audio-lines";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -112,7 +110,7 @@ export function LibraryBrowser({
         <View style={styles.buttons}>
           <Button
             variant="secondary"
-            icon={Plus}
+            icon="plus"
             label="Custom item"
             style={styles.button}
             onPress={() =>
@@ -120,7 +118,7 @@ export function LibraryBrowser({
             }
           />
           <Button
-            icon={AudioLines}
+            icon="audio-lines"
             label="Hands-free"
             style={styles.button}
             onPress={onStartHandsFree}

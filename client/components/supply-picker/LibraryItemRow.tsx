@@ -1,5 +1,3 @@
-import Minus from "lucide-react-native/icons/minus";
-import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
 import { Pressable, StyleSheet, View } from "react-native";
 
@@ -72,7 +70,7 @@ export function LibraryItemRow({
             {quantity > 0 && (
               <>
                 <IconButton
-                  icon={Minus}
+                  icon="minus"
                   label={`Remove one ${item.name}`}
                   onPress={removeOne}
                 />
@@ -93,7 +91,7 @@ export function LibraryItemRow({
               </>
             )}
             <IconButton
-              icon={Plus}
+              icon="plus"
               label={`Add ${item.name}`}
               variant={quantity > 0 ? "accent" : "outlined"}
               onPress={addOne}

@@ -1,6 +1,4 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import Clock from "lucide-react-native/icons/clock";
-import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -90,14 +88,14 @@ export function LibraryList({
       ListEmptyComponent={
         query === "" ? (
           <EmptyView
-            icon={Clock}
+            icon="clock"
             title="No recent items"
             message="Items you add show up here for the next card."
           />
         ) : (
           <EmptyView
             isAnnounced
-            icon={SearchX}
+            icon="search-x"
             title="Not in the library"
             message="Check the size and spelling, or add it as a custom item."
           />

@@ -1,4 +1,3 @@
-import ChevronsUpDown from "lucide-react-native/icons/chevrons-up-down";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
@@ -29,7 +28,7 @@ export function SectionJumpHeader({
       <AppText variant="detailStrong" color="accentText">
         Jump
       </AppText>
-      <Icon icon={ChevronsUpDown} color="accentText" size={sizes.iconSmall} />
+      <Icon name="chevrons-up-down" color="accentText" size="sm" />
     </Touchable>
   );
 }

@@ -1,5 +1,3 @@
-import Copy from "lucide-react-native/icons/copy";
-import Share2 from "lucide-react-native/icons/share-2";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -36,14 +34,14 @@ export function InviteCodePanel({ team }: { team: Team }): ReactElement {
       <View style={styles.buttons}>
         <Button
           variant="secondary"
-          icon={Copy}
+          icon="copy"
           label="Copy"
           accessibilityLabel="Copy invite code"
           style={styles.button}
           onPress={copy.runAction}
         />
         <Button
-          icon={Share2}
+          icon="share-2"
           label="Share"
           accessibilityLabel="Share invite code"
           style={styles.button}

@@ -1,4 +1,3 @@
-import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -23,7 +22,7 @@ export function ReadOnlyBanner({
   return (
     <Banner
       tone="info"
-      icon={Lock}
+      icon="lock"
       title="Read-only"
       message={REASON_MESSAGES[reason]}
       action={{ label: "Duplicate to edit", onPress: onDuplicate }}

@@ -1,4 +1,3 @@
-import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -40,7 +39,7 @@ export function TeamDetail({
       <ScreenHeader
         trailing={
           <IconButton
-            icon={Ellipsis}
+            icon="ellipsis"
             label="Team actions"
             onPress={() => showMenu({ title: "Team actions", actions })}
           />

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -30,7 +29,7 @@ export function TeamNotices({
       {refreshError && (
         <Banner
           tone="info"
-          icon={CloudOff}
+          icon="cloud-off"
           title="This may be out of date"
           message={getErrorMessage(refreshError)}
         />

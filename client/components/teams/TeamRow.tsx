@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { IconTile } from "@/components/IconTile";
@@ -16,7 +15,7 @@ export function TeamRow({ team }: { team: Team }): ReactElement {
   const role = team.members.find((member) => member.userId === userId)?.role;
   return (
     <ListRow
-      leading={<IconTile icon={Users} />}
+      leading={<IconTile icon="users" />}
       title={team.name}
       subtitle={joinDetails(
         role && TEAM_ROLE_LABELS[role],

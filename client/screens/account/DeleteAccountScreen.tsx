@@ -1,8 +1,3 @@
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Layers from "lucide-react-native/icons/layers";
-import Library from "lucide-react-native/icons/library";
-import UserX from "lucide-react-native/icons/user-x";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -60,29 +55,29 @@ export function DeleteAccountScreen({
         <SectionTitle variant="overline" title="What is deleted" />
         <ListGroup>
           <ListRow
-            leading={<IconTile icon={Layers} color="danger" />}
+            leading={<IconTile icon="layers" color="danger" />}
             title={cardsLabel}
             subtitle="Including those you shared with a team."
           />
           <ListRow
-            leading={<IconTile icon={CalendarDays} color="danger" />}
+            leading={<IconTile icon="calendar-days" color="danger" />}
             title={casesLabel}
             subtitle="Your schedule and your whole case log."
           />
           {ownedTeamNames.length > 0 && (
             <ListRow
-              leading={<IconTile icon={Users} color="danger" />}
+              leading={<IconTile icon="users" color="danger" />}
               title={ownedTeamNames.join(", ")}
               subtitle="Teams you own end. Members keep their own cards."
             />
           )}
           <ListRow
-            leading={<IconTile icon={Library} color="danger" />}
+            leading={<IconTile icon="library" color="danger" />}
             title="Your templates"
             subtitle="Copies that others downloaded stay theirs."
           />
           <ListRow
-            leading={<IconTile icon={UserX} color="danger" />}
+            leading={<IconTile icon="user-x" color="danger" />}
             title="Your profile and plan"
             subtitle="You’re signed out everywhere, and this phone is cleared."
           />

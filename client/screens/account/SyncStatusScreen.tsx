@@ -1,4 +1,3 @@
-import RefreshCw from "lucide-react-native/icons/refresh-cw";
 import type { ReactElement } from "react";
 
 import { RejectionRow } from "@/components/account/RejectionRow";
@@ -91,7 +90,7 @@ export function SyncStatusScreen({
           />
         ) : (
           <Button
-            icon={RefreshCw}
+            icon="refresh-cw"
             label="Sync now"
             isLoading={sync.isRunning}
             onPress={sync.runAction}

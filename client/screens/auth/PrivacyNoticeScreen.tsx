@@ -1,7 +1,3 @@
-import EyeOff from "lucide-react-native/icons/eye-off";
-import Mic from "lucide-react-native/icons/mic";
-import Share2 from "lucide-react-native/icons/share-2";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -31,24 +27,24 @@ export function PrivacyNoticeScreen(): ReactElement {
       <ScreenScrollView tabIndex={0} contentContainerStyle={styles.content}>
         <View>
           <EmptyView
-            icon={ShieldCheck}
+            icon="shield-check"
             title="No patient information"
             message="Scrubset is for setups and times. Never type or dictate a patient’s name, birth date or record number."
           />
         </View>
         <ListGroup>
           <ListRow
-            leading={<IconTile icon={EyeOff} />}
+            leading={<IconTile icon="eye-off" />}
             title="Your text is not scanned"
             subtitle="It is kept on this phone and in your own account."
           />
           <ListRow
-            leading={<IconTile icon={Share2} />}
+            leading={<IconTile icon="share-2" />}
             title="You decide what leaves"
             subtitle="Others see it only when you share, publish, print or export."
           />
           <ListRow
-            leading={<IconTile icon={Mic} />}
+            leading={<IconTile icon="mic" />}
             title="Dictation stays on the phone"
             subtitle="Your voice is never sent anywhere."
           />

@@ -1,5 +1,4 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
@@ -17,7 +16,7 @@ import { emailFormSchema } from "@/lib/auth/signInSchemas";
 import type { RootScreenProps } from "@/navigation/types";
 import { getErrorMessage } from "@/stores/errorMessages";
 import { requestSignInCode, useSessionStore } from "@/stores/sessionStore";
-import { sizes, spacing } from "@/theme";
+import { spacing } from "@/theme";
 
 const WELCOME_TEXT = {
   title: "Every surgeon’s setup, in your pocket.",
@@ -88,7 +87,7 @@ export function SignInScreen({
           </AppText>
         </View>
         <View style={styles.footer}>
-          <Icon icon={ShieldCheck} color="textMuted" size={sizes.iconSmall} />
+          <Icon name="shield-check" color="textMuted" size="sm" />
           <AppText variant="detail" color="textMuted" style={styles.footerText}>
             Scrubset never asks for patient information.
           </AppText>

@@ -1,9 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Hospital from "lucide-react-native/icons/hospital";
-import Pencil from "lucide-react-native/icons/pencil";
-import Replace from "lucide-react-native/icons/replace";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { Badge } from "@/components/Badge";
@@ -59,7 +54,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
       actions: [
         {
           label: "Replace this item on other cards",
-          icon: Replace,
+          icon: "replace",
           onPress: () => navigation.navigate("ReplaceItem", { item }),
         },
       ],
@@ -76,9 +71,9 @@ function CardDetail({ card }: { card: Card }): ReactElement {
         subtitle={joinDetails(formatSurgeon(card), formatLastUpdate(card, now))}
         badges={
           <>
-            {teamName !== undefined && <Badge icon={Users} label={teamName} />}
+            {teamName !== undefined && <Badge icon="users" label={teamName} />}
             {card.facilityName !== null && (
-              <Badge icon={Hospital} label={card.facilityName} />
+              <Badge icon="hospital" label={card.facilityName} />
             )}
           </>
         }
@@ -109,7 +104,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
           canEdit && (
             <Button
               variant="secondary"
-              icon={Pencil}
+              icon="pencil"
               label="Edit"
               onPress={() => navigation.navigate("CardEditor", { cardId })}
             />
@@ -117,7 +112,7 @@ function CardDetail({ card }: { card: Card }): ReactElement {
         }
       >
         <Button
-          icon={CalendarDays}
+          icon="calendar-days"
           label="Schedule case"
           onPress={() => navigation.navigate("CaseEditor", { cardId })}
         />

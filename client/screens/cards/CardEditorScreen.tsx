@@ -1,4 +1,3 @@
-import History from "lucide-react-native/icons/history";
 import { type ReactElement, useState } from "react";
 
 import { Banner } from "@/components/Banner";
@@ -57,7 +56,7 @@ function CardEditor({
           hasDraftChanges(initialDraft) && (
             <Banner
               tone="info"
-              icon={History}
+              icon="history"
               title="Draft restored"
               message="You left this unfinished. Save keeps it, and Cancel discards it."
             />

@@ -1,7 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import FileUp from "lucide-react-native/icons/file-up";
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 
 import { BrandMark } from "@/components/BrandMark";
@@ -32,12 +29,12 @@ export function CardListScreen(): ReactElement {
       actions: [
         {
           label: "Import and export",
-          icon: FileUp,
+          icon: "file-up",
           onPress: () => navigation.navigate("ImportExport"),
         },
         {
           label: "Recently deleted",
-          icon: Trash,
+          icon: "trash",
           onPress: () => navigation.navigate("RecentlyDeleted"),
         },
       ],
@@ -50,7 +47,7 @@ export function CardListScreen(): ReactElement {
         title="Cards"
         leading={<BrandMark size={36} />}
         trailing={
-          <IconButton icon={Ellipsis} label="Manage cards" onPress={openMenu} />
+          <IconButton icon="ellipsis" label="Manage cards" onPress={openMenu} />
         }
       />
       {cards.length === 0 ? (

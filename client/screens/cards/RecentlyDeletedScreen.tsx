@@ -1,4 +1,3 @@
-import Trash from "lucide-react-native/icons/trash";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -44,7 +43,7 @@ export function RecentlyDeletedScreen(): ReactElement {
       {deletedCards.length === 0 ? (
         <ScreenScrollView>
           <EmptyView
-            icon={Trash}
+            icon="trash"
             title="Nothing deleted"
             message={`A card that you delete waits here for ${RETENTION_DAYS} days.`}
           >

@@ -1,4 +1,3 @@
-import NotebookText from "lucide-react-native/icons/notebook-text";
 import type { ReactElement } from "react";
 
 import { BottomBar } from "@/components/BottomBar";
@@ -79,7 +78,7 @@ function EmptyCaseLog({ action }: { action: ReactElement }): ReactElement {
           <SkeletonList label="Loading cases" />
         ) : (
           <EmptyView
-            icon={NotebookText}
+            icon="notebook-text"
             title="No completed cases yet"
             message="Each case you complete is logged here with its duration."
           >

@@ -1,6 +1,3 @@
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
-import FileInput from "lucide-react-native/icons/file-input";
-import Layers from "lucide-react-native/icons/layers";
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/AppText";
@@ -36,7 +33,7 @@ export function ImportExportScreen({
         <SectionTitle variant="overline" title="Import" />
         <ListGroup>
           <ListRow
-            leading={<IconTile icon={FileInput} />}
+            leading={<IconTile icon="file-input" />}
             title="Import cards"
             subtitle="From Excel, CSV or pasted rows"
             hasChevron
@@ -46,14 +43,14 @@ export function ImportExportScreen({
         <SectionTitle variant="overline" title="Export as CSV" />
         <ListGroup>
           <ExportRow
-            icon={Layers}
+            icon="layers"
             title="Export cards"
             count={cardCount}
             noun="card"
             onExport={() => shareCardsCsv(listActiveCards(cards))}
           />
           <ExportRow
-            icon={ClipboardList}
+            icon="clipboard-list"
             title="Export case log"
             count={hasLoadedCases ? loggedCaseCount : null}
             noun="completed case"

@@ -1,5 +1,4 @@
 import { useNavigation } from "@react-navigation/native";
-import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactElement, useState } from "react";
 import { useDebounce } from "use-debounce";
 
@@ -79,7 +78,7 @@ function NoMatchesView({ onClear }: { onClear: () => void }): ReactElement {
   return (
     <EmptyView
       isAnnounced
-      icon={SearchX}
+      icon="search-x"
       title="No matching templates"
       message="Try another specialty, or the start of a procedure, like “lap chole”."
     >

@@ -1,5 +1,4 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import Globe from "lucide-react-native/icons/globe";
 import { type ReactElement, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -95,7 +94,7 @@ function PublishPreview({ card }: { card: Card }): ReactElement {
       />
       <BottomBar>
         <Button
-          icon={Globe}
+          icon="globe"
           label="Publish"
           isLoading={publication.isRunning}
           onPress={submitTemplate}

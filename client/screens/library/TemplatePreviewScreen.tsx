@@ -1,4 +1,3 @@
-import FileX from "lucide-react-native/icons/file-x";
 import type { ReactElement } from "react";
 
 import { hasErrorStatus } from "@/api/errors";
@@ -40,7 +39,7 @@ export function TemplatePreviewScreen({
         )}
         {isRemoved && (
           <EmptyView
-            icon={FileX}
+            icon="file-x"
             title="This template is gone"
             message="It has been taken out of the library."
           >

@@ -1,6 +1,5 @@
 import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import { useNavigation } from "@react-navigation/native";
-import NotebookText from "lucide-react-native/icons/notebook-text";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 
@@ -48,7 +47,7 @@ export function ScheduleScreen({
         trailing={
           <Button
             variant="pill"
-            icon={NotebookText}
+            icon="notebook-text"
             label="Case log"
             onPress={() => navigate("CaseLog")}
           />

@@ -1,4 +1,3 @@
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { EmptyView } from "@/components/EmptyView";
@@ -41,7 +40,7 @@ export function TeamDetailScreen({
         )}
         {teams && (
           <EmptyView
-            icon={Users}
+            icon="users"
             title="You’re no longer in this team"
             message="Any cards you shared with it are private again."
           >

@@ -1,5 +1,3 @@
-import Plus from "lucide-react-native/icons/plus";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
 
 import { BottomBar } from "@/components/BottomBar";
@@ -29,7 +27,7 @@ export function TeamListScreen({
       </ScreenScrollView>
       <BottomBar>
         <Button
-          icon={Plus}
+          icon="plus"
           label="New team"
           onPress={() =>
             runPaidAction("teams", () => navigation.navigate("CreateTeam"))
@@ -61,7 +59,7 @@ function TeamList(): ReactElement {
   if (teams.length === 0) {
     return (
       <EmptyView
-        icon={Users}
+        icon="users"
         title="No teams yet"
         message="In a team, everyone reads the same up-to-date card."
       />
