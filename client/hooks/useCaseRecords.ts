@@ -11,20 +11,18 @@ import type {
 } from "@/lib/cases/caseSchema";
 import { getCaseStatus } from "@/lib/cases/caseStatus";
 import { getTimeline } from "@/lib/cases/timeline";
-import { useRecordStore } from "@/stores/recordStore";
 import { useSyncStore } from "@/stores/syncStore";
 
-import { useDeferredWhileCovered } from "./useDeferredWhileCovered";
+import { useScreenRecords } from "./useScreenRecords";
 
-/** Returns every case and milestone. Call it inside a screen. */
+/** Returns every case and milestone. */
 export function useCaseRecords(): CaseRecords {
-  const records = useRecordStore(
+  return useScreenRecords(
     useShallow(({ cases, milestonesByCaseId }) => ({
       cases,
       milestonesByCaseId,
     })),
   );
-  return useDeferredWhileCovered(records);
 }
 
 /** Returns the cases of the month of `dayKey` and its adjacent months. Another day of that month reuses the scan. */
@@ -39,21 +37,21 @@ export function useCasesAroundMonth(dayKey: string): Case[] {
 
 /** Returns the case with `caseId` unless it is deleted. */
 export function useCase(caseId: string | undefined): Case | undefined {
-  const surgicalCase = useRecordStore(({ cases }) =>
+  const surgicalCase = useScreenRecords(({ cases }) =>
     caseId ? cases.get(caseId) : undefined,
   );
   return surgicalCase?.deletedAt === null ? surgicalCase : undefined;
 }
 
 export function useTimeline(caseId: string): Milestone[] {
-  const milestones = useRecordStore((state) =>
+  const milestones = useScreenRecords((state) =>
     state.milestonesByCaseId.get(caseId),
   );
   return getTimeline(milestones);
 }
 
 export function useCaseStatus(surgicalCase: Case): CaseStatus {
-  return useRecordStore((state) =>
+  return useScreenRecords((state) =>
     getCaseStatus(surgicalCase, state.milestonesByCaseId.get(surgicalCase.id)),
   );
 }
@@ -67,7 +65,7 @@ export function useIsLoadingCases(): boolean {
       !state.hasCompletedFirstSync &&
       !state.hasFailed,
   );
-  return useRecordStore(
+  return useScreenRecords(
     (state) =>
       !state.hasLoadedCases || (isInFirstSync && state.cases.size === 0),
   );

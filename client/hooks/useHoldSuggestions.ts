@@ -7,8 +7,9 @@ import {
   type HoldSuggestion,
 } from "@/lib/pick-lists/holdSuggestions";
 import { runAndReportError } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 import { readUserValue, writeUserValue } from "@/stores/userValues";
+
+import { useScreenRecords } from "./useScreenRecords";
 
 const dismissalTimesSchema = z.record(z.string(), z.number());
 
@@ -20,7 +21,7 @@ interface HoldSuggestions {
 
 export function useHoldSuggestions(card: Card): HoldSuggestions {
   const queryClient = useQueryClient();
-  const cases = useRecordStore((state) => state.cases);
+  const cases = useScreenRecords((state) => state.cases);
   const valueName = `holdDismissals.${card.id}`;
   const dismissalQuery = queryOptions({
     queryKey: [valueName],

@@ -1,13 +1,15 @@
-import { useEffect } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 
 import { useServices } from "./useServices";
 
-/** Keeps the display on while `isEnabled`. */
+/** Keeps the display on while `isEnabled` and the screen is focused. */
 export function useScreenWakeLock(isEnabled: boolean): void {
   const { screenWakeLock } = useServices();
-
-  useEffect(
-    () => (isEnabled ? screenWakeLock.acquire() : undefined),
-    [isEnabled, screenWakeLock],
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? screenWakeLock.acquire() : undefined),
+      [isEnabled, screenWakeLock],
+    ),
   );
 }

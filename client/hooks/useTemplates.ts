@@ -1,4 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
+import { useFocusEffect } from "@react-navigation/native";
 import {
   type InfiniteData,
   keepPreviousData,
@@ -8,6 +8,7 @@ import {
   useQueryClient,
   type UseQueryResult,
 } from "@tanstack/react-query";
+import { useCallback } from "react";
 
 import {
   fetchTemplate,
@@ -20,14 +21,24 @@ import {
 import { getApiClient } from "@/stores/sessionStore";
 
 const TEMPLATES_KEY = "templates";
+const LISTS_KEY = [TEMPLATES_KEY, "list"];
 const STALE_TIME_MS = 30_000;
 
 export type TemplateListResult = UseInfiniteQueryResult<TemplateSummary[]>;
 
 /** Loads pages of templates, and reloads stale ones when the screen regains focus. */
 export function useTemplateList(query: TemplateQuery): TemplateListResult {
+  const queryClient = useQueryClient();
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: LISTS_KEY, type: "active", stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
   return useInfiniteQuery({
-    queryKey: [TEMPLATES_KEY, "list", query],
+    queryKey: [...LISTS_KEY, query],
     queryFn: ({ pageParam, signal }) =>
       fetchTemplatePage(
         getApiClient(),
@@ -39,7 +50,6 @@ export function useTemplateList(query: TemplateQuery): TemplateListResult {
     select: flattenPages,
     placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
-    subscribed: useIsFocused(),
   });
 }
 

@@ -14,7 +14,7 @@ import { getAccountRuntime } from "./runtime";
 
 export type { CardEditBase, RecordWrite };
 
-interface RecordState extends RecordMaps {
+export interface RecordState extends RecordMaps {
   hasLoadedCards: boolean;
   /** Cases and milestones load after the cards. */
   hasLoadedCases: boolean;

@@ -2,10 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { ListRow } from "@/components/ListRow";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { getRejectionMessage } from "@/lib/account/rejectionMessage";
 import type { Milestone } from "@/lib/cases/caseSchema";
 import { joinDetails } from "@/lib/joinDetails";
-import { useRecordStore } from "@/stores/recordStore";
 import type { Rejection } from "@/sync/types";
 
 const TYPE_LABELS = { card: "Card", case: "Case", milestone: "Milestone" };
@@ -18,7 +18,7 @@ export function RejectionRow({
 }): ReactElement {
   const { type, id, invalidPaths } = rejection;
   const navigation = useNavigation();
-  const record = useRecordStore(({ cards, cases, milestonesByCaseId }) => {
+  const record = useScreenRecords(({ cards, cases, milestonesByCaseId }) => {
     if (type === "card") return cards.get(id);
     const caseId = type === "case" ? id : findCaseId(milestonesByCaseId, id);
     return caseId === undefined ? undefined : cases.get(caseId);

@@ -3,16 +3,16 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { useCard } from "@/hooks/useCard";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import type { Card } from "@/lib/cards/cardSchema";
 import { detachConflictedCopy } from "@/stores/cardActions";
 import { runAndReportError } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 
 /** Flags a card that is a conflicted copy, or that has one. */
 export function ConflictBanner({ card }: { card: Card }): ReactElement | null {
   const navigation = useNavigation();
   const original = useCard(card.conflictOfId);
-  const cards = useRecordStore((state) => state.cards);
+  const cards = useScreenRecords((state) => state.cards);
   const copy = [...cards.values()].find(
     (other) => other.conflictOfId === card.id && other.deletedAt === null,
   );

@@ -5,7 +5,7 @@ import { Button } from "@/components/Button";
 import { EmptyView } from "@/components/EmptyView";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
-import { useRecordStore } from "@/stores/recordStore";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { syncNow, useSyncStore } from "@/stores/syncStore";
 
 import { FirstSyncBanner } from "./FirstSyncBanner";
@@ -13,7 +13,7 @@ import { FirstSyncBanner } from "./FirstSyncBanner";
 /** Says "No cards yet" only once the phone and the server have both been read. */
 export function NoCardsView(): ReactElement {
   const navigation = useNavigation();
-  const hasLoadedCards = useRecordStore((state) => state.hasLoadedCards);
+  const hasLoadedCards = useScreenRecords((state) => state.hasLoadedCards);
   const hasCompletedFirstSync = useSyncStore(
     (state) => state.hasCompletedFirstSync,
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { getRejectionMessage } from "@/lib/account/rejectionMessage";
-import { useRecordStore } from "@/stores/recordStore";
 import { useSyncStore } from "@/stores/syncStore";
 
 /** Explains why the server refused a record's last change. */
@@ -14,7 +14,7 @@ export function RejectionBanner({
   const rejection = useSyncStore((state) =>
     state.rejections.find(({ id }) => id === recordId),
   );
-  const items = useRecordStore((state) => state.cards.get(recordId)?.items);
+  const items = useScreenRecords((state) => state.cards.get(recordId)?.items);
   if (!rejection) return null;
   return (
     <Banner

@@ -1,5 +1,5 @@
-import { useIsFocused } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import { type ReactElement, useCallback, useState } from "react";
 
 import { Banner } from "@/components/Banner";
 import { Sheet } from "@/components/Sheet";
@@ -53,17 +53,20 @@ export function UpdateBanner({ card }: { card: Card }): ReactElement | null {
 }
 
 function useCardUpdate(card: Card): CardUpdate | null {
-  const isFocused = useIsFocused();
   const [update, setUpdate] = useState<CardUpdate | null>(null);
 
-  useEffect(() => {
-    if (!isFocused) return;
-    runAndReportError(async () => {
-      const before = await markCardSeen(card);
-      if (!before || compareCards(before, card).length === 0) return;
-      setUpdate((shown) => ({ before: shown?.before ?? before, after: card }));
-    });
-  }, [card, isFocused]);
+  useFocusEffect(
+    useCallback(() => {
+      runAndReportError(async () => {
+        const before = await markCardSeen(card);
+        if (!before || compareCards(before, card).length === 0) return;
+        setUpdate((shown) => ({
+          before: shown?.before ?? before,
+          after: card,
+        }));
+      });
+    }, [card]),
+  );
 
   return update;
 }

@@ -9,12 +9,12 @@ import { Sheet } from "@/components/Sheet";
 import { getSpecialtyStyle } from "@/components/specialtyStyle";
 import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import { listActiveCards, searchCards } from "@/lib/cards/cardList";
 import type { Card } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
-import { useRecordStore } from "@/stores/recordStore";
 import { spacing } from "@/theme";
 
 interface CardPickerProps {
@@ -34,7 +34,7 @@ export function CardPickerSheet({
 
 function CardPicker({ onSelect }: CardPickerProps): ReactElement {
   const paddingBottom = useBottomPadding();
-  const cards = listActiveCards(useRecordStore((state) => state.cards));
+  const cards = listActiveCards(useScreenRecords((state) => state.cards));
   const [query, setQuery] = useState("");
   const matches = searchCards(cards, useSearchQuery(query));
 

@@ -6,11 +6,11 @@ import { useAnnouncement } from "@/hooks/useAnnouncement";
 import type { CaseFormControl } from "@/hooks/useCaseForm";
 import { useCase } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { formatTimeRange } from "@/lib/cases/caseLabels";
 import { findOverlappingCases } from "@/lib/cases/caseOverlap";
 import { formatOperatingRoom } from "@/lib/cases/operatingRoom";
 import { LIMITS } from "@/lib/limits";
-import { useRecordStore } from "@/stores/recordStore";
 
 interface OverlapWarningProps {
   control: CaseFormControl;
@@ -23,7 +23,7 @@ export function OverlapWarning({
   caseId,
 }: OverlapWarningProps): ReactElement | null {
   const dateFormat = useDateFormat();
-  const cases = useRecordStore((state) => state.cases);
+  const cases = useScreenRecords((state) => state.cases);
   const isCancelled = useCase(caseId)?.status === "cancelled";
   const [orText, startAt, durationText] = useWatch({
     control,

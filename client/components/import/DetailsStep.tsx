@@ -5,6 +5,7 @@ import { Button } from "@/components/Button";
 import { DictationTextField } from "@/components/DictationTextField";
 import { FormScrollView } from "@/components/ScreenScrollView";
 import { SuggestionChips } from "@/components/SuggestionChips";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { listRecentCards } from "@/lib/cards/surgeonProfiles";
 import { listDistinctLabels } from "@/lib/distinctLabels";
 import {
@@ -13,7 +14,6 @@ import {
   setDefaultProcedure,
 } from "@/lib/import/importDefaults";
 import type { ImportPreview } from "@/lib/import/importPreview";
-import { useRecordStore } from "@/stores/recordStore";
 
 import type { SettingsStepProps } from "./ColumnsStep";
 
@@ -77,7 +77,7 @@ interface DetailFieldProps {
 }
 
 function SurgeonField({ value, onChangeText }: DetailFieldProps): ReactElement {
-  const cards = useRecordStore((state) => state.cards);
+  const cards = useScreenRecords((state) => state.cards);
   const surgeonNames = listDistinctLabels(
     listRecentCards(cards).map((card) => card.surgeonName),
   );

@@ -8,12 +8,11 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { SkeletonList } from "@/components/SkeletonList";
 import { useIsLoadingCases } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { findCasesOnDay, parseDayKey } from "@/lib/cases/calendarDays";
 import { findOverlappedCaseIds } from "@/lib/cases/caseOverlap";
 import type { Case } from "@/lib/cases/caseSchema";
 import { listItemsToPick } from "@/lib/pick-lists/dayPickList";
-import { useRecordStore } from "@/stores/recordStore";
 
 import { ScheduleRow } from "./ScheduleRow";
 
@@ -27,7 +26,7 @@ export function DayAgenda({ cases, dayKey }: DayAgendaProps): ReactElement {
   const navigation = useNavigation();
   const { formatDay } = useDateFormat();
   const isLoading = useIsLoadingCases();
-  const cards = useDeferredWhileCovered(useRecordStore((state) => state.cards));
+  const cards = useScreenRecords((state) => state.cards);
   const dayCases = findCasesOnDay(cases, dayKey);
   const overlappedCaseIds = findOverlappedCaseIds(dayCases, cases);
   const hasPickList = dayCases.some(

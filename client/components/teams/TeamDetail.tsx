@@ -9,11 +9,11 @@ import { SectionTitle } from "@/components/SectionTitle";
 import { VirtualList } from "@/components/VirtualList";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
 import { useMemberMenu } from "@/hooks/useMemberMenu";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { useTeamMenuActions } from "@/hooks/useTeamMenuActions";
 import { formatCount } from "@/lib/formatCount";
 import type { Team } from "@/lib/teams/teamSchema";
 import { showMenu } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 import { spacing } from "@/theme";
 
 import { InviteCodePanel } from "./InviteCodePanel";
@@ -74,7 +74,7 @@ export function TeamDetail({
 }
 
 function TeamOverview({ team, refreshError }: TeamOverviewProps): ReactElement {
-  const cards = useRecordStore((state) => state.cards);
+  const cards = useScreenRecords((state) => state.cards);
   const cardCount = [...cards.values()].filter(
     (card) => card.teamId === team.id && card.deletedAt === null,
   ).length;

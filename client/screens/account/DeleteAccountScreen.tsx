@@ -11,10 +11,10 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { formatCount } from "@/lib/formatCount";
 import type { RootScreenProps } from "@/navigation/types";
 import { requestConfirmation } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 import { deleteAccount, useSessionStore } from "@/stores/sessionStore";
 import { useSyncStore } from "@/stores/syncStore";
 
@@ -100,7 +100,7 @@ function useOwnedRecordLabels(userId: string | undefined): {
   cardsLabel: string;
   casesLabel: string;
 } {
-  const { cards, cases, hasLoadedCases } = useRecordStore();
+  const { cards, cases, hasLoadedCases } = useScreenRecords((state) => state);
   const hasSynced = useSyncStore((state) => state.hasCompletedFirstSync);
   if (!hasSynced || !hasLoadedCases)
     return { cardsLabel: "Cards", casesLabel: "Cases" };

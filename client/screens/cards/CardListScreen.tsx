@@ -11,17 +11,15 @@ import { Screen } from "@/components/Screen";
 import { TabHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SyncRefreshControl } from "@/components/SyncRefreshControl";
-import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { useSeenCards } from "@/hooks/useSeenCards";
 import { listActiveCards } from "@/lib/cards/cardList";
 import { showMenu } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 
 export function CardListScreen(): ReactElement {
   const navigation = useNavigation();
   useSeenCards();
-  const cardsById = useRecordStore((state) => state.cards);
-  const cards = listActiveCards(useDeferredWhileCovered(cardsById));
+  const cards = listActiveCards(useScreenRecords((state) => state.cards));
 
   function openMenu(): void {
     showMenu({

@@ -14,6 +14,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { useCardAccess } from "@/hooks/useCardPermissions";
 import { useNow } from "@/hooks/useNow";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
 import {
   type DeletedCard,
@@ -24,7 +25,6 @@ import { formatCount } from "@/lib/formatCount";
 import { getCardPermissions } from "@/lib/teams/cardPermissions";
 import { restoreCard } from "@/stores/cardActions";
 import { runAndReportError, showToast } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 import { spacing } from "@/theme";
 
 const WARNING_DAYS = 3;
@@ -32,7 +32,7 @@ const WARNING_DAYS = 3;
 export function RecentlyDeletedScreen(): ReactElement {
   const access = useCardAccess();
   const now = useNow();
-  const cards = useRecordStore((state) => state.cards);
+  const cards = useScreenRecords((state) => state.cards);
   const deletedCards = listDeletedCards(cards, now).filter(
     ({ card }) => getCardPermissions(card, access).canDelete,
   );

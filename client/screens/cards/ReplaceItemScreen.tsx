@@ -14,6 +14,7 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCardAccess } from "@/hooks/useCardPermissions";
 import { useLeaveGuard } from "@/hooks/useLeaveGuard";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { useServices } from "@/hooks/useServices";
 import { useTeamName } from "@/hooks/useTeamName";
 import { NO_SURGEON_LABEL } from "@/lib/cards/cardLabels";
@@ -32,7 +33,6 @@ import { getCardPermissions } from "@/lib/teams/cardPermissions";
 import type { RootScreenProps } from "@/navigation/types";
 import { updateCards } from "@/stores/cardActions";
 import { showUndoToast } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 
 export function ReplaceItemScreen({
   navigation,
@@ -41,7 +41,7 @@ export function ReplaceItemScreen({
   const { item } = route.params;
   const { createId } = useServices();
   const access = useCardAccess();
-  const allCards = useRecordStore((state) => state.cards);
+  const allCards = useScreenRecords((state) => state.cards);
   const cards = findCardsWithItem(listActiveCards(allCards), item).filter(
     (card) => getCardPermissions(card, access).canEdit,
   );

@@ -14,11 +14,11 @@ import { WrappingRow } from "@/components/WrappingRow";
 import { useCaseLog } from "@/hooks/useCaseLog";
 import { useIsLoadingCases } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { isLoggedCase } from "@/lib/case-log/logEntries";
 import { describeLogFilter } from "@/lib/case-log/logFilter";
 import { DEFAULT_LOG_SELECTION } from "@/lib/case-log/logSelection";
 import type { RootScreenProps } from "@/navigation/types";
-import { useRecordStore } from "@/stores/recordStore";
 
 export function CaseLogScreen({
   route,
@@ -27,7 +27,7 @@ export function CaseLogScreen({
   const selection = route.params?.selection ?? DEFAULT_LOG_SELECTION;
   const dateFormat = useDateFormat();
   const log = useCaseLog(selection);
-  const cases = useRecordStore((state) => state.cases);
+  const cases = useScreenRecords((state) => state.cases);
   const pastCaseButton = (
     <Button
       label="Log a past case"

@@ -9,6 +9,7 @@ import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { listActiveCards } from "@/lib/cards/cardList";
 import { buildLogEntries, isLoggedCase } from "@/lib/case-log/logEntries";
 import type { RootScreenProps } from "@/navigation/types";
@@ -18,9 +19,9 @@ import { useRecordStore } from "@/stores/recordStore";
 export function ImportExportScreen({
   navigation,
 }: RootScreenProps<"ImportExport">): ReactElement {
-  const cards = useRecordStore((state) => state.cards);
-  const cases = useRecordStore((state) => state.cases);
-  const hasLoadedCases = useRecordStore((state) => state.hasLoadedCases);
+  const cards = useScreenRecords((state) => state.cards);
+  const cases = useScreenRecords((state) => state.cases);
+  const hasLoadedCases = useScreenRecords((state) => state.hasLoadedCases);
   const cardCount = [...cards.values()].filter(
     (card) => card.deletedAt === null,
   ).length;

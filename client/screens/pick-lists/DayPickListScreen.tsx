@@ -7,6 +7,7 @@ import { PickListView } from "@/components/pick-lists/PickListView";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useDateFormat } from "@/hooks/useDateFormat";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { findCasesOnDay, parseDayKey } from "@/lib/cases/calendarDays";
 import { isActiveStatus } from "@/lib/cases/caseStatus";
 import { formatCount } from "@/lib/formatCount";
@@ -22,7 +23,6 @@ import {
 } from "@/lib/pick-lists/dayPickText";
 import type { RootScreenProps } from "@/navigation/types";
 import { setPickStatus } from "@/stores/pickActions";
-import { useRecordStore } from "@/stores/recordStore";
 
 const TITLE = "Day pick list";
 
@@ -31,8 +31,8 @@ export function DayPickListScreen({
 }: RootScreenProps<"DayPickList">): ReactElement {
   const { dayKey } = route.params;
   const dateFormat = useDateFormat();
-  const cases = useRecordStore((state) => state.cases);
-  const cards = useRecordStore((state) => state.cards);
+  const cases = useScreenRecords((state) => state.cases);
+  const cards = useScreenRecords((state) => state.cards);
   const dayCases = findCasesOnDay(cases.values(), dayKey).filter(({ status }) =>
     isActiveStatus(status),
   );

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { type ReactElement, useDeferredValue, useState } from "react";
 
 import { AfterFirstFrame } from "@/components/AfterFirstFrame";
@@ -19,7 +18,6 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { useCase, useCaseStatus, useTimeline } from "@/hooks/useCaseRecords";
 import { useDateFormat } from "@/hooks/useDateFormat";
-import { useDeferredWhileCovered } from "@/hooks/useDeferredWhileCovered";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useMilestoneRecorder } from "@/hooks/useMilestoneRecorder";
 import { useScreenWakeLock } from "@/hooks/useScreenWakeLock";
@@ -34,7 +32,7 @@ import type { RootScreenProps } from "@/navigation/types";
 export function CaseDetailScreen({
   route,
 }: RootScreenProps<"CaseDetail">): ReactElement {
-  const surgicalCase = useDeferredWhileCovered(useCase(route.params.caseId));
+  const surgicalCase = useCase(route.params.caseId);
   if (!surgicalCase) return <MissingCaseScreen />;
   return <CaseDetail key={surgicalCase.id} surgicalCase={surgicalCase} />;
 }
@@ -51,7 +49,7 @@ function CaseDetail({ surgicalCase }: { surgicalCase: Case }): ReactElement {
     timeline,
     onEdit: setDraft,
   });
-  useScreenWakeLock(useIsFocused() && status === "in_progress");
+  useScreenWakeLock(status === "in_progress");
 
   const hasPatientLeft = getNextMilestoneType(timeline) === null;
   // On a short screen the milestone buttons and their toast need the bar's space until Patient out.

@@ -6,6 +6,7 @@ import { Screen } from "@/components/Screen";
 import { useCard } from "@/hooks/useCard";
 import { useCase } from "@/hooks/useCaseRecords";
 import { useStoredDraft } from "@/hooks/useDraft";
+import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { getSelectionIncluding } from "@/lib/case-log/logSelection";
 import { findCasesOnDay, toDayKey } from "@/lib/cases/calendarDays";
 import {
@@ -20,7 +21,6 @@ import { findOverlappingCases } from "@/lib/cases/caseOverlap";
 import type { CaseDetails } from "@/lib/cases/caseSchema";
 import type { RootScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/overlayStore";
-import { useRecordStore } from "@/stores/recordStore";
 
 type Props = RootScreenProps<"CaseEditor">;
 
@@ -56,7 +56,7 @@ function CaseEditor({
   const { caseId, cardId, dayKey, isPastCase = false } = route.params;
   const surgicalCase = useCase(caseId);
   const card = useCard(cardId);
-  const cases = useRecordStore((state) => state.cases);
+  const cases = useScreenRecords((state) => state.cases);
   const recentValues = getRecentValues(cases.values(), new Date());
   const [draft] = useState(() => {
     const dayCases = dayKey ? findCasesOnDay(cases.values(), dayKey) : [];
