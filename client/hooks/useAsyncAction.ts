@@ -1,34 +1,23 @@
-import { useRef, useState } from "react";
+import { useState } from "react";
 
-import { showErrorToast } from "@/stores/overlayStore";
-
-import { useStableCallback } from "./useStableCallback";
+import { useExclusiveAction } from "./useExclusiveAction";
 
 interface AsyncAction<Parameters extends unknown[]> {
   runAction: (...parameters: Parameters) => void;
   isRunning: boolean;
 }
 
-/** Wraps `action` for a button: a tap is ignored while it runs, and a failure goes to `onError`. */
+/** A `useExclusiveAction` for a button that shows its progress. It re-renders the caller twice a run. */
 export function useAsyncAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
-  onError: (error: unknown) => void = showErrorToast,
+  onError?: (error: unknown) => void,
 ): AsyncAction<Parameters> {
-  // State alone would let a second tap through before the next render.
-  const isRunningRef = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
 
-  const runAction = useStableCallback((...parameters: Parameters) => {
-    if (isRunningRef.current) return;
-    isRunningRef.current = true;
+  const runAction = useExclusiveAction((...parameters: Parameters) => {
     setIsRunning(true);
-    action(...parameters)
-      .finally(() => {
-        isRunningRef.current = false;
-        setIsRunning(false);
-      })
-      .catch(onError);
-  });
+    return action(...parameters).finally(() => setIsRunning(false));
+  }, onError);
 
   return { runAction, isRunning };
 }

@@ -14,7 +14,7 @@ import {
   showUndoToast,
 } from "@/stores/overlayStore";
 
-import { useAsyncAction } from "./useAsyncAction";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useServices } from "./useServices";
 
 export interface CardActions {
@@ -28,14 +28,14 @@ export function useCardActions(card: Card): CardActions {
   const navigation = useNavigation();
   const { haptics } = useServices();
 
-  const { runAction: openDuplicate } = useAsyncAction(async () => {
+  const openDuplicate = useExclusiveAction(async () => {
     const cardId = await duplicateCard(card);
     navigation.dispatch(StackActions.replace("CardDetail", { cardId }));
     navigation.navigate("CardEditor", { cardId });
     showToast({ message: "Duplicated. This is your own copy." });
   });
 
-  const { runAction: markChecked } = useAsyncAction(async () => {
+  const markChecked = useExclusiveAction(async () => {
     await setVerifiedAt(card.id, new Date().toISOString());
     haptics.playSuccess();
     showUndoToast("Marked as checked", () =>
@@ -43,7 +43,7 @@ export function useCardActions(card: Card): CardActions {
     );
   });
 
-  const { runAction: confirmDelete } = useAsyncAction(async () => {
+  const confirmDelete = useExclusiveAction(async () => {
     const audience = card.teamId ? " for the whole team" : "";
     const isConfirmed = await requestConfirmation({
       title: "Delete this card?",

@@ -23,8 +23,8 @@ import {
 } from "@/stores/overlayStore";
 import { saveCardEdit } from "@/stores/recordStore";
 
-import { useAsyncAction } from "./useAsyncAction";
 import { useDraftAutosave } from "./useDraft";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useProfileUpdateOffer } from "./useProfileUpdateOffer";
 import { useServices } from "./useServices";
@@ -88,8 +88,8 @@ export function useCardEditor(initialDraft: CardDraft): CardEditor {
       showToast({ message: errors.items.message, isError: true });
   }
 
-  const save = useAsyncAction(() =>
+  const saveCard = useExclusiveAction(() =>
     form.handleSubmit(storeCard, reportErrors)(),
   );
-  return { form, saveCard: save.runAction };
+  return { form, saveCard };
 }

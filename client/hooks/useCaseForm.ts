@@ -19,8 +19,8 @@ import type { CaseDetails } from "@/lib/cases/caseSchema";
 import { createCase, editCase } from "@/stores/caseActions";
 import { runAndReportError } from "@/stores/overlayStore";
 
-import { useAsyncAction } from "./useAsyncAction";
 import { useDraftAutosave } from "./useDraft";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useServices } from "./useServices";
 
@@ -101,8 +101,8 @@ export function useCaseForm({
     if (errors.startAt) scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
-  const { runAction } = useAsyncAction(() =>
+  const saveCase = useExclusiveAction(() =>
     form.handleSubmit(storeCase, revealErrors)(),
   );
-  return { form, scrollViewRef, saveCase: runAction };
+  return { form, scrollViewRef, saveCase };
 }

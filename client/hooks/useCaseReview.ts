@@ -6,7 +6,7 @@ import type { Case } from "@/lib/cases/caseSchema";
 import { saveCaseReview } from "@/stores/caseActions";
 import { showToast } from "@/stores/overlayStore";
 
-import { useAsyncAction } from "./useAsyncAction";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useServices } from "./useServices";
 
@@ -35,7 +35,7 @@ export function useCaseReview(
     message: "The items you marked will not be saved.",
   });
 
-  const save = useAsyncAction(async () => {
+  const saveReview = useExclusiveAction(async () => {
     await saveCaseReview(surgicalCase.id, unusedItemIds);
     haptics.playSuccess();
     allowLeave();
@@ -51,5 +51,5 @@ export function useCaseReview(
     );
   }
 
-  return { unusedItemIds, toggleItem, saveReview: save.runAction };
+  return { unusedItemIds, toggleItem, saveReview };
 }

@@ -3,7 +3,7 @@ import type { StatusAction } from "@/lib/cases/caseStatus";
 import { changeCaseStatus, restoreCaseStatus } from "@/stores/caseActions";
 import { showUndoToast } from "@/stores/overlayStore";
 
-import { useAsyncAction } from "./useAsyncAction";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useServices } from "./useServices";
 
 const TOAST_MESSAGES: Record<StatusAction, string> = {
@@ -18,12 +18,11 @@ export function useCaseStatusChange(
   surgicalCase: Case,
 ): (action: StatusAction) => void {
   const { haptics } = useServices();
-  const { runAction } = useAsyncAction(async (action: StatusAction) => {
+  return useExclusiveAction(async (action: StatusAction) => {
     await changeCaseStatus(surgicalCase.id, action);
     haptics.playSuccess();
     showUndoToast(TOAST_MESSAGES[action], () =>
       restoreCaseStatus(surgicalCase),
     );
   });
-  return runAction;
 }

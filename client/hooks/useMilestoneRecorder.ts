@@ -19,8 +19,8 @@ import {
 } from "@/stores/milestoneActions";
 import { showDialog, showUndoToast } from "@/stores/overlayStore";
 
-import { useAsyncAction } from "./useAsyncAction";
 import { useDateFormat } from "./useDateFormat";
+import { useExclusiveAction } from "./useExclusiveAction";
 import { useServices } from "./useServices";
 
 type WindowChoice = "move" | "enter";
@@ -146,5 +146,5 @@ export function useMilestoneRecorder({
     else await storeMilestone(draft, windowChoice === "move");
   }
 
-  return useAsyncAction(recordMilestone).runAction;
+  return useExclusiveAction(recordMilestone);
 }

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { IconTile } from "@/components/IconTile";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { formatCount } from "@/lib/formatCount";
 import { requestConfirmation } from "@/stores/overlayStore";
 import { signOut } from "@/stores/sessionStore";
@@ -12,14 +12,14 @@ import { useSyncStore } from "@/stores/syncStore";
 
 export function SessionSection({ email }: { email: string }): ReactElement {
   const navigation = useNavigation();
-  const signOutAction = useAsyncAction(signOutAfterConfirmation);
+  const requestSignOut = useExclusiveAction(signOutAfterConfirmation);
   return (
     <ListGroup>
       <ListRow
         leading={<IconTile icon="log-out" color="textMuted" />}
         title="Sign out"
         subtitle={email}
-        onPress={signOutAction.runAction}
+        onPress={requestSignOut}
       />
       <ListRow
         leading={<IconTile icon="user-x" color="danger" />}

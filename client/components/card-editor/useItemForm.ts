@@ -2,7 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm, type UseFormReturn, useFormState } from "react-hook-form";
 
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { confirmDiscard } from "@/hooks/useLeaveGuard";
 import { useServices } from "@/hooks/useServices";
 import { buildCustomItem } from "@/lib/cards/cardContent";
@@ -45,7 +45,7 @@ export function useItemForm(
   const [linkedName, setLinkedName] = useState(item.name);
   const [addedName, setAddedName] = useState<string>();
 
-  const save = useAsyncAction((onSaved: (saved: CardItem) => void) =>
+  const saveItem = useExclusiveAction((onSaved: (saved: CardItem) => void) =>
     form.handleSubmit((values) => {
       const items = upsertItem(
         cardForm.getValues("items"),
@@ -61,7 +61,7 @@ export function useItemForm(
     })(),
   );
 
-  const close = useAsyncAction(async () => {
+  const requestClose = useExclusiveAction(async () => {
     if (
       !isDirty ||
       (await confirmDiscard("What you entered for this item will be lost."))
@@ -105,9 +105,9 @@ export function useItemForm(
     form,
     addedName,
     applyLabel,
-    saveAndClose: () => save.runAction(onClose),
-    saveAndContinue: () => save.runAction(startNextItem),
+    saveAndClose: () => saveItem(onClose),
+    saveAndContinue: () => saveItem(startNextItem),
     removeItem,
-    requestClose: close.runAction,
+    requestClose,
   };
 }

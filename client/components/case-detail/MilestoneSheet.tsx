@@ -7,7 +7,7 @@ import { ChipScroller } from "@/components/ChipScroller";
 import { DictationTextField } from "@/components/DictationTextField";
 import { Sheet } from "@/components/Sheet";
 import { WrappingRow } from "@/components/WrappingRow";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { confirmDiscard } from "@/hooks/useLeaveGuard";
 import { useServices } from "@/hooks/useServices";
 import { getMilestoneLabel } from "@/lib/cases/caseLabels";
@@ -47,18 +47,14 @@ interface MilestoneSheetProps {
 
 export function MilestoneSheet(props: MilestoneSheetProps): ReactElement {
   const hasChangesRef = useRef(false);
-  const requestClose = useAsyncAction(async () => {
+  const requestClose = useExclusiveAction(async () => {
     const canClose =
       !hasChangesRef.current ||
       (await confirmDiscard("Your changes to this entry will be lost."));
     if (canClose) props.onClose();
   });
   return (
-    <Sheet
-      title={getMilestoneLabel(props.draft)}
-      isForm
-      onClose={requestClose.runAction}
-    >
+    <Sheet title={getMilestoneLabel(props.draft)} isForm onClose={requestClose}>
       <MilestoneForm
         {...props}
         onChange={() => {
@@ -89,7 +85,7 @@ function MilestoneForm({
     onChange();
   }
 
-  const save = useAsyncAction(async () => {
+  const saveMilestone = useExclusiveAction(async () => {
     if (!parsedLabel.success || !isTimeValid) return;
     // Only edited fields are written, so a field that synced meanwhile keeps its value.
     const edits =
@@ -135,7 +131,7 @@ function MilestoneForm({
         <Button
           label="Save entry"
           isDisabled={!parsedLabel.success || !isTimeValid}
-          onPress={save.runAction}
+          onPress={saveMilestone}
         />
       </WrappingRow>
     </>
@@ -178,7 +174,7 @@ function DeleteButton({
   onDeleted,
   ...key
 }: DeleteButtonProps): ReactElement {
-  const { runAction } = useAsyncAction(async () => {
+  const removeMilestone = useExclusiveAction(async () => {
     await deleteMilestone(key);
     onDeleted();
     showUndoToast(`${label} deleted`, () => restoreMilestone(key));
@@ -189,7 +185,7 @@ function DeleteButton({
       icon="trash"
       label="Delete"
       accessibilityLabel="Delete entry"
-      onPress={runAction}
+      onPress={removeMilestone}
     />
   );
 }

@@ -6,7 +6,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
 import { SectionTitle } from "@/components/SectionTitle";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import type { ImportSource } from "@/hooks/useImportFlow";
 import { useServices } from "@/hooks/useServices";
 import { readImportFile, readImportText } from "@/lib/import/readImportSource";
@@ -41,7 +41,7 @@ function SourceChoices({
 }: Pick<SourceStepProps, "onSelect">): ReactElement {
   const { filePicker, clipboard, deleteCachedFiles } = useServices();
 
-  const fileSelection = useAsyncAction(async () => {
+  const selectFile = useExclusiveAction(async () => {
     const file = await filePicker.pickSpreadsheet();
     if (!file) return;
     onSelect({
@@ -52,7 +52,7 @@ function SourceChoices({
     });
   });
 
-  const paste = useAsyncAction(async () => {
+  const pasteText = useExclusiveAction(async () => {
     const text = await clipboard.readText();
     if (text === "") {
       showToast({ message: "Nothing to paste. Copy some rows first." });
@@ -71,14 +71,14 @@ function SourceChoices({
         title="Choose a file"
         subtitle="Excel (.xlsx), CSV or TSV"
         hasChevron
-        onPress={fileSelection.runAction}
+        onPress={selectFile}
       />
       <ListRow
         leading={<IconTile icon="clipboard-paste" />}
         title="Paste rows"
         subtitle="Copied from a spreadsheet or a list"
         hasChevron
-        onPress={paste.runAction}
+        onPress={pasteText}
       />
     </ListGroup>
   );

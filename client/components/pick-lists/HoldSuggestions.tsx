@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useHoldSuggestions } from "@/hooks/useHoldSuggestions";
 import type { Card, CardItem } from "@/lib/cards/cardSchema";
 import { showUndoToast } from "@/stores/overlayStore";
@@ -21,7 +21,7 @@ export function HoldSuggestions({
   canEdit,
 }: HoldSuggestionsProps): ReactElement {
   const { suggestions, dismissSuggestion } = useHoldSuggestions(card);
-  const accept = useAsyncAction(async (item: CardItem) => {
+  const moveToHold = useExclusiveAction(async (item: CardItem) => {
     await setHoldQuantity(card.id, item.id, item.quantity);
     showUndoToast(`${item.name} moved to hold`, () =>
       setHoldQuantity(card.id, item.id, item.holdQuantity),
@@ -43,7 +43,7 @@ export function HoldSuggestions({
               canEdit
                 ? {
                     label: "Move to hold",
-                    onPress: () => accept.runAction(item),
+                    onPress: () => moveToHold(item),
                   }
                 : undefined
             }

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/Banner";
 import { FirstSyncBanner } from "@/components/cards/FirstSyncBanner";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { syncNow, useSyncStore } from "@/stores/syncStore";
 
 /** Says that a list of cases is incomplete until this device's first sync has finished. */
 export function FirstSyncNotice(): ReactElement {
-  const retry = useAsyncAction(syncNow);
+  const retrySync = useExclusiveAction(syncNow);
   const isBlocked = useSyncStore(
     (state) =>
       !state.hasCompletedFirstSync && (state.hasFailed || !state.isOnline),
@@ -19,7 +19,7 @@ export function FirstSyncNotice(): ReactElement {
       icon="cloud-off"
       title="Waiting for a connection"
       message="Cases in your account arrive once you’re connected."
-      action={{ label: "Try again", onPress: retry.runAction }}
+      action={{ label: "Try again", onPress: retrySync }}
     />
   );
 }

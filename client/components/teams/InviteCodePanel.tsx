@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Panel } from "@/components/Panel";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useServices } from "@/hooks/useServices";
 import { buildInviteMessage, formatInviteCode } from "@/lib/teams/inviteCode";
 import type { Team } from "@/lib/teams/teamSchema";
@@ -13,10 +13,10 @@ import { spacing } from "@/theme";
 
 export function InviteCodePanel({ team }: { team: Team }): ReactElement {
   const { clipboard, sharing } = useServices();
-  const share = useAsyncAction(() =>
+  const shareCode = useExclusiveAction(() =>
     sharing.shareText(buildInviteMessage(team)),
   );
-  const copy = useAsyncAction(async () => {
+  const copyCode = useExclusiveAction(async () => {
     await clipboard.writeText(team.inviteCode);
     showToast({ message: "Invite code copied" });
   });
@@ -38,14 +38,14 @@ export function InviteCodePanel({ team }: { team: Team }): ReactElement {
           label="Copy"
           accessibilityLabel="Copy invite code"
           style={styles.button}
-          onPress={copy.runAction}
+          onPress={copyCode}
         />
         <Button
           icon="share-2"
           label="Share"
           accessibilityLabel="Share invite code"
           style={styles.button}
-          onPress={share.runAction}
+          onPress={shareCode}
         />
       </View>
     </Panel>

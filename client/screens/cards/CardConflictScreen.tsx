@@ -11,9 +11,9 @@ import { MissingCardScreen } from "@/components/cards/MissingCardScreen";
 import { Screen } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { ScreenScrollView } from "@/components/ScreenScrollView";
-import { useAsyncAction } from "@/hooks/useAsyncAction";
 import { useCard } from "@/hooks/useCard";
 import { useCardPermissions } from "@/hooks/useCardPermissions";
+import { useExclusiveAction } from "@/hooks/useExclusiveAction";
 import { useNow } from "@/hooks/useNow";
 import { compareCards, countDifferences } from "@/lib/cards/cardComparison";
 import { formatLastUpdate } from "@/lib/cards/cardLabels";
@@ -90,7 +90,7 @@ function Comparison({ original, copy }: ConflictProps): ReactElement {
 function ResolutionBar({ original, copy }: ConflictProps): ReactElement {
   const navigation = useNavigation();
   const { canEdit } = useCardPermissions(original);
-  const { runAction: resolveConflict } = useAsyncAction(
+  const resolveConflict = useExclusiveAction(
     async (action: () => Promise<void>, message: string) => {
       // Leaving first keeps `MissingCardScreen` out of the closing transition.
       navigation.dispatch(
