@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
 import { useOverlayLayoutStore } from "@/stores/overlayLayoutStore";
-import { useOverlayStore } from "@/stores/overlayStore";
 import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -19,7 +18,6 @@ interface AddButtonProps {
 /** The floating round button of a tab. It moves up while a toast is shown. */
 export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   const styles = useStyles();
-  const hasToast = useOverlayStore((state) => state.toast !== null);
   const toastHeight = useOverlayLayoutStore((state) => state.toastHeight);
   return (
     <Touchable
@@ -27,7 +25,7 @@ export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
       onPress={() => onPress()}
       style={[
         styles.button,
-        hasToast && { marginBottom: TOAST_MARGIN + toastHeight },
+        toastHeight > 0 && { marginBottom: TOAST_MARGIN + toastHeight },
       ]}
     >
       <Icon name="plus" color="onAccentFill" size="xl" />

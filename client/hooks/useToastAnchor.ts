@@ -1,16 +1,15 @@
 import { useFocusEffect, useNavigation } from "@react-navigation/native";
-import { createContext, use, useCallback, useId, useRef } from "react";
+import { useCallback, useId, useRef } from "react";
 import type { LayoutChangeEvent } from "react-native";
 
 import { removeBarHeight, setBarHeight } from "@/stores/overlayLayoutStore";
 
-/** True inside a hidden sheet, whose bar is laid out below the screen. */
-export const IsBarHiddenContext = createContext(false);
+import { useIsSheetHidden } from "./useIsSheetHidden";
 
 /** Returns the `onLayout` of a bar at the bottom edge. Toasts appear above the bar while its screen is focused. */
 export function useToastAnchor(): (event: LayoutChangeEvent) => void {
   const navigation = useNavigation();
-  const isHidden = use(IsBarHiddenContext);
+  const isHidden = useIsSheetHidden();
   const barId = useId();
   const heightRef = useRef(0);
 

@@ -3,7 +3,7 @@ import { create } from "zustand";
 interface OverlayLayoutState {
   /** The tab bar or bottom bars of the focused screen and of its sheets. */
   barHeightsById: ReadonlyMap<string, number>;
-  /** The height of the latest toast. */
+  /** Zero without a toast. */
   toastHeight: number;
 }
 

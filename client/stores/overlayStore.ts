@@ -1,6 +1,7 @@
 import { create } from "zustand";
 
 import type { IconName } from "@/theme";
+import { TRANSITION_DURATION_MS } from "@/theme/metrics";
 
 import { getErrorMessage } from "./errorMessages";
 import { closeSheets } from "./sheetStore";
@@ -42,13 +43,16 @@ export interface Menu {
 interface OverlayState {
   toast: Toast | null;
   dialog: Dialog | null;
+  /** Stays set while the closed menu slides out. */
   menu: Menu | null;
+  isMenuOpen: boolean;
 }
 
 export const useOverlayStore = create<OverlayState>()(() => ({
   toast: null,
   dialog: null,
   menu: null,
+  isMenuOpen: false,
 }));
 
 export function showToast(toast: Toast): void {
@@ -125,18 +129,23 @@ export async function requestConfirmation({
 }
 
 export function showMenu(menu: Menu): void {
-  useOverlayStore.setState({ menu, toast: null });
+  useOverlayStore.setState({ menu, isMenuOpen: true, toast: null });
 }
 
 /** Returns whether a menu was open. */
 export function closeMenu(): boolean {
-  const wasOpen = useOverlayStore.getState().menu !== null;
-  useOverlayStore.setState({ menu: null });
-  return wasOpen;
+  if (!useOverlayStore.getState().isMenuOpen) return false;
+  useOverlayStore.setState({ isMenuOpen: false });
+  setTimeout(() => {
+    if (!useOverlayStore.getState().isMenuOpen)
+      useOverlayStore.setState({ menu: null });
+  }, TRANSITION_DURATION_MS);
+  return true;
 }
 
 export function closeAllOverlays(): void {
   useOverlayStore.getState().dialog?.onCancel();
-  useOverlayStore.setState({ toast: null, menu: null });
+  dismissToast();
+  closeMenu();
   closeSheets();
 }

@@ -4,23 +4,52 @@ import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
-import { Sheet } from "@/components/Sheet";
 import {
   closeMenu,
-  type Menu,
   type MenuAction,
   runAndReportError,
+  useOverlayStore,
 } from "@/stores/overlayStore";
 
-export function MenuSheet({ menu }: { menu: Menu }): ReactElement {
+import { SheetDialog } from "./SheetDialog";
+import { SheetFrame } from "./SheetFrame";
+
+/** The sheet of `showMenu`. Its frame stays mounted, so that a tap mounts only the rows. */
+export function MenuSheet(): ReactElement {
+  const menu = useOverlayStore((state) => state.menu);
+  const isOpen = useOverlayStore((state) => state.isMenuOpen);
   return (
-    <Sheet title={menu.title} onClose={closeMenu}>
-      <ListGroup>
-        {menu.actions.map((action, index) => (
-          <MenuRow key={index} action={action} />
-        ))}
-      </ListGroup>
-    </Sheet>
+    <SheetFrame
+      isHidden={!isOpen}
+      isClosing={menu !== null && !isOpen}
+      onDismiss={closeMenu}
+    >
+      {menu && (
+        <SheetDialog
+          key={menu.title}
+          title={menu.title}
+          isHidden={!isOpen}
+          isTopmost={isOpen}
+          onClose={closeMenu}
+        >
+          <MenuRows actions={menu.actions} />
+        </SheetDialog>
+      )}
+    </SheetFrame>
+  );
+}
+
+function MenuRows({
+  actions,
+}: {
+  actions: readonly MenuAction[];
+}): ReactElement {
+  return (
+    <ListGroup>
+      {actions.map((action, index) => (
+        <MenuRow key={index} action={action} />
+      ))}
+    </ListGroup>
   );
 }
 

@@ -19,7 +19,9 @@ export function OverlayHost({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const { toast, dialog, menu } = useOverlayStore();
+  const toast = useOverlayStore((state) => state.toast);
+  const dialog = useOverlayStore((state) => state.dialog);
+  const isMenuOpen = useOverlayStore((state) => state.isMenuOpen);
   const hasSheet = useTopSheetId() !== undefined;
 
   // An earlier toast would cover the sheet's buttons.
@@ -36,14 +38,14 @@ export function OverlayHost({
       >
         <View
           role="main"
-          aria-hidden={hasSheet}
+          aria-hidden={hasSheet || isMenuOpen}
           collapsable={false}
           style={styles.layer}
         >
           {children}
         </View>
-        {menu && <MenuSheet key={menu.title} menu={menu} />}
         <SheetStack />
+        <MenuSheet />
         {toast && <ToastView toast={toast} />}
       </View>
       {dialog && <DialogView dialog={dialog} />}

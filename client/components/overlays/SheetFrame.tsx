@@ -29,21 +29,21 @@ const DISMISS_DISTANCE = 96;
 const DISMISS_VELOCITY = 800;
 
 interface SheetFrameProps {
-  isHidden: boolean;
-  isClosing: boolean;
-  isFullHeight: boolean;
+  isHidden?: boolean;
+  isClosing?: boolean;
+  isFullHeight?: boolean;
   /** Whether a swipe down or a tap on the backdrop calls `onDismiss`. */
-  canDismiss: boolean;
+  canDismiss?: boolean;
   onDismiss: () => void;
   children: ReactNode;
 }
 
 /** A sheet's backdrop and its surface, which slides in and out, follows a drag and stays above the keyboard. */
 export function SheetFrame({
-  isHidden,
-  isClosing,
-  isFullHeight,
-  canDismiss,
+  isHidden = false,
+  isClosing = false,
+  isFullHeight = false,
+  canDismiss = true,
   onDismiss,
   children,
 }: SheetFrameProps): ReactElement {
@@ -53,8 +53,9 @@ export function SheetFrame({
   const dragOffset = useSharedValue(0);
 
   useEffect(() => {
+    if (!isHidden) dragOffset.set(0);
     visibleFraction.set(withTiming(isHidden ? 0 : 1, TIMING));
-  }, [isHidden, visibleFraction]);
+  }, [isHidden, dragOffset, visibleFraction]);
 
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: visibleFraction.get(),

@@ -42,6 +42,7 @@ export function ToastView({ toast }: { toast: Toast }): ReactElement {
     );
     return () => clearTimeout(timer);
   }, [toast]);
+  useEffect(() => () => setToastHeight(0), []);
 
   return (
     <View style={[styles.container, { bottom }]}>

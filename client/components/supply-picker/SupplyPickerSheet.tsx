@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { Sheet } from "@/components/Sheet";
 import { type ChangeItems, useItemAdditions } from "@/hooks/useItemAdditions";
+import { useCanMountOffscreen } from "@/hooks/useMountStages";
 import { useRecentItemIds } from "@/hooks/useRecentItems";
 import type { CardItem, ItemKind } from "@/lib/cards/cardSchema";
 import { joinDetails } from "@/lib/joinDetails";
@@ -26,10 +27,12 @@ export function SupplyPickerSheet({
   onChangeItems,
   onCustomItem,
   onClose,
-}: SupplyPickerSheetProps): ReactElement {
+}: SupplyPickerSheetProps): ReactElement | null {
   const [isHandsFree, setIsHandsFree] = useState(false);
   const additions = useItemAdditions(items, onChangeItems);
   const recentIds = useRecentItemIds();
+  const canMountOffscreen = useCanMountOffscreen();
+  if (isHidden && !canMountOffscreen) return null;
 
   return (
     <Sheet

@@ -6,35 +6,28 @@ import { Button } from "@/components/Button";
 import { useAndroidBack } from "@/hooks/useAndroidBack";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useBottomPadding } from "@/hooks/useBottomPadding";
-import { useCanMountOffscreen } from "@/hooks/useMountStages";
-import { IsBarHiddenContext } from "@/hooks/useToastAnchor";
-import type { MountedSheet } from "@/stores/sheetStore";
+import { IsSheetHiddenContext } from "@/hooks/useIsSheetHidden";
+import type { SheetProps } from "@/stores/sheetStore";
 import { sizes, spacing } from "@/theme";
 
-import { SheetFrame } from "./SheetFrame";
 import { SheetScrollView } from "./SheetScrollView";
 
-/** A sheet's dialog: its title, close button and content. */
-export function SheetView({
+/** A sheet's title, close button and content. */
+export function SheetDialog({
   title,
   onClose,
   closeLabel = "Close",
   isHidden = false,
-  isClosing = false,
   isFullHeight = false,
-  isForm = false,
   isTopmost,
   children,
-}: MountedSheet & { isTopmost: boolean }): ReactElement | null {
+}: SheetProps & { isTopmost: boolean }): ReactElement {
   const paddingBottom = useBottomPadding();
-  const canMountOffscreen = useCanMountOffscreen();
   useAndroidBack(onClose, { isEnabled: !isHidden });
   useAnnouncement(isHidden ? undefined : title);
   useEffect(() => {
     if (!isHidden) Keyboard.dismiss();
   }, [isHidden]);
-
-  if (isHidden && !canMountOffscreen) return null;
 
   const header = (
     <View style={styles.header}>
@@ -45,13 +38,7 @@ export function SheetView({
     </View>
   );
   return (
-    <SheetFrame
-      isHidden={isHidden}
-      isClosing={isClosing}
-      isFullHeight={isFullHeight}
-      canDismiss={!isForm}
-      onDismiss={onClose}
-    >
+    <IsSheetHiddenContext value={isHidden}>
       <View
         role="dialog"
         aria-modal={!isHidden}
@@ -63,10 +50,10 @@ export function SheetView({
         style={styles.dialog}
       >
         {isFullHeight ? (
-          <IsBarHiddenContext value={isHidden}>
+          <>
             {header}
             {children}
-          </IsBarHiddenContext>
+          </>
         ) : (
           <SheetScrollView>
             {header}
@@ -74,7 +61,7 @@ export function SheetView({
           </SheetScrollView>
         )}
       </View>
-    </SheetFrame>
+    </IsSheetHiddenContext>
   );
 }
 
