@@ -8,6 +8,7 @@ import type {
   DictationListener,
 } from "@/services/dictation/types";
 
+import { useIsSheetHidden } from "./useIsSheetHidden";
 import { useServices } from "./useServices";
 
 const DEFAULT_SILENCE_TIMEOUT_MS = 8000;
@@ -65,7 +66,7 @@ function reduceEvent(
   }
 }
 
-/** Runs dictation for one control. It stops on silence, on unmount and when its screen is left. */
+/** Runs dictation for one control. It stops on silence, and when its screen or sheet is left. */
 export function useDictation({
   onPhrase,
   isContinuous = false,
@@ -76,7 +77,7 @@ export function useDictation({
   const navigation = use(NavigationContext);
   const [state, setState] = useState(IDLE_STATE);
   const listenerRef = useRef<DictationListener>(null);
-  const isActive = state.status !== "idle";
+  const isActive = !useIsSheetHidden() && state.status !== "idle";
 
   function stopListening(): void {
     if (listenerRef.current && listenerRef.current === newestListener)

@@ -78,6 +78,16 @@ it("stops when the screen is left", async () => {
   await waitFor(() => expect(dictation.getSessionOptions()).toBeNull());
 });
 
+it("stops as soon as its sheet starts to close", async () => {
+  const { dictation } = await renderEditor();
+  await pressButton("Add items");
+  await pressButton("Dictate search");
+
+  fireEvent.press(screen.getByRole("button", { name: "Done" }));
+
+  expect(dictation.getSessionOptions()).toBeNull();
+});
+
 it("stops when the app moves to the background", async () => {
   const { appState, dictation } = await renderEditor();
   await pressButton("Dictate General notes");
