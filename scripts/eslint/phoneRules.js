@@ -51,6 +51,8 @@ exports.phoneConfigs = [
     files: ["client/**"],
     ignores: ["**/__tests__/**"],
     rules: {
+      // React Compiler skips a component with syntax that it does not support, without an error.
+      "react-hooks/todo": "error",
       "no-console": ["error", { allow: ["error", "warn"] }],
       "no-restricted-globals": [
         "error",

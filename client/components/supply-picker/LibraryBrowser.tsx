@@ -19,6 +19,7 @@ import {
 } from "@/lib/supply-library/pickerSections";
 import { spacing } from "@/theme";
 
+import { ItemAdditionsContext } from "./itemAdditionsContext";
 import { LibraryList } from "./LibraryList";
 
 const FILTER_OPTIONS: { value: PickerFilter; label: string }[] = [
@@ -60,6 +61,11 @@ export function LibraryBrowser({
       ? buildBrowseSections(filter, recentIds)
       : buildSearchSections(query, selectedCategory);
 
+  function changeSearchText(text: string): void {
+    setTextSelection(undefined);
+    setSearchText(text);
+  }
+
   function selectFilter(nextFilter: PickerFilter): void {
     setRecentIds(latestRecentIds);
     setSelectedFilter(nextFilter);
@@ -71,11 +77,6 @@ export function LibraryBrowser({
     if (searchText !== "")
       setTextSelection({ start: 0, end: searchText.length });
     return additions.addItem(addition);
-  }
-
-  function changeSearchText(text: string): void {
-    setTextSelection(undefined);
-    setSearchText(text);
   }
 
   return (
@@ -99,13 +100,14 @@ export function LibraryBrowser({
           />
         )}
       </FilterHeader>
-      <LibraryList
-        // A new list starts at its top, whatever the previous one was scrolling to.
-        key={query === "" ? filter : "search"}
-        sections={sections}
-        query={query}
-        additions={{ ...additions, addItem }}
-      />
+      <ItemAdditionsContext value={{ ...additions, addItem }}>
+        <LibraryList
+          // A new list starts at its top, whatever the previous one was scrolling to.
+          key={query === "" ? filter : "search"}
+          sections={sections}
+          query={query}
+        />
+      </ItemAdditionsContext>
       <BottomBar>
         <View style={styles.buttons}>
           <Button

@@ -5,7 +5,6 @@ import { AppText } from "@/components/AppText";
 import { IconButton } from "@/components/IconButton";
 import { ListRow } from "@/components/ListRow";
 import { announceMessage } from "@/hooks/useAnnouncement";
-import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useServices } from "@/hooks/useServices";
 import { useStableCallback } from "@/hooks/useStableCallback";
 import {
@@ -15,12 +14,12 @@ import {
 import type { LibraryItem } from "@/lib/supply-library/libraryItems";
 import { showToast } from "@/stores/overlayStore";
 
+import { useProvidedAdditions } from "./itemAdditionsContext";
 import { PacketColorBar } from "./PacketColorBar";
 
 interface LibraryItemRowProps {
   item: LibraryItem;
   subtitle: string;
-  additions: ItemAdditions;
 }
 
 function describeQuantity(item: LibraryItem, quantity: number): string {
@@ -31,9 +30,9 @@ function describeQuantity(item: LibraryItem, quantity: number): string {
 export function LibraryItemRow({
   item,
   subtitle,
-  additions,
 }: LibraryItemRowProps): ReactElement {
   const { haptics } = useServices();
+  const additions = useProvidedAdditions();
   const addition = createAddition(item);
   const quantity = findCardItem(additions.items, addition)?.quantity ?? 0;
 

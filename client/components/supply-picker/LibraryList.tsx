@@ -6,7 +6,6 @@ import { EmptyView } from "@/components/EmptyView";
 import { ListGroupCell } from "@/components/ListGroup";
 import { SectionTitle } from "@/components/SectionTitle";
 import { VirtualList } from "@/components/VirtualList";
-import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import {
   type ListSection,
   type SectionRow,
@@ -25,13 +24,11 @@ type PickerRow = SectionRow<LibraryItem>;
 interface LibraryListProps {
   sections: readonly ListSection<LibraryItem>[];
   query: string;
-  additions: ItemAdditions;
 }
 
 export function LibraryList({
   sections,
   query,
-  additions,
 }: LibraryListProps): ReactElement {
   const listRef = useRef<FlashListRef<PickerRow>>(null);
 
@@ -70,7 +67,6 @@ export function LibraryList({
         <LibraryItemRow
           item={row.item}
           subtitle={getItemSubtitle(row.item, query)}
-          additions={additions}
         />
       </ListGroupCell>
     );
