@@ -9,55 +9,54 @@ import { type ColorName, createThemedStyles, radii, sizes } from "@/theme";
 export const CALENDAR_MAX_FONT_SCALE = 1.4;
 
 export interface DayMarking {
-  selected?: boolean;
-  today?: boolean;
-  marked?: boolean;
+  isSelected?: boolean;
+  isToday?: boolean;
+  hasCases?: boolean;
   accessibilityLabel?: string;
 }
 
-interface CalendarDayProps {
+interface CalendarDayProps extends DayMarking {
   dayOfMonth: number | undefined;
-  marking: DayMarking;
   onPress: () => void;
 }
 
-function getTextColor({ selected, today }: DayMarking): ColorName {
-  if (selected) return "onAccentFill";
-  return today ? "accentText" : "text";
+function getTextColor({ isSelected, isToday }: DayMarking): ColorName {
+  if (isSelected) return "onAccentFill";
+  return isToday ? "accentText" : "text";
 }
 
 export function CalendarDay({
   dayOfMonth,
-  marking,
+  isSelected = false,
+  isToday,
+  hasCases,
+  accessibilityLabel,
   onPress,
 }: CalendarDayProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
-      aria-checked={marking.selected === true}
-      aria-label={marking.accessibilityLabel}
+      aria-checked={isSelected}
+      aria-label={accessibilityLabel}
       onPress={onPress}
       style={styles.cell}
     >
-      {(marking.selected || marking.today) && (
+      {(isSelected || isToday) && (
         <View
-          style={[
-            styles.circle,
-            marking.selected ? styles.selected : styles.today,
-          ]}
+          style={[styles.circle, isSelected ? styles.selected : styles.today]}
         />
       )}
       <AppText
-        variant={marking.selected || marking.today ? "bodyStrong" : "body"}
-        color={getTextColor(marking)}
+        variant={isSelected || isToday ? "bodyStrong" : "body"}
+        color={getTextColor({ isSelected, isToday })}
         maxFontSizeMultiplier={CALENDAR_MAX_FONT_SCALE}
         isTabular
       >
         {dayOfMonth}
       </AppText>
-      {marking.marked && (
-        <View style={[styles.dot, marking.selected && styles.selectedDot]} />
+      {hasCases && (
+        <View style={[styles.dot, isSelected && styles.selectedDot]} />
       )}
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { daysInWeek } from "date-fns/constants";
 import { setDay } from "date-fns/setDay";
-import type { ReactElement } from "react";
+import { createContext, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 
@@ -23,6 +23,9 @@ const CALENDAR_THEME = {
   calendarBackground: "transparent",
   weekVerticalMargin: 0,
 };
+
+// Passed as `markedDates`, a selection would render every cell of the month again.
+const MarkingsContext = createContext<Record<string, DayMarking>>({});
 
 export interface DaySelectionProps {
   /** At least the cases of the selected month and its adjacent months. */
@@ -52,7 +55,7 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
             <View key={dayKey} style={styles.column}>
               <CalendarDay
                 dayOfMonth={parseDayKey(dayKey).getDate()}
-                marking={marking}
+                {...marking}
                 onPress={() => onSelectDay(dayKey)}
               />
             </View>
@@ -62,18 +65,19 @@ export function CalendarGrid(props: CalendarGridProps): ReactElement {
     );
   }
   return (
-    <Calendar
-      current={startKey}
-      firstDay={firstWeekday}
-      hideExtraDays
-      disableMonthChange
-      markedDates={markings}
-      customHeader={WeekdayHeader}
-      dayComponent={MonthDay}
-      theme={CALENDAR_THEME}
-      style={styles.calendar}
-      onDayPress={({ dateString }: DateData) => onSelectDay(dateString)}
-    />
+    <MarkingsContext value={markings}>
+      <Calendar
+        current={startKey}
+        firstDay={firstWeekday}
+        hideExtraDays
+        disableMonthChange
+        customHeader={WeekdayHeader}
+        dayComponent={MonthDay}
+        theme={CALENDAR_THEME}
+        style={styles.calendar}
+        onDayPress={({ dateString }: DateData) => onSelectDay(dateString)}
+      />
+    </MarkingsContext>
   );
 }
 
@@ -94,9 +98,9 @@ function useDayMarkings({
     Array.from(caseCounts, ([dayKey, caseCount]) => [
       dayKey,
       {
-        selected: dayKey === selectedDayKey,
-        today: dayKey === todayKey,
-        marked: caseCount > 0,
+        isSelected: dayKey === selectedDayKey,
+        isToday: dayKey === todayKey,
+        hasCases: caseCount > 0,
         accessibilityLabel: `${formatDay(parseDayKey(dayKey))}, ${formatCount(caseCount, "case")}`,
       },
     ]),
@@ -106,19 +110,15 @@ function useDayMarkings({
 /** The props that react-native-calendars passes to a `dayComponent`. */
 interface MonthDayProps {
   date?: DateData;
-  marking?: DayMarking;
   onPress?: (date?: DateData) => void;
 }
 
-function MonthDay({
-  date,
-  marking = {},
-  onPress,
-}: MonthDayProps): ReactElement {
+function MonthDay({ date, onPress }: MonthDayProps): ReactElement {
+  const marking = use(MarkingsContext)[date?.dateString ?? ""];
   return (
     <CalendarDay
       dayOfMonth={date?.day}
-      marking={marking}
+      {...marking}
       onPress={() => onPress?.(date)}
     />
   );
