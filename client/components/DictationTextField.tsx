@@ -14,6 +14,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 export function DictationTextField({
   onChangeText,
   trailing,
+  footer,
   ...fieldProps
 }: TextFieldProps): ReactElement {
   const { label, value, multiline } = fieldProps;
@@ -54,26 +55,30 @@ export function DictationTextField({
   });
 
   return (
-    <DictationFeedback dictation={dictation}>
-      <TextField
-        {...fieldProps}
-        isHighlighted={dictation.status !== "idle"}
-        selection={insertionCursor}
-        onChangeText={(text) => {
-          dictation.dismissError();
-          changeText(text);
-        }}
-        onSelectionChange={({ nativeEvent }) => {
-          selectionRef.current = nativeEvent.selection;
-          setInsertionCursor(undefined);
-        }}
-        trailing={
-          <>
-            <MicrophoneButton dictation={dictation} fieldLabel={label} />
-            {trailing}
-          </>
-        }
-      />
-    </DictationFeedback>
+    <TextField
+      {...fieldProps}
+      isHighlighted={dictation.status !== "idle"}
+      selection={insertionCursor}
+      onChangeText={(text) => {
+        dictation.dismissError();
+        changeText(text);
+      }}
+      onSelectionChange={({ nativeEvent }) => {
+        selectionRef.current = nativeEvent.selection;
+        setInsertionCursor(undefined);
+      }}
+      trailing={
+        <>
+          <MicrophoneButton dictation={dictation} fieldLabel={label} />
+          {trailing}
+        </>
+      }
+      footer={
+        <>
+          <DictationFeedback dictation={dictation} />
+          {footer}
+        </>
+      }
+    />
   );
 }

@@ -11,6 +11,8 @@ export interface FieldProps {
   hint?: string;
   /** Buttons at the end of the label's line. */
   labelTrailing?: ReactNode;
+  /** Shown under the error or hint. */
+  footer?: ReactNode;
 }
 
 /** The frame of a form control: its label above, and its error or hint below. */
@@ -19,6 +21,7 @@ export function Field({
   error,
   hint,
   labelTrailing,
+  footer,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   useAnnouncement(error && `${label}: ${error}`);
@@ -41,6 +44,7 @@ export function Field({
           {hint}
         </AppText>
       )}
+      {footer}
     </View>
   );
 }

@@ -5,9 +5,6 @@ import {
   type FieldValues,
   useController,
 } from "react-hook-form";
-import { StyleSheet, View } from "react-native";
-
-import { spacing } from "@/theme";
 
 import { DictationTextField } from "./DictationTextField";
 import { SuggestionChips } from "./SuggestionChips";
@@ -15,7 +12,7 @@ import { TextField, type TextFieldProps } from "./TextField";
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
-  "value" | "onChangeText" | "error" | "ref"
+  "value" | "onChangeText" | "error" | "footer" | "ref"
 > {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string | null>;
@@ -38,24 +35,22 @@ export function FormTextField<Values extends FieldValues, Output>({
   } = useController({ control, name });
   const Input = hasDictation ? DictationTextField : TextField;
   return (
-    <View style={styles.field}>
-      <Input
-        ref={ref}
-        value={value ?? ""}
-        error={fieldState.error?.message}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        {...textFieldProps}
-      />
-      {suggestions && (
-        <SuggestionChips
-          suggestions={suggestions}
-          text={value ?? ""}
-          onSelect={onChange}
-        />
-      )}
-    </View>
+    <Input
+      ref={ref}
+      value={value ?? ""}
+      error={fieldState.error?.message}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      {...textFieldProps}
+      footer={
+        suggestions && (
+          <SuggestionChips
+            suggestions={suggestions}
+            text={value ?? ""}
+            onSelect={onChange}
+          />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({ field: { gap: spacing.sm } });

@@ -1,5 +1,6 @@
 import {
   Children,
+  Fragment,
   isValidElement,
   type ReactElement,
   type ReactNode,
@@ -14,7 +15,7 @@ interface ListGroupCellProps {
   children: ReactNode;
 }
 
-/** One row's share of a rounded group. Virtualized lists use it directly. */
+/** One row's share of a rounded group, for a virtualized list. */
 export function ListGroupCell({
   isFirst,
   isLast,
@@ -23,28 +24,35 @@ export function ListGroupCell({
   const styles = useStyles();
   return (
     <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={styles.separator} />}
+      {!isFirst && <Separator />}
       {children}
     </View>
   );
 }
 
 /** A rounded group with a separator between its children. */
-export function ListGroup({ children }: { children: ReactNode }): ReactElement {
+export function ListGroup({
+  children,
+}: {
+  children: ReactNode;
+}): ReactElement | null {
+  const styles = useStyles();
   const rows = Children.toArray(children).filter(isValidElement);
+  if (rows.length === 0) return null;
   return (
-    <View>
+    <View style={[styles.cell, styles.first, styles.last]}>
       {rows.map((row, index) => (
-        <ListGroupCell
-          key={row.key}
-          isFirst={index === 0}
-          isLast={index === rows.length - 1}
-        >
+        <Fragment key={row.key}>
+          {index > 0 && <Separator />}
           {row}
-        </ListGroupCell>
+        </Fragment>
       ))}
     </View>
   );
+}
+
+function Separator(): ReactElement {
+  return <View style={useStyles().separator} />;
 }
 
 const useStyles = createThemedStyles((colors) => ({

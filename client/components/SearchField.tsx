@@ -29,7 +29,7 @@ export function SearchField({
 }: SearchFieldProps): ReactElement {
   const dictation = useDictation({ onPhrase: onChangeText });
   return (
-    <DictationFeedback dictation={dictation}>
+    <>
       <InputBox
         {...selectionProps}
         role="searchbox"
@@ -59,6 +59,7 @@ export function SearchField({
           </>
         }
       />
-    </DictationFeedback>
+      <DictationFeedback dictation={dictation} />
+    </>
   );
 }

@@ -14,6 +14,7 @@ export function TextField({
   error,
   hint,
   labelTrailing,
+  footer,
   ...inputProps
 }: TextFieldProps): ReactElement {
   return (
@@ -22,6 +23,7 @@ export function TextField({
       error={error}
       hint={hint}
       labelTrailing={labelTrailing}
+      footer={footer}
     >
       <InputBox
         aria-label={label}

@@ -42,13 +42,14 @@ export function HandsFreeView({
     <>
       <ScrollView contentContainerStyle={styles.content}>
         {dictation.status === "idle" ? (
-          <DictationFeedback dictation={dictation}>
+          <>
             <Button
               icon="mic"
               label="Resume listening"
               onPress={dictation.startListening}
             />
-          </DictationFeedback>
+            <DictationFeedback dictation={dictation} />
+          </>
         ) : (
           <Panel style={{ borderColor: colors.accentText }}>
             <ListeningIndicator dictation={dictation} />
