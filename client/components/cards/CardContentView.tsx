@@ -47,7 +47,13 @@ export function CardContentView({
   const paddingBottom = useBottomPadding();
   const hasPainted = useHasPainted();
   const canMountOffscreen = useCanMountOffscreen();
-  const sections = buildCardSections(summaryProps.card, onPressItem);
+  // Naming the fields keeps the sections memoized when only the summary changes.
+  const { positionNotes, skinPreparation, items, steps, notes } =
+    summaryProps.card;
+  const sections = buildCardSections(
+    { positionNotes, skinPreparation, items, steps, notes },
+    onPressItem,
+  );
   const sectionTitles = sections.map((section) => section.title);
   const {
     activeKey,
@@ -72,7 +78,7 @@ export function CardContentView({
         <CardSummary {...summaryProps} />
       </View>
       <View>
-        {sections.length > 1 && (
+        {hasPainted && sections.length > 1 && (
           <JumpBar
             sectionTitles={sectionTitles}
             activeTitle={activeKey}

@@ -24,7 +24,10 @@ interface CardSection {
 
 /** Returns the card's non-empty sections in reading order. */
 export function buildCardSections(
-  card: CardContent,
+  card: Pick<
+    CardContent,
+    "positionNotes" | "skinPreparation" | "items" | "steps" | "notes"
+  >,
   onPressItem?: (itemId: string) => void,
 ): CardSection[] {
   const sections: CardSection[] = [];

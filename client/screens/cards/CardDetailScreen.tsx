@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { Badge } from "@/components/Badge";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
@@ -88,7 +89,9 @@ function CardDetail({ card }: { card: Card }): ReactElement {
                 onDuplicate={actions.openDuplicate}
               />
             )}
-            <HoldSuggestions card={card} canEdit={canEdit} />
+            <AfterFirstFrame>
+              <HoldSuggestions card={card} canEdit={canEdit} />
+            </AfterFirstFrame>
           </>
         }
         footer={
