@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 
 import { AddButton } from "@/components/AddButton";
 import { Button } from "@/components/Button";
@@ -33,7 +33,7 @@ export function CardBrowser({
   const query = useSearchQuery(searchText);
   const [selectedKey, setSelectedKey] = useState<string | null>(null);
 
-  const specialties = countSpecialties(cards);
+  const specialties = useMemo(() => countSpecialties(cards), [cards]);
   // The selection lapses when its last card is deleted or moved.
   const specialtyKey = specialties.some(({ key }) => key === selectedKey)
     ? selectedKey

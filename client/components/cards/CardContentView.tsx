@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useMemo } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/AppText";
@@ -47,14 +47,20 @@ export function CardContentView({
   const paddingBottom = useBottomPadding();
   const hasPainted = useHasPainted();
   const canMountOffscreen = useCanMountOffscreen();
-  // Naming the fields keeps the sections memoized when only the summary changes.
   const { positionNotes, skinPreparation, items, steps, notes } =
     summaryProps.card;
-  const sections = buildCardSections(
-    { positionNotes, skinPreparation, items, steps, notes },
-    onPressItem,
+  const sections = useMemo(
+    () =>
+      buildCardSections(
+        { positionNotes, skinPreparation, items, steps, notes },
+        onPressItem,
+      ),
+    [positionNotes, skinPreparation, items, steps, notes, onPressItem],
   );
-  const sectionTitles = sections.map((section) => section.title);
+  const sectionTitles = useMemo(
+    () => sections.map((section) => section.title),
+    [sections],
+  );
   const {
     activeKey,
     jumpToSection,

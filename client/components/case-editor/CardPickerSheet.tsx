@@ -34,9 +34,10 @@ export function CardPickerSheet({
 
 function CardPicker({ onSelect }: CardPickerProps): ReactElement {
   const paddingBottom = useBottomPadding();
+  const [searchText, setSearchText] = useState("");
+  const query = useSearchQuery(searchText);
   const cards = listActiveCards(useScreenRecords((state) => state.cards));
-  const [query, setQuery] = useState("");
-  const matches = searchCards(cards, useSearchQuery(query));
+  const matches = searchCards(cards, query);
 
   if (cards.length === 0) {
     return (
@@ -51,8 +52,8 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
       <FilterHeader
         label="Search cards"
         placeholder="Search cards"
-        value={query}
-        onChangeText={setQuery}
+        value={searchText}
+        onChangeText={setSearchText}
       />
       <VirtualList
         data={matches}

@@ -11,6 +11,7 @@ import { Touchable } from "@/components/Touchable";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { useIsShortScreen } from "@/hooks/useIsShortScreen";
 import { useServices } from "@/hooks/useServices";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { parseDayKey } from "@/lib/cases/calendarDays";
 import {
   addPeriods,
@@ -39,9 +40,9 @@ export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
     addPeriods(startKey, unit, offset),
   );
 
-  function changePeriod(offset: number): void {
-    onSelectDay(selectDayInPeriod(startKey, unit, offset, todayKey));
-  }
+  const changePeriod = useStableCallback((offset: number) =>
+    onSelectDay(selectDayInPeriod(startKey, unit, offset, todayKey)),
+  );
 
   const swipe = Gesture.Pan()
     .runOnJS(true)

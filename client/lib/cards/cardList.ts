@@ -19,8 +19,19 @@ export interface SpecialtyCount {
 // A longer description belongs on the card, not in a heading.
 const MAX_HEADING_GLOVE_LENGTH = 12;
 
+// The store's maps are immutable, so all screens share one sort.
+const activeCardsByMap = new WeakMap<object, readonly Card[]>();
+
 /** Returns the cards that are not deleted, by surgeon and then by procedure. */
-export function listActiveCards(cards: ReadonlyMap<string, Card>): Card[] {
+export function listActiveCards(
+  cards: ReadonlyMap<string, Card>,
+): readonly Card[] {
+  const activeCards = activeCardsByMap.get(cards) ?? sortActiveCards(cards);
+  activeCardsByMap.set(cards, activeCards);
+  return activeCards;
+}
+
+function sortActiveCards(cards: ReadonlyMap<string, Card>): Card[] {
   return [...cards.values()]
     .filter((card) => card.deletedAt === null)
     .map((card) => ({ card, keys: getCardKeys(card) }))

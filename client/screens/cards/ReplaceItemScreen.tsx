@@ -42,15 +42,9 @@ export function ReplaceItemScreen({
   const { createId } = useServices();
   const access = useCardAccess();
   const allCards = useScreenRecords((state) => state.cards);
-  const cards = findCardsWithItem(listActiveCards(allCards), item).filter(
-    (card) => getCardPermissions(card, access).canEdit,
-  );
   const [excludedIds, setExcludedIds] = useState<ReadonlySet<string>>(
     new Set(),
   );
-  const cardIds = cards.map(({ id }) => id);
-  const selectedIds = cardIds.filter((id) => !excludedIds.has(id));
-  const isAllSelected = selectedIds.length === cardIds.length;
   const form = useForm({
     resolver: zodResolver(replacementFormSchema),
     defaultValues: { name: "", dose: null },
@@ -60,6 +54,13 @@ export function ReplaceItemScreen({
     hasChanges: isDirty,
     message: "The replacement that you entered will be lost.",
   });
+
+  const cards = findCardsWithItem(listActiveCards(allCards), item).filter(
+    (card) => getCardPermissions(card, access).canEdit,
+  );
+  const cardIds = cards.map(({ id }) => id);
+  const selectedIds = cardIds.filter((id) => !excludedIds.has(id));
+  const isAllSelected = selectedIds.length === cardIds.length;
 
   const submit = useAsyncAction(
     form.handleSubmit(async (values) => {

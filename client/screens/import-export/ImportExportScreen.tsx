@@ -19,12 +19,9 @@ import { useRecordStore } from "@/stores/recordStore";
 export function ImportExportScreen({
   navigation,
 }: RootScreenProps<"ImportExport">): ReactElement {
-  const cards = useScreenRecords((state) => state.cards);
+  const cards = listActiveCards(useScreenRecords((state) => state.cards));
   const cases = useScreenRecords((state) => state.cases);
   const hasLoadedCases = useScreenRecords((state) => state.hasLoadedCases);
-  const cardCount = [...cards.values()].filter(
-    (card) => card.deletedAt === null,
-  ).length;
   const loggedCaseCount = [...cases.values()].filter(isLoggedCase).length;
 
   return (
@@ -46,9 +43,9 @@ export function ImportExportScreen({
           <ExportRow
             icon="layers"
             title="Export cards"
-            count={cardCount}
+            count={cards.length}
             noun="card"
-            onExport={() => shareCardsCsv(listActiveCards(cards))}
+            onExport={() => shareCardsCsv(cards)}
           />
           <ExportRow
             icon="clipboard-list"
