@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import type { TextInputProps } from "react-native";
+import { type TextInputProps, useWindowDimensions } from "react-native";
 
 import { useDictation } from "@/hooks/useDictation";
 
@@ -7,6 +7,9 @@ import { DictationFeedback } from "./dictation/DictationFeedback";
 import { MicrophoneButton } from "./dictation/MicrophoneButton";
 import { IconButton } from "./IconButton";
 import { InputBox } from "./InputBox";
+
+/** With larger text, only one word fits between the icons. */
+const MAX_PLACEHOLDER_FONT_SCALE = 1.3;
 
 export interface SearchFieldProps extends Pick<
   TextInputProps,
@@ -27,6 +30,7 @@ export function SearchField({
   onChangeText,
   ...selectionProps
 }: SearchFieldProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const dictation = useDictation({ onPhrase: onChangeText });
   return (
     <>
@@ -35,7 +39,9 @@ export function SearchField({
         role="searchbox"
         aria-label={label}
         icon="search"
-        placeholder={placeholder}
+        placeholder={
+          fontScale > MAX_PLACEHOLDER_FONT_SCALE ? "Search" : placeholder
+        }
         value={value}
         onChangeText={(text) => {
           dictation.dismissError();

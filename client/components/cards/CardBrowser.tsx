@@ -62,7 +62,7 @@ export function CardBrowser({
     <>
       <FilterHeader
         label="Search cards"
-        placeholder="Search cards"
+        placeholder="Procedure or surgeon"
         value={searchText}
         onChangeText={setSearchText}
       >

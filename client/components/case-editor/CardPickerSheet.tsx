@@ -51,7 +51,7 @@ function CardPicker({ onSelect }: CardPickerProps): ReactElement {
     <>
       <FilterHeader
         label="Search cards"
-        placeholder="Search cards"
+        placeholder="Procedure or surgeon"
         value={searchText}
         onChangeText={setSearchText}
       />

@@ -37,7 +37,7 @@ function MedicationSearch({
     <>
       <FilterHeader
         label="Search medications"
-        placeholder="Name or brand"
+        placeholder="Generic or brand name"
         value={searchText}
         onChangeText={setSearchText}
       />

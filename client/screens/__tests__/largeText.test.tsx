@@ -7,6 +7,7 @@ import { buildCard, buildCardItem } from "@test/factories/cards";
 import { buildCase } from "@test/factories/cases";
 import { createFakeServices } from "@test/fakes/fakeServices";
 import { pressButton } from "@test/interactions";
+import { renderApp } from "@test/renderApp";
 import { setUpTimeZone } from "@test/timeZone";
 
 // The browser's `fontScale` is always 1, so the screenshots do not reach this code.
@@ -54,4 +55,12 @@ it("doubles the width that a pick list keeps for an item's name", async () => {
   const itemName = await screen.findByText("Trocar");
 
   expect(getClosestStyleValue(itemName, "flexBasis")).toBe(224);
+});
+
+it("shortens a search field's placeholder", async () => {
+  const { user } = await renderApp({ fontScale: 2 });
+
+  await user.press(screen.getByRole("tab", { name: "Library" }));
+
+  expect(screen.getByRole("searchbox")).toHaveProp("placeholder", "Search");
 });

@@ -48,7 +48,7 @@ export function LibraryScreen(): ReactElement {
       />
       <FilterHeader
         label="Search templates"
-        placeholder="Search library"
+        placeholder="Search templates"
         value={searchText}
         onChangeText={setSearchText}
       >
