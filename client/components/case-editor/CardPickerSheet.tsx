@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { EmptyView } from "@/components/EmptyView";
 import { FilterHeader } from "@/components/FilterHeader";
 import { IconTile } from "@/components/IconTile";
@@ -27,7 +28,9 @@ export function CardPickerSheet({
 }: CardPickerProps & { onClose: () => void }): ReactElement {
   return (
     <Sheet title="Link a card" isFullHeight onClose={onClose}>
-      <CardPicker onSelect={onSelect} />
+      <AfterFirstFrame>
+        <CardPicker onSelect={onSelect} />
+      </AfterFirstFrame>
     </Sheet>
   );
 }

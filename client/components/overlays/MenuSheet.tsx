@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { Badge } from "@/components/Badge";
 import { Icon } from "@/components/Icon";
@@ -13,6 +13,9 @@ import {
 
 import { SheetDialog } from "./SheetDialog";
 import { SheetFrame } from "./SheetFrame";
+
+/** Enough to fill a phone's screen. */
+const FIRST_FRAME_ROW_COUNT = 14;
 
 /** The sheet of `showMenu`. Its frame stays mounted, so that a tap mounts only the rows. */
 export function MenuSheet(): ReactElement {
@@ -44,9 +47,13 @@ function MenuRows({
 }: {
   actions: readonly MenuAction[];
 }): ReactElement {
+  const mountedActions = useDeferredValue(
+    actions,
+    actions.slice(0, FIRST_FRAME_ROW_COUNT),
+  );
   return (
     <ListGroup>
-      {actions.map((action, index) => (
+      {mountedActions.map((action, index) => (
         <MenuRow key={index} action={action} />
       ))}
     </ListGroup>

@@ -45,11 +45,15 @@ function listCaseHistory(cases: Iterable<Case>): Case[] {
     .sort(compareStartDescending);
 }
 
+function selectRecentPeriod(cases: readonly Case[], now: Date): Case[] {
+  const start = now.getTime() - RECENT_PERIOD_MS;
+  return selectNearbyCases(cases, { start, end: Infinity });
+}
+
 /** Returns the latest `SUGGESTION_CASE_COUNT` cases. It sorts all of `cases` only if `RECENT_PERIOD_MS` holds fewer. */
 function listRecentCases(cases: Iterable<Case>, now: Date): Case[] {
   const allCases = Array.from(cases);
-  const period = { start: now.getTime() - RECENT_PERIOD_MS, end: Infinity };
-  const periodHistory = listCaseHistory(selectNearbyCases(allCases, period));
+  const periodHistory = listCaseHistory(selectRecentPeriod(allCases, now));
   const history =
     periodHistory.length < SUGGESTION_CASE_COUNT
       ? listCaseHistory(allCases)
@@ -100,18 +104,30 @@ export function suggestDuration(
   return isValid ? { durationMin: actualMin, caseCount } : null;
 }
 
+function findLastStartedCase(
+  cases: readonly Case[],
+  now: Date,
+): Case | undefined {
+  return listCaseHistory(cases).find(
+    (candidate) => getCaseInterval(candidate).start <= now.getTime(),
+  );
+}
+
 /** Returns a case for `card` that starts at `now`, with the user's last OR, role and duration. */
 export function buildStartNowDetails(
   card: Card,
   cases: Iterable<Case>,
   now: Date,
 ): CaseDetails {
-  const history = listCaseHistory(cases);
-  const pastCases = history.filter(
-    (candidate) => getCaseInterval(candidate).start <= now.getTime(),
+  const allCases = Array.from(cases);
+  const lastCase =
+    findLastStartedCase(selectRecentPeriod(allCases, now), now) ??
+    findLastStartedCase(allCases, now) ??
+    listCaseHistory(allCases).at(-1);
+  const lastCaseOfCard = findLastStartedCase(
+    allCases.filter(({ cardId }) => cardId === card.id),
+    now,
   );
-  const lastCase = pastCases[0] ?? history.at(-1);
-  const lastCaseOfCard = pastCases.find(({ cardId }) => cardId === card.id);
   return {
     ...getLinkedCardFields(card),
     ownerRole: lastCase?.ownerRole ?? null,

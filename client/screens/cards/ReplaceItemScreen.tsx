@@ -1,7 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { AppText } from "@/components/AppText";
 import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
@@ -35,10 +37,20 @@ import { updateCards } from "@/stores/cardActions";
 import { showUndoToast } from "@/stores/overlayStore";
 
 export function ReplaceItemScreen({
-  navigation,
   route,
 }: RootScreenProps<"ReplaceItem">): ReactElement {
-  const { item } = route.params;
+  return (
+    <Screen>
+      <ScreenHeader title="Replace item" />
+      <AfterFirstFrame>
+        <ReplacementForm item={route.params.item} />
+      </AfterFirstFrame>
+    </Screen>
+  );
+}
+
+function ReplacementForm({ item }: { item: CardItem }): ReactElement {
+  const navigation = useNavigation();
   const { createId } = useServices();
   const access = useCardAccess();
   const allCards = useScreenRecords((state) => state.cards);
@@ -86,8 +98,7 @@ export function ReplaceItemScreen({
   }
 
   return (
-    <Screen>
-      <ScreenHeader title="Replace item" />
+    <>
       <GroupedList
         sections={[
           { title: `On ${formatCount(cards.length, "card")}`, items: cards },
@@ -122,7 +133,7 @@ export function ReplaceItemScreen({
           onPress={submit.runAction}
         />
       </BottomBar>
-    </Screen>
+    </>
   );
 }
 

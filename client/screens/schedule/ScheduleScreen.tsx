@@ -4,6 +4,7 @@ import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet } from "react-native";
 
 import { ADD_BUTTON_CLEARANCE, AddButton } from "@/components/AddButton";
+import { AfterFirstFrame } from "@/components/AfterFirstFrame";
 import { Button } from "@/components/Button";
 import { DayAgenda } from "@/components/schedule/DayAgenda";
 import { FirstSyncNotice } from "@/components/schedule/FirstSyncNotice";
@@ -58,13 +59,15 @@ export function ScheduleScreen({
         contentContainerStyle={styles.content}
       >
         <FirstSyncNotice />
-        <ScheduleCalendar
-          cases={cases}
-          selectedDayKey={dayKey}
-          todayKey={todayKey}
-          onSelectDay={selectDay}
-        />
-        <DayAgenda cases={agendaCases} dayKey={agendaDayKey} />
+        <AfterFirstFrame>
+          <ScheduleCalendar
+            cases={cases}
+            selectedDayKey={dayKey}
+            todayKey={todayKey}
+            onSelectDay={selectDay}
+          />
+          <DayAgenda cases={agendaCases} dayKey={agendaDayKey} />
+        </AfterFirstFrame>
       </ScreenScrollView>
       <AddButton
         label="New case"
