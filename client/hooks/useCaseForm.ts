@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type RefObject, useEffect, useRef } from "react";
+import { type RefObject, useEffect, useRef, useState } from "react";
 import {
   type Control,
   type FieldErrors,
@@ -42,6 +42,8 @@ export interface CaseFormOptions {
 
 interface CaseForm {
   form: CaseFormMethods;
+  /** The id under which the case is saved, also if it is new. */
+  recordId: string;
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
   saveCase: () => void;
 }
@@ -54,7 +56,8 @@ export function useCaseForm({
   draft,
   onSaved,
 }: CaseFormOptions): CaseForm {
-  const { haptics } = useServices();
+  const { createId, haptics } = useServices();
+  const [recordId] = useState(() => caseId ?? createId());
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const { initialValues } = draft;
   const form = useForm({
@@ -87,12 +90,11 @@ export function useCaseForm({
           values: form.getValues(),
         }),
       );
-    const savedId =
-      caseId ?? (await createCase(details, { isCompleted: isPastCase }));
+    else await createCase(recordId, details, { isCompleted: isPastCase });
     haptics.playSuccess();
     runAndReportError(clearDraft);
     allowLeave();
-    onSaved(savedId, details);
+    onSaved(recordId, details);
   }
 
   function revealErrors(errors: FieldErrors<CaseFormValues>): void {
@@ -104,5 +106,5 @@ export function useCaseForm({
   const saveCase = useExclusiveAction(() =>
     form.handleSubmit(storeCase, revealErrors)(),
   );
-  return { form, scrollViewRef, saveCase };
+  return { form, recordId, scrollViewRef, saveCase };
 }

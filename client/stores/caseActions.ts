@@ -22,12 +22,12 @@ function updateCase(
   return writeRecords([{ type: "case", id, update }]);
 }
 
-/** Resolves to the id of the new case. With `isCompleted` it goes to the log without milestones. */
-export async function createCase(
+/** With `isCompleted` the case goes to the log without milestones. */
+export function createCase(
+  id: string,
   details: CaseDetails,
   { isCompleted = false } = {},
-): Promise<string> {
-  const id = getServices().createId();
+): Promise<void> {
   const data: CaseData = {
     ...details,
     status: isCompleted ? "completed" : "scheduled",
@@ -37,13 +37,15 @@ export async function createCase(
     reviewedAt: null,
     deletedAt: null,
   };
-  await writeRecords([{ type: "case", id, create: data }]);
-  return id;
+  return writeRecords([{ type: "case", id, create: data }]);
 }
 
-export function startCaseNow(card: Card): Promise<string> {
+/** Resolves to the id of the new case. */
+export async function startCaseNow(card: Card): Promise<string> {
   const { cases } = useRecordStore.getState();
-  return createCase(buildStartNowDetails(card, cases.values(), new Date()));
+  const id = getServices().createId();
+  await createCase(id, buildStartNowDetails(card, cases.values(), new Date()));
+  return id;
 }
 
 export function editCase(

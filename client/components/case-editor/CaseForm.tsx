@@ -34,7 +34,7 @@ export function CaseForm({
   ...options
 }: CaseFormOptions & { recentValues: RecentValues }): ReactElement {
   const { caseId, isPastCase, draft } = options;
-  const { form, scrollViewRef, saveCase } = useCaseForm(options);
+  const { form, recordId, scrollViewRef, saveCase } = useCaseForm(options);
   const { control } = form;
   const canMountOffscreen = useCanMountOffscreen();
   const status = useCase(caseId)?.status ?? "scheduled";
@@ -73,7 +73,7 @@ export function CaseForm({
             autoCorrect={false}
             suggestions={recentValues.orName}
           />
-          <OverlapWarning control={control} caseId={caseId} />
+          <OverlapWarning control={control} caseId={recordId} />
           <DurationField control={control} />
         </AfterFirstFrame>
         {canMountOffscreen && (

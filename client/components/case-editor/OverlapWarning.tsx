@@ -14,7 +14,7 @@ import { LIMITS } from "@/lib/limits";
 
 interface OverlapWarningProps {
   control: CaseFormControl;
-  caseId: string | undefined;
+  caseId: string;
 }
 
 /** Names the cases that overlap the form's. After a dismissal it returns only for further cases. */
@@ -36,7 +36,7 @@ export function OverlapWarning({
     orName === "" || isCancelled
       ? []
       : findOverlappingCases(
-          { id: caseId ?? "", orName, startAt, durationMin },
+          { id: caseId, orName, startAt, durationMin },
           cases.values(),
         );
   const overlappingIds = overlappingCases.map(({ id }) => id);

@@ -6,7 +6,6 @@ import { Screen } from "@/components/Screen";
 import { useCard } from "@/hooks/useCard";
 import { useCase } from "@/hooks/useCaseRecords";
 import { useStoredDraft } from "@/hooks/useDraft";
-import { useScreenRecords } from "@/hooks/useScreenRecords";
 import { getSelectionIncluding } from "@/lib/case-log/logSelection";
 import { findCasesOnDay, toDayKey } from "@/lib/cases/calendarDays";
 import {
@@ -18,9 +17,10 @@ import {
 } from "@/lib/cases/caseForm";
 import { getRecentValues } from "@/lib/cases/caseHistory";
 import { findOverlappingCases } from "@/lib/cases/caseOverlap";
-import type { CaseDetails } from "@/lib/cases/caseSchema";
+import type { Case, CaseDetails } from "@/lib/cases/caseSchema";
 import type { RootScreenProps } from "@/navigation/types";
 import { showToast } from "@/stores/overlayStore";
+import { useRecordStore } from "@/stores/recordStore";
 
 type Props = RootScreenProps<"CaseEditor">;
 
@@ -42,6 +42,10 @@ export function CaseEditorScreen(props: Props): ReactElement {
   );
 }
 
+function getCases(): Iterable<Case> {
+  return useRecordStore.getState().cases.values();
+}
+
 interface CaseEditorProps extends Props {
   draftName: string;
   restoredDraft: CaseDraft | null;
@@ -56,10 +60,12 @@ function CaseEditor({
   const { caseId, cardId, dayKey, isPastCase = false } = route.params;
   const surgicalCase = useCase(caseId);
   const card = useCard(cardId);
-  const cases = useScreenRecords((state) => state.cases);
-  const recentValues = getRecentValues(cases.values(), new Date());
+  // Read once, so that a sync does not move a suggestion under the user's finger.
+  const [recentValues] = useState(() =>
+    getRecentValues(getCases(), new Date()),
+  );
   const [draft] = useState(() => {
-    const dayCases = dayKey ? findCasesOnDay(cases.values(), dayKey) : [];
+    const dayCases = dayKey ? findCasesOnDay(getCases(), dayKey) : [];
     const [ownerRole] = recentValues.ownerRole;
     const values = surgicalCase
       ? toCaseFormValues(surgicalCase)
@@ -72,7 +78,7 @@ function CaseEditor({
 
   // The keyboard can cover the form's warning, and only Schedule has a badge for it.
   function reportOverlap(id: string, details: CaseDetails): void {
-    const [other] = findOverlappingCases({ ...details, id }, cases.values());
+    const [other] = findOverlappingCases({ ...details, id }, getCases());
     if (other) showToast({ message: `Saved. Overlaps ${other.procedure}.` });
   }
 

@@ -25,6 +25,7 @@ import {
 import { pickDateTime } from "@test/pickDateTime";
 import { setServerTeams } from "@test/renderAccount";
 import { restartApp } from "@test/renderApp";
+import { recordAnnouncements } from "@test/screenReader";
 import { setUpTimeZone } from "@test/timeZone";
 
 setUpTimeZone("UTC");
@@ -159,6 +160,17 @@ it("names the overlapping case until the warning is dismissed", async () => {
 
   await pressButton("Dismiss");
   expect(screen.queryByText(/Overlap in/)).not.toBeOnTheScreen();
+});
+
+it("does not report that a new case overlaps itself", async () => {
+  await renderNewCase();
+  await fillRequiredFields();
+  const announcements = recordAnnouncements();
+
+  await pressButton("Save");
+
+  await findButton(/Appendectomy/);
+  expect(announcements).toEqual([]);
 });
 
 it("names the overlapping case after an edit is saved", async () => {
