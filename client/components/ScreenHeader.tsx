@@ -52,17 +52,19 @@ export function ScreenHeader({
 
 interface EditorHeaderProps {
   title: string;
+  isSaving: boolean;
   onSave: () => void;
 }
 
 export function EditorHeader({
   title,
+  isSaving,
   onSave,
 }: EditorHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
     <ScreenHeader
-      title={title}
+      title={isSaving ? "Saving…" : title}
       leading={
         <Button
           variant="plain"
@@ -70,7 +72,14 @@ export function EditorHeader({
           onPress={() => navigation.goBack()}
         />
       }
-      trailing={<Button variant="link" label="Save" onPress={onSave} />}
+      trailing={
+        <Button
+          variant="link"
+          label="Save"
+          isDisabled={isSaving}
+          onPress={onSave}
+        />
+      }
     />
   );
 }

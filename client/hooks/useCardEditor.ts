@@ -23,14 +23,15 @@ import {
 } from "@/stores/overlayStore";
 import { saveCardEdit } from "@/stores/recordStore";
 
+import { useAsyncAction } from "./useAsyncAction";
 import { useDraftAutosave } from "./useDraft";
-import { useExclusiveAction } from "./useExclusiveAction";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useProfileUpdateOffer } from "./useProfileUpdateOffer";
 import { useServices } from "./useServices";
 
 interface CardEditor {
   form: UseFormReturn<CardContent>;
+  isSaving: boolean;
   saveCard: () => void;
 }
 
@@ -88,8 +89,8 @@ export function useCardEditor(initialDraft: CardDraft): CardEditor {
       showToast({ message: errors.items.message, isError: true });
   }
 
-  const saveCard = useExclusiveAction(() =>
+  const save = useAsyncAction(() =>
     form.handleSubmit(storeCard, reportErrors)(),
   );
-  return { form, saveCard };
+  return { form, isSaving: save.isRunning, saveCard: save.runAction };
 }

@@ -19,8 +19,8 @@ import type { CaseDetails } from "@/lib/cases/caseSchema";
 import { createCase, editCase } from "@/stores/caseActions";
 import { runAndReportError } from "@/stores/overlayStore";
 
+import { useAsyncAction } from "./useAsyncAction";
 import { useDraftAutosave } from "./useDraft";
-import { useExclusiveAction } from "./useExclusiveAction";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useServices } from "./useServices";
 
@@ -45,6 +45,7 @@ interface CaseForm {
   /** The id under which the case is saved, also if it is new. */
   recordId: string;
   scrollViewRef: RefObject<KeyboardAwareScrollViewRef | null>;
+  isSaving: boolean;
   saveCase: () => void;
 }
 
@@ -103,8 +104,14 @@ export function useCaseForm({
     if (errors.startAt) scrollViewRef.current?.scrollTo({ y: 0 });
   }
 
-  const saveCase = useExclusiveAction(() =>
+  const save = useAsyncAction(() =>
     form.handleSubmit(storeCase, revealErrors)(),
   );
-  return { form, recordId, scrollViewRef, saveCase };
+  return {
+    form,
+    recordId,
+    scrollViewRef,
+    isSaving: save.isRunning,
+    saveCase: save.runAction,
+  };
 }

@@ -34,7 +34,8 @@ export function CaseForm({
   ...options
 }: CaseFormOptions & { recentValues: RecentValues }): ReactElement {
   const { caseId, isPastCase, draft } = options;
-  const { form, recordId, scrollViewRef, saveCase } = useCaseForm(options);
+  const { form, recordId, scrollViewRef, isSaving, saveCase } =
+    useCaseForm(options);
   const { control } = form;
   const canMountOffscreen = useCanMountOffscreen();
   const status = useCase(caseId)?.status ?? "scheduled";
@@ -49,7 +50,11 @@ export function CaseForm({
   ]);
   return (
     <Screen>
-      <EditorHeader title={getTitle(options)} onSave={saveCase} />
+      <EditorHeader
+        title={getTitle(options)}
+        isSaving={isSaving}
+        onSave={saveCase}
+      />
       <FormScrollView ref={scrollViewRef}>
         {draft.values !== draft.initialValues && (
           <Banner
@@ -104,7 +109,7 @@ export function CaseForm({
               control={control}
               recentMembers={recentValues.members}
             />
-            <Button label="Save case" onPress={saveCase} />
+            <Button label="Save case" isLoading={isSaving} onPress={saveCase} />
           </>
         )}
       </FormScrollView>

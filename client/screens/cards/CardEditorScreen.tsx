@@ -42,12 +42,13 @@ function CardEditor({
 }: {
   initialDraft: CardDraft;
 }): ReactElement {
-  const { form, saveCard } = useCardEditor(initialDraft);
+  const { form, isSaving, saveCard } = useCardEditor(initialDraft);
   useSupplyIndexPreload();
   return (
     <Screen>
       <EditorHeader
         title={initialDraft.base ? "Edit card" : "New card"}
+        isSaving={isSaving}
         onSave={saveCard}
       />
       <CardFormSections

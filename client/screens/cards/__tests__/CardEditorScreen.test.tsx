@@ -40,6 +40,22 @@ describe("saving", () => {
     expect(playSuccess).toHaveBeenCalledTimes(1);
   });
 
+  it("shows its progress until the card is stored", async () => {
+    const { services } = await openEditor();
+    await fillField("Procedure", "Appendectomy");
+    let finishWrites;
+    const pendingWrite = new Promise((resolve) => (finishWrites = resolve));
+    services.keyValueStore.onWrite = () => pendingWrite;
+
+    await pressButton("Save");
+    expect(screen.getByRole("heading", { name: "Saving…" })).toBeOnTheScreen();
+    await act(async () => finishWrites());
+
+    expect(
+      await screen.findByRole("heading", { name: "Appendectomy" }),
+    ).toBeOnTheScreen();
+  });
+
   it("opens the new card's detail", async () => {
     await openNewCard();
     await fillField("Procedure", "Appendectomy");
