@@ -16,6 +16,7 @@ import {
 } from "@/lib/case-log/logStatistics";
 import { parseDayKey } from "@/lib/cases/calendarDays";
 
+import { useAfterPaint } from "./useAfterPaint";
 import { useCaseRecords } from "./useCaseRecords";
 import { useTodayKey } from "./useTodayKey";
 
@@ -32,7 +33,9 @@ export interface CaseLog {
 export function useCaseLog(selection: LogSelection): CaseLog {
   const records = useCaseRecords();
   const todayKey = useTodayKey();
-  const filter = resolveLogFilter(selection, todayKey);
+  // The tapped control answers first, and the results follow it.
+  const appliedSelection = useAfterPaint(selection);
+  const filter = resolveLogFilter(appliedSelection, todayKey);
   const rangeEntries = buildLogEntriesInRange(records, filter.range);
   const entries = filterLogEntries(rangeEntries, filter);
   const monthCounts = countCasesByMonth(

@@ -17,6 +17,13 @@ import { spacing } from "@/theme";
 
 import { CardPickerSheet } from "./CardPickerSheet";
 
+const LINKED_FIELDS = [
+  "cardId",
+  "procedure",
+  "surgeonName",
+  "specialty",
+] as const;
+
 export function LinkedCardField({
   form,
 }: {
@@ -29,17 +36,9 @@ export function LinkedCardField({
 
   function linkCard(selectedCard: Card): void {
     const values = getLinkedCardFields(selectedCard);
-    for (const name of [
-      "cardId",
-      "procedure",
-      "surgeonName",
-      "specialty",
-    ] as const) {
-      form.setValue(name, values[name] ?? "", {
-        shouldDirty: true,
-        shouldValidate: true,
-      });
-    }
+    for (const name of LINKED_FIELDS)
+      form.setValue(name, values[name] ?? "", { shouldDirty: true });
+    form.clearErrors(LINKED_FIELDS);
     setIsPickerOpen(false);
   }
 

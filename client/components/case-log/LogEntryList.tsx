@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { GroupedList } from "@/components/GroupedList";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import type { CaseLog } from "@/hooks/useCaseLog";
 import { useDateFormat } from "@/hooks/useDateFormat";
 import { groupByMonth } from "@/lib/case-log/logGroups";
@@ -21,13 +22,17 @@ export function LogEntryList({
   onChangeSelection,
 }: LogEntryListProps): ReactElement {
   const { formatMonth } = useDateFormat();
-  const sections = groupByMonth(log.entries).map(({ monthStart, entries }) => ({
-    title: joinDetails(
-      formatMonth(monthStart),
-      formatCount(entries.length, "case"),
-    ),
-    items: entries,
-  }));
+  // The rows start below the totals and the chart, which need not wait for them.
+  const listedEntries = useAfterPaint(log.entries);
+  const sections = groupByMonth(listedEntries).map(
+    ({ monthStart, entries }) => ({
+      title: joinDetails(
+        formatMonth(monthStart),
+        formatCount(entries.length, "case"),
+      ),
+      items: entries,
+    }),
+  );
   return (
     <GroupedList
       sections={sections}

@@ -8,6 +8,7 @@ import { QuantityBadge } from "@/components/cards/QuantityBadge";
 import { Checkmark } from "@/components/Checkmark";
 import { IconButton } from "@/components/IconButton";
 import { Touchable } from "@/components/Touchable";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import type { PickStatus } from "@/lib/cases/caseSchema";
 import { joinDetails } from "@/lib/joinDetails";
 import { PICK_SECTION_LABELS, type PickLine } from "@/lib/pick-lists/pickList";
@@ -29,6 +30,7 @@ export function PickRow({
   onChangeStatus,
 }: PickRowProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  const changeStatus = useStableCallback(onChangeStatus);
   const { item, section, quantity, status } = line;
   const isPicked = status === "picked";
   const isMissing = status === "missing";
@@ -44,7 +46,7 @@ export function PickRow({
           isMissing && "Missing",
           detail,
         )}
-        onPress={() => onChangeStatus(isPicked ? null : "picked")}
+        onPress={() => changeStatus(isPicked ? null : "picked")}
         style={styles.checkbox}
       >
         <Checkmark isChecked={isPicked} />
@@ -70,7 +72,7 @@ export function PickRow({
         variant="plain"
         icon={isMissing ? "undo-2" : "package-x"}
         label={`Mark ${item.name} ${isMissing ? "not missing" : "missing"}`}
-        onPress={() => onChangeStatus(isMissing ? null : "missing")}
+        onPress={() => changeStatus(isMissing ? null : "missing")}
       />
     </View>
   );
