@@ -1,4 +1,6 @@
-import type { LogEntry } from "@/lib/case-log/logEntries";
+import { useEffect } from "react";
+
+import { type LogEntry, preloadLogEntries } from "@/lib/case-log/logEntries";
 import {
   buildLogEntriesInRange,
   filterLogEntries,
@@ -18,6 +20,7 @@ import { parseDayKey } from "@/lib/cases/calendarDays";
 
 import { useAfterPaint } from "./useAfterPaint";
 import { useCaseRecords } from "./useCaseRecords";
+import { useCanMountOffscreen } from "./useMountStages";
 import { useTodayKey } from "./useTodayKey";
 
 export interface CaseLog {
@@ -33,6 +36,12 @@ export interface CaseLog {
 export function useCaseLog(selection: LogSelection): CaseLog {
   const records = useCaseRecords();
   const todayKey = useTodayKey();
+  const canPreload = useCanMountOffscreen();
+  useEffect(
+    () => (canPreload ? preloadLogEntries(records) : undefined),
+    [canPreload, records],
+  );
+
   // The tapped control answers first, and the results follow it.
   const appliedSelection = useAfterPaint(selection);
   const filter = resolveLogFilter(appliedSelection, todayKey);

@@ -1,5 +1,6 @@
 import { type CaseDuration, getCaseDuration } from "@/lib/cases/caseDuration";
 import type { Case, CaseRecords, Milestone } from "@/lib/cases/caseSchema";
+import { runInBatches } from "@/lib/runInBatches";
 
 /** A completed case with the values that the log derives from it. */
 export interface LogEntry {
@@ -13,6 +14,7 @@ export interface LogEntry {
   startTime: number;
 }
 
+const CASES_PER_BATCH = 500;
 const NO_MILESTONES: readonly Milestone[] = [];
 
 // Records are immutable, so only changed cases are derived again.
@@ -48,4 +50,13 @@ export function buildLogEntries(
     .filter(isLoggedCase)
     .map((match) => getLogEntry(match, milestonesByCaseId.get(match.id)))
     .sort((first, second) => second.startTime - first.startTime);
+}
+
+/** Derives every entry in the background, so that a wider date range finds it cached. Returns a function that cancels. */
+export function preloadLogEntries(records: CaseRecords): () => void {
+  const pendingCases = Array.from(records.cases.values());
+  return runInBatches(() => {
+    buildLogEntries(records, pendingCases.splice(-CASES_PER_BATCH));
+    return pendingCases.length > 0;
+  });
 }

@@ -1,5 +1,7 @@
 import SearchableMap from "minisearch/SearchableMap";
 
+import { runInBatches } from "@/lib/runInBatches";
+
 import { LIBRARY_ITEMS, type LibraryItem } from "./libraryItems";
 import { getSearchTerms, isNumericTerm } from "./searchTerms";
 
@@ -104,14 +106,10 @@ function indexNextItems(count: number): void {
 
 /** Builds the index in batches that are too short to delay a tap. Returns a function that cancels. */
 export function startIndexing(): () => void {
-  let timer = setTimeout(indexBatch);
-
-  function indexBatch(): void {
+  return runInBatches(() => {
     indexNextItems(ITEMS_PER_BATCH);
-    if (indexedCount < LIBRARY_ITEMS.length) timer = setTimeout(indexBatch);
-  }
-
-  return () => clearTimeout(timer);
+    return indexedCount < LIBRARY_ITEMS.length;
+  });
 }
 
 /** Returns the complete index, after adding any items that `startIndexing` has not reached. */
