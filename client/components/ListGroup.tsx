@@ -23,7 +23,13 @@ export function ListGroupCell({
 }: ListGroupCellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.first,
+        isLast && [styles.last, styles.overhang],
+      ]}
+    >
       {!isFirst && <Separator />}
       {children}
     </View>
@@ -72,6 +78,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
+  // FlashList can ignore a difference of one point between rows, which would leave a gap.
+  overhang: { marginBottom: -1 },
   separator: {
     height: 1,
     marginHorizontal: spacing.lg,
