@@ -6,6 +6,7 @@ from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 
 from scrubset.bulk import build_bulk_insert, get_writable_columns, match_any_id
 from scrubset.cards.models import Card
@@ -20,16 +21,22 @@ StateT = TypeVar("StateT", bound=RecordState)
 class RecordTable(Generic[StateT]):
     """Maps each column to the state attribute of the same name, or else to a key of `content`."""
 
-    def __init__(self, model: type[SyncedRecord], state_class: type[StateT]) -> None:
+    def __init__(
+        self, model: type[SyncedRecord], state_class: type[StateT], *, has_large_json: bool = False
+    ) -> None:
+        """`has_large_json` selects `executemany`, because a bulk insert parses JSON three times."""
         self._state_class = state_class
+        self._has_large_json = has_large_json
         self._attribute_names = {field.name for field in fields(state_class)} - {"content"}
         columns = get_writable_columns(model)
         self._select = select(*columns).where(match_any_id(model.id, "ids"))
-        insert = build_bulk_insert(model)
-        self._upsert = insert.on_conflict_do_update(
+        row_insert = insert(model) if has_large_json else build_bulk_insert(model)
+        self._upsert = row_insert.on_conflict_do_update(
             index_elements=[model.id],
             set_={
-                column: insert.excluded[column.name] for column in columns if not column.primary_key
+                column: row_insert.excluded[column.name]
+                for column in columns
+                if not column.primary_key
             },
         )
 
@@ -42,7 +49,8 @@ class RecordTable(Generic[StateT]):
     def write_states(self, states: Collection[StateT]) -> None:
         if states:
             rows = [self._convert_to_row(state) for state in states]
-            db.session.connection().execute(self._upsert, {"rows": rows})
+            parameters = rows if self._has_large_json else [{"rows": rows}]
+            db.session.connection().execute(self._upsert, parameters)
 
     def _convert_to_state(self, row: Mapping[str, Any]) -> StateT:
         content = dict(row)
@@ -69,6 +77,6 @@ class WorkingSet(Generic[StateT]):
         self._table.write_states(self._modified_states.values())
 
 
-CARD_TABLE = RecordTable(Card, CardState)
+CARD_TABLE = RecordTable(Card, CardState, has_large_json=True)
 CASE_TABLE = RecordTable(Case, MergedState)
 MILESTONE_TABLE = RecordTable(Milestone, MergedState)
