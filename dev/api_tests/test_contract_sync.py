@@ -21,6 +21,15 @@ def test_pushed_record_is_pulled_by_its_owner_only(client, sign_in, build_change
     assert sign_in().pull_page()["records"] == []
 
 
+def test_push_returns_the_next_page_on_request(client):
+    client.create_card()
+    cursor = client.pull_page()["cursor"]
+
+    response = client.push_with_page(build_new_case(), cursor=cursor)
+
+    assert response.json["page"] == client.pull_page(cursor)
+
+
 def test_pull_continues_from_the_cursor(client):
     client.push_changes(*(build_new_milestone() for _ in range(500)))
     last_change = build_new_card()

@@ -15,7 +15,7 @@ from scrubset.cards.conflict_rules import resolve_card_change
 from scrubset.cards.permissions import can_view_card
 from scrubset.cases.merge_rules import resolve_merged_change
 from scrubset.clock import get_current_time
-from scrubset.sync.cursors import CURSOR_SEPARATOR, get_sequence_number, require_current_epoch
+from scrubset.sync.cursors import build_cursor, get_sequence_number, require_current_epoch
 from scrubset.sync.outcomes import build_invalid_result, build_push_result
 from scrubset.sync.page_query import PAGE_SIZE
 from scrubset.sync.records import FeedEntry
@@ -28,6 +28,7 @@ from scrubset.sync.schemas import (
     MilestoneRecord,
     PullQuery,
     PullResponse,
+    PushPage,
     PushRequest,
     PushResponse,
     PushResult,
@@ -51,15 +52,22 @@ def push_changes(json: PushRequest) -> tuple[PushResponse, int]:
     if is_fault_active("payment_required"):
         sender = replace(sender, has_paid_plan=False)
     response = PushResponse(results=[_process_change(change, sender) for change in json.changes])
+    if json.include_page:
+        response.page = PushPage(**dict(_read_page(json.cursor)))
     return response, response.http_status
 
 
 @blueprint.get("/pull")
 @api_operation({200: PullResponse})
 def pull_changes(query: PullQuery) -> PullResponse:
+    return _read_page(query.since)
+
+
+def _read_page(cursor: str | None) -> PullResponse:
+    """Returns every card whole, because echoes are optional."""
     store, sender = get_store(), get_sender()
-    require_current_epoch(query.since, store.epoch)
-    feed, since = store.feeds[sender.id], get_sequence_number(query.since)
+    require_current_epoch(cursor, store.epoch)
+    feed, since = store.feeds[sender.id], get_sequence_number(cursor)
     entries = [entry for entry, sequence_number in feed.items() if sequence_number > since]
     page = {entry: _find_visible_record(entry, sender) for entry in entries[:PAGE_SIZE]}
     page_end = max((feed[entry] for entry in page), default=since)
@@ -68,7 +76,7 @@ def pull_changes(query: PullQuery) -> PullResponse:
         removals=[
             Removal(type=entry.record_type, id=entry.record_id) for entry in page if not page[entry]
         ],
-        cursor=f"{store.epoch}{CURSOR_SEPARATOR}{page_end}",
+        cursor=build_cursor(store.epoch, page_end),
         has_more=len(entries) > PAGE_SIZE,
         user=get_user(),
         memberships=[

@@ -3,7 +3,7 @@
 from collections.abc import Callable, Mapping, Sequence
 from functools import wraps
 from http import HTTPStatus
-from typing import Any, Literal
+from typing import Any, Literal, TypeVar
 
 from flask_jwt_extended import verify_jwt_in_request
 from pydantic import BaseModel, ValidationError
@@ -19,6 +19,7 @@ from scrubset.schemas import ErrorResponse
 
 View = Callable[..., Any]
 NoContent = tuple[str, int]
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 NO_CONTENT: NoContent = ("", HTTPStatus.NO_CONTENT)
 BODY_ERROR_STATUSES = (400, 413, 415)
@@ -48,23 +49,33 @@ api_spec = SpecTree(
 )
 
 
+def validate_input(schema: type[ModelT], value: object) -> ModelT:
+    """For a view with spectree's `skip_validation`, which covers the request too."""
+    try:
+        return schema.model_validate(value)
+    except ValidationError as error:
+        raise convert_validation_error(error) from error
+
+
 def api_operation(
     responses: Mapping[int, type[BaseModel] | None],
     *,
     errors: Sequence[int] = (),
     token_type: Literal["access", "refresh"] | None = "access",
     max_body_bytes: int = limits.MAX_BODY_BYTES,
+    skip_session_check: bool = False,
     **spectree_options: Any,
 ) -> Callable[[View], View]:
     """Validates the view's annotated `json` and `query` parameters and serializes its result.
 
     `responses` maps a status to its schema, or to None for an empty body. `errors` lists the
     view's own error statuses; those for authentication, bad input and outages are implied.
-    `token_type` is the required bearer token; None makes the view public.
+    `token_type` is the required bearer token; None makes the view public. A view that sets
+    `skip_session_check` must itself refuse the token of an ended session.
     """
 
     def decorate_view(view: View) -> View:
-        has_body = "json" in view.__annotations__
+        has_body = "json" in view.__annotations__ or "json" in spectree_options
         error_statuses = [*errors, HTTPStatus.SERVICE_UNAVAILABLE]
         if has_body:
             error_statuses.extend(BODY_ERROR_STATUSES)
@@ -84,7 +95,9 @@ def api_operation(
             if has_body:
                 buffer_body(max_body_bytes)
             if token_type:
-                verify_jwt_in_request(refresh=token_type == "refresh")
+                verify_jwt_in_request(
+                    refresh=token_type == "refresh", skip_revocation_check=skip_session_check
+                )
             if has_body:
                 parse_json_body()
             try:

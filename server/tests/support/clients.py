@@ -39,6 +39,10 @@ class UserClient(FlaskClient):
     def push_changes(self, *changes, cursor=None):
         return self.post("/sync/push", json={"cursor": cursor, "changes": changes})
 
+    def push_with_page(self, *changes, cursor=None):
+        body = {"cursor": cursor, "changes": changes, "includePage": True}
+        return self.post("/sync/push", json=body)
+
     def push_change(self, change):
         """Returns the change's result."""
         return self.push_changes(change).json["results"][0]

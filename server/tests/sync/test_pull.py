@@ -4,7 +4,12 @@ from uuid import UUID
 
 import brotli
 import pytest
+from sqlalchemy import update
 
+from scrubset.auth.models import UserSession
+from scrubset.cards.models import Card
+from scrubset.clock import get_current_time
+from scrubset.database import db
 from scrubset.sync.page_query import MAX_PAGE_BYTES, PAGE_SIZE
 from scrubset.sync.schemas import PullResponse
 from tests.support.changes import (
@@ -128,3 +133,25 @@ def test_large_page_is_compressed(client, accepted_encodings, decompress):
 @pytest.mark.parametrize("cursor", ["1", "\0", f"{UUID(int=1)}.{'9' * 30}"])
 def test_malformed_cursor_returns_422(client, cursor):
     assert client.get("/sync/pull", query_string={"since": cursor}).status_code == 422
+
+
+def test_pull_after_logout_returns_401(client, card):
+    client.log_out()
+
+    assert client.get("/sync/pull").status_code == 401
+
+
+def test_pull_with_an_expired_session_returns_401(app, client, card):
+    with app.app_context():
+        db.session.execute(update(UserSession).values(expires_at=get_current_time()))
+        db.session.commit()
+
+    assert client.get("/sync/pull").status_code == 401
+
+
+def test_card_past_the_page_size_limit_is_still_pulled(app, client, card):
+    with app.app_context():
+        db.session.execute(update(Card).values(items=[build_item(note="x" * MAX_PAGE_BYTES)]))
+        db.session.commit()
+
+    assert client.pull_record(card["id"]) is not None

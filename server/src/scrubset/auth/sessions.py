@@ -5,13 +5,12 @@ from http import HTTPStatus
 from typing import Any
 from uuid import UUID, uuid4
 
-from flask import Flask, Response
+from flask import Flask, Response, g
 from flask_jwt_extended import (
     JWTManager,
     create_access_token,
     create_refresh_token,
     decode_token,
-    get_current_user,
     get_jwt_identity,
 )
 from flask_jwt_extended.exceptions import JWTExtendedException
@@ -58,16 +57,16 @@ def init_tokens(app: Flask, settings: Settings) -> None:
         JWT_DECODE_LEEWAY=MAX_SERVER_CLOCK_SKEW_SECONDS,
     )
     manager = JWTManager(app)
-    manager.user_lookup_loader(lambda _header, claims: _find_session_user_id(claims))
+    manager.token_in_blocklist_loader(_is_token_revoked)
     manager.unauthorized_loader(_reject_token)
     manager.invalid_token_loader(_reject_token)
     manager.expired_token_loader(_reject_token)
-    manager.user_lookup_error_loader(_reject_token)
+    manager.revoked_token_loader(_reject_token)
 
 
 def get_authenticated_user_id() -> UUID:
     """Returns the id of the user whose token and session `api_operation` verified."""
-    user_id: UUID = get_current_user()
+    user_id: UUID = g.user_id
     return user_id
 
 
@@ -119,9 +118,11 @@ def end_session(session_id: UUID) -> None:
     db.session.commit()
 
 
-def _find_session_user_id(claims: dict[str, Any]) -> UUID | None:
+def _is_token_revoked(_header: dict[str, Any], claims: dict[str, Any]) -> bool:
+    """Looks up the token's session, and keeps its user for `get_authenticated_user_id`."""
     parameters = {"session_id": UUID(claims["sub"]), "now": get_current_time()}
-    return db.session.connection().scalar(SESSION_USER_ID_QUERY, parameters)
+    g.user_id = db.session.connection().scalar(SESSION_USER_ID_QUERY, parameters)
+    return g.user_id is None
 
 
 def _reject_token(*_details: object) -> Response:

@@ -15,6 +15,10 @@ from scrubset.sync.state import CardState, Resolution, Sender
 CONTENT_FIELDS = frozenset(CardContent.model_fields)
 
 
+def get_card_content(data: CardContent) -> dict[str, object]:
+    return {name: getattr(data, name) for name in CONTENT_FIELDS}
+
+
 def resolve_card_change(
     stored: CardState | None, change: CardChange, sender: Sender, now: datetime, copy_id: UUID
 ) -> Resolution[CardState]:
@@ -104,7 +108,7 @@ def _build_pushed_card(change: CardChange, sender: Sender, now: datetime) -> Car
         updated_at=min(change.updated_at, now),
         updated_by_id=sender.id,
         updated_by_name=sender.display_name or None,
-        content={name: getattr(change.data, name) for name in CONTENT_FIELDS},
+        content=get_card_content(change.data),
     )
 
 

@@ -93,16 +93,28 @@ class CardContent(ApiModel):
     conflict_of_id: UUID | None = None
 
 
-class CardData(CardContent):
-    """A card as the app pushes it: content and metadata."""
+class CardMetadata(ApiModel):
+    """The fields that change without a new `version`."""
 
     team_id: UUID | None = None
     deleted_at: Timestamp | None = None
     verified_at: Timestamp | None = None
 
 
-class PulledCardData(CardData):
-    """A card as the server returns it, with the author of the last content change."""
+class CardAuthor(ApiModel):
+    """The author of the last content change."""
 
     updated_by_id: UUID | None
     updated_by_name: str | None
+
+
+class CardData(CardMetadata, CardContent):
+    """A card as the app pushes it: content and metadata."""
+
+
+class PulledCardData(CardAuthor, CardData):
+    """A card as the server returns it, with the author of the last content change."""
+
+
+class CardEchoData(CardAuthor, CardMetadata):
+    """`PulledCardData` without the content."""

@@ -10,6 +10,10 @@ CURSOR_SEPARATOR = "."
 CURSOR_PATTERN = rf"^{UUID_PATTERN}\.[0-9]{{1,18}}$"
 
 
+def build_cursor(epoch: UUID, sequence_number: int) -> str:
+    return f"{epoch}{CURSOR_SEPARATOR}{sequence_number}"
+
+
 def get_sequence_number(cursor: str | None) -> int:
     """Returns 0, the start of the feed, for an absent `cursor`."""
     return int(cursor.split(CURSOR_SEPARATOR)[1]) if cursor else 0

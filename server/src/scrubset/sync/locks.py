@@ -21,6 +21,7 @@ from scrubset.accounts.models import User
 from scrubset.accounts.plan_rules import Plan
 from scrubset.auth.sessions import UnauthorizedError
 from scrubset.database import db
+from scrubset.sync.models import SyncEpoch
 from scrubset.sync.state import CardState
 from scrubset.sync.tables import CARD_TABLE, WorkingSet
 from scrubset.sync.team_access import RolesByTeam, read_team_roles
@@ -30,9 +31,9 @@ from scrubset.teams.models import Team
 MAX_RECORD_LOCKS = 100
 
 # FOR SHARE and FOR NO KEY UPDATE exclude each other, but neither blocks a foreign-key check.
-_user_query = select(User.display_name, User.plan, User.plan_expires_at).where(
-    User.id == bindparam("user_id")
-)
+_user_query = select(
+    User.display_name, User.plan, User.plan_expires_at, select(SyncEpoch.epoch).scalar_subquery()
+).where(User.id == bindparam("user_id"))
 SHARED_USER_LOCK_QUERY = _user_query.with_for_update(read=True)
 EXCLUSIVE_USER_LOCK_QUERY = _user_query.with_for_update(key_share=True)
 
@@ -47,6 +48,8 @@ class LockedUser(NamedTuple):
     display_name: str
     plan: Plan
     plan_expires_at: datetime | None
+    # Read with the user, which saves each push a round trip.
+    sync_epoch: UUID
 
 
 def lock_user(user_id: UUID, *, is_exclusive: bool = False) -> LockedUser:

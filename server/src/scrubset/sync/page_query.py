@@ -1,13 +1,16 @@
 """Builds the statement that reads a page of a user's change feed.
 
-It produces the whole response. It therefore sees a single snapshot, and the records'
-JSON reaches the client without being parsed in Python. Field names come from the response schemas.
+A single statement sees a single snapshot. It returns each record as JSON, which reaches the client
+without being parsed in Python. Field names come from the response schemas.
 """
+
+from typing import Any, TypedDict
 
 from sqlalchemy import (
     CTE,
     BigInteger,
     ClauseElement,
+    Integer,
     Subquery,
     Text,
     Uuid,
@@ -22,18 +25,18 @@ from sqlalchemy import (
     true,
     update,
 )
-from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.dialects.postgresql import JSONB, aggregate_order_by
 
 from scrubset.accounts.models import User
 from scrubset.accounts.schemas import UserResponse
 from scrubset.auth.models import UserSession
+from scrubset.auth.sessions import SESSION_USER_ID_QUERY
 from scrubset.cards.models import Card
-from scrubset.cards.schemas import PulledCardData
+from scrubset.cards.schemas import CardEchoData, PulledCardData
 from scrubset.cases.models import Case, Milestone
 from scrubset.cases.schemas import CaseData, MilestoneData
 from scrubset.limits import MEGABYTE
 from scrubset.schemas import ApiModel
-from scrubset.sync.cursors import CURSOR_SEPARATOR
 from scrubset.sync.models import DeferredEntryBatch, SyncCounter, SyncedRecord, SyncEntry, SyncEpoch
 from scrubset.sync.schemas import RecordEnvelope
 from scrubset.sync.sql_json import (
@@ -46,59 +49,88 @@ from scrubset.sync.sql_json import (
 from scrubset.teams.models import Team, TeamMember
 
 PAGE_SIZE = 500
-# The largest valid card is about 1.8 MB, so a page always has room for one.
-MAX_PAGE_BYTES = 8 * MEGABYTE
+# A phone parses a page in one task, and stores it while the next one downloads.
+MAX_PAGE_BYTES = 2 * MEGABYTE
 
-USER_ID = bindparam("feed_user_id", type_=Uuid)
 SESSION_ID = bindparam("session_id", type_=Uuid)
-SINCE = bindparam("since", type_=BigInteger)
+ECHO_VERSIONS = cast(bindparam("echo_versions"), JSONB)
+# A subquery hides its value from the planner. Knowing `since`, it would plan every pull anew, and
+# knowing the limit, it would sort the rest of a long feed for every page.
+SINCE = select(bindparam("since", type_=BigInteger)).scalar_subquery()
+ENTRY_LIMIT = select(literal_column(str(PAGE_SIZE), Integer)).scalar_subquery()
+
+# Empty if the session has ended.
+ACTIVE_SESSION = SESSION_USER_ID_QUERY.cte("active_session")
+USER_ID = select(ACTIVE_SESSION).correlate(None).scalar_subquery()
+IS_ECHO = Card.version == cast(ECHO_VERSIONS.op("->")(cast(Card.id, Text)), Integer)
 
 
-def _select_record(
-    page: CTE, model: type[SyncedRecord], data_schema: type[ApiModel], is_visible: Expression
-) -> Expression:
-    """Returns the JSON of a page entry's record, or NULL if the user may not see it."""
-    record = build_json_object(
-        type=page.c.record_type,
-        **get_schema_columns(model, RecordEnvelope),
-        data=build_json_object(**get_schema_columns(model, data_schema)),
-    )
-    # In WHERE, `is_visible` would let the planner scan the owner index once for every entry.
-    query = select(case((is_visible, record))).where(model.id == page.c.record_id)
-    return query.correlate(page).scalar_subquery()
+class FeedSummary(TypedDict):
+    epoch: str
+    lastSequenceNumber: int | None
+    hasDeferredEntries: bool
+    user: dict[str, Any]
+    memberships: list[dict[str, Any]]
 
 
-def _select_page() -> CTE:
-    """Selects the entries after SINCE, up to PAGE_SIZE of them and MAX_PAGE_BYTES of cards."""
+def _select_entries() -> Subquery:
+    """Selects the entries after SINCE, up to PAGE_SIZE of them or about MAX_PAGE_BYTES."""
     candidates = (
         select(SyncEntry)
         .where(SyncEntry.user_id == USER_ID, SyncEntry.sequence_number > SINCE)
         .order_by(SyncEntry.sequence_number)
-        .limit(literal_column(str(PAGE_SIZE)))
+        .limit(ENTRY_LIMIT)
         .subquery()
     )
-    card_bytes = select(Card.json_size_bytes).where(Card.id == candidates.c.record_id)
-    total_bytes = func.sum(card_bytes.scalar_subquery()).over(order_by=candidates.c.sequence_number)
-    sized = select(candidates, total_bytes.label("total_bytes")).subquery()
-    is_within_limit = sized.c.total_bytes.is_(None) | (sized.c.total_bytes <= MAX_PAGE_BYTES)
-    return select(sized).where(is_within_limit).cte("page")
+    card_bytes = select(Card.json_size_bytes).where(
+        Card.id == candidates.c.record_id, IS_ECHO.is_not(true())
+    )
+    # An entry's own size does not count, so that the first one always fits.
+    preceding_bytes = func.sum(card_bytes.scalar_subquery()).over(
+        order_by=candidates.c.sequence_number, rows=(None, -1)
+    )
+    sized = select(candidates, preceding_bytes.label("preceding_bytes")).subquery()
+    has_room = sized.c.preceding_bytes.is_(None) | (sized.c.preceding_bytes < MAX_PAGE_BYTES)
+    return select(sized).where(has_room).subquery("entries")
 
 
-def _select_page_entries() -> CTE:
-    page = _select_page()
+def _build_record(
+    type_name: str, model: type[SyncedRecord], data_schema: type[ApiModel]
+) -> Expression:
+    return build_json_object(
+        type=build_text_constant(type_name),
+        **get_schema_columns(model, RecordEnvelope),
+        data=build_json_object(**get_schema_columns(model, data_schema)),
+    )
+
+
+def _select_record(entries: Subquery) -> Expression:
+    """Returns the JSON of an entry's record, or NULL if the user may not see it."""
+
+    def select_if_visible(
+        model: type[SyncedRecord], record: Expression, is_visible: Expression
+    ) -> Expression:
+        # In WHERE, `is_visible` would let the planner scan the owner index once for every entry.
+        query = select(case((is_visible, record))).where(model.id == entries.c.record_id)
+        return query.correlate(entries).scalar_subquery()
+
     team_ids = select(TeamMember.team_id).where(TeamMember.user_id == USER_ID)
     is_card_visible = or_(Card.owner_id == USER_ID, Card.team_id.in_(team_ids))
-    records_by_type = {
-        "card": _select_record(page, Card, PulledCardData, is_card_visible),
-        "case": _select_record(page, Case, CaseData, Case.owner_id == USER_ID),
-        "milestone": _select_record(page, Milestone, MilestoneData, Milestone.owner_id == USER_ID),
-    }
-    record = case(
-        {build_text_constant(name): query for name, query in records_by_type.items()},
-        value=page.c.record_type,
+    card_record = case(
+        (IS_ECHO, _build_record("cardEcho", Card, CardEchoData)),
+        else_=_build_record("card", Card, PulledCardData),
     )
-    # OFFSET 0 prevents inlining, which would build each record once for every reference to it.
-    return select(page, record.label("record")).offset(literal_column("0")).cte("entries")
+    case_record = _build_record("case", Case, CaseData)
+    milestone_record = _build_record("milestone", Milestone, MilestoneData)
+    records_by_type = {
+        "card": select_if_visible(Card, card_record, is_card_visible),
+        "case": select_if_visible(Case, case_record, Case.owner_id == USER_ID),
+        "milestone": select_if_visible(Milestone, milestone_record, Milestone.owner_id == USER_ID),
+    }
+    return case(
+        {build_text_constant(name): query for name, query in records_by_type.items()},
+        value=entries.c.record_type,
+    )
 
 
 def _select_memberships() -> Expression:
@@ -106,20 +138,24 @@ def _select_memberships() -> Expression:
     return (
         select(aggregate_json_array(aggregate_order_by(membership, Team.name, Team.id)))
         .join_from(TeamMember, Team)
-        .where(TeamMember.user_id == USER_ID)
+        .where(TeamMember.user_id == User.id)
         .scalar_subquery()
     )
 
 
-def _aggregate_page() -> Subquery:
-    entries = _select_page_entries()
-    record = entries.c.record
-    removal = build_json_object(type=entries.c.record_type, id=entries.c.record_id)
-    return select(
-        aggregate_json_array(record, record.is_not(None)).label("records"),
-        aggregate_json_array(removal, record.is_(None)).label("removals"),
-        func.coalesce(func.max(entries.c.sequence_number), SINCE).label("last_sequence_number"),
-    ).subquery()
+def _select_summary() -> Expression:
+    """Returns the JSON of a `FeedSummary`."""
+    last_sequence_number = select(func.max(SyncEntry.sequence_number)).where(
+        SyncEntry.user_id == User.id
+    )
+    summary = build_json_object(
+        epoch=select(SyncEpoch.epoch).scalar_subquery(),
+        last_sequence_number=last_sequence_number.scalar_subquery(),
+        has_deferred_entries=exists().where(DeferredEntryBatch.user_id == User.id),
+        user=build_json_object(**get_schema_columns(User, UserResponse)),
+        memberships=_select_memberships(),
+    )
+    return select(cast(summary, Text)).where(User.id == USER_ID).scalar_subquery()
 
 
 def _build_session_update() -> CTE:
@@ -134,30 +170,23 @@ def _build_session_update() -> CTE:
 
 
 def build_page_query() -> ClauseElement:
-    """Takes the parameters `feed_user_id`, `session_id` and `since`."""
-    page = _aggregate_page()
-    epoch = select(SyncEpoch.epoch).scalar_subquery()
-    user = build_json_object(**get_schema_columns(User, UserResponse))
-    response = build_json_object(
-        records=page.c.records,
-        removals=page.c.removals,
-        cursor=func.concat(
-            epoch, build_text_constant(CURSOR_SEPARATOR), page.c.last_sequence_number
-        ),
-        has_more=exists().where(
-            SyncEntry.user_id == USER_ID, SyncEntry.sequence_number > page.c.last_sequence_number
-        ),
-        user=user,
-        memberships=_select_memberships(),
-    )
+    """Takes `session_id`, `now`, `since` and `echo_versions`, a JSON object keyed by card id.
+
+    The statement returns a row per entry, each with the same `summary`. An empty page has one row
+    without an entry, and an ended session has none. Aggregating the rows in PostgreSQL would copy
+    the whole page several times.
+    """
+    entries = _select_entries()
     return (
         select(
-            epoch.label("epoch"),
-            exists().where(DeferredEntryBatch.user_id == USER_ID).label("has_deferred_entries"),
-            cast(response, Text).label("body"),
+            _select_summary().label("summary"),
+            entries.c.sequence_number,
+            entries.c.record_type,
+            entries.c.record_id,
+            cast(_select_record(entries), Text).label("record"),
             # A session update that a crash loses causes only an empty pull, so no flush is awaited.
             func.set_config("synchronous_commit", "off", true()),
         )
-        .join_from(page, User, User.id == USER_ID)
+        .outerjoin_from(ACTIVE_SESSION, entries, true())
         .add_cte(_build_session_update())
     )

@@ -1,34 +1,32 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
-
 from scrubset.accounts.plan_rules import is_paid_plan_active
 from scrubset.clock import get_current_time
 from scrubset.database import db
 from scrubset.sync.batch import ChangeBatch, get_record_ids
 from scrubset.sync.cursors import require_current_epoch
+from scrubset.sync.echoes import VersionsByCard, find_echo_versions
 from scrubset.sync.locks import MAX_RECORD_LOCKS, LockedCards, LockedUser, lock_user, try_lock_cards
-from scrubset.sync.models import SyncEpoch
 from scrubset.sync.outcomes import build_invalid_result
 from scrubset.sync.schemas import Change, InvalidChange, PushRequest, PushResponse, PushResult
-from scrubset.sync.state import Sender
+from scrubset.sync.state import CardState, Sender
 from scrubset.sync.team_access import read_card_team_ids
 
-EPOCH_QUERY = select(SyncEpoch.epoch)
 
-
-def apply_push(user_id: UUID, push: PushRequest) -> PushResponse:
-    """Commits the valid changes in order and returns one result per change."""
-    if push.cursor:
-        require_current_epoch(push.cursor, db.session.connection().scalars(EPOCH_QUERY).one())
-
+def apply_push(user_id: UUID, push: PushRequest) -> tuple[PushResponse, VersionsByCard]:
+    """Commits the valid changes in order. Returns one result per change, and the echoes."""
     changes = [change for change in push.changes if not isinstance(change, InvalidChange)]
     results: dict[UUID, PushResult] = {}
-    for offset in range(0, len(changes), MAX_RECORD_LOCKS):
-        results.update(_commit_batch(user_id, changes[offset : offset + MAX_RECORD_LOCKS]))
+    stored_cards: dict[UUID, CardState] = {}
+    # Without a valid change, an empty batch checks the cursor and ends the transaction.
+    for offset in range(0, len(changes) or 1, MAX_RECORD_LOCKS):
+        batch = changes[offset : offset + MAX_RECORD_LOCKS]
+        batch_results, cards = _commit_batch(user_id, batch, push.cursor)
+        results.update(batch_results)
+        stored_cards.update(cards)
 
-    return PushResponse(
+    response = PushResponse(
         results=[
             build_invalid_result(change)
             if isinstance(change, InvalidChange)
@@ -36,10 +34,15 @@ def apply_push(user_id: UUID, push: PushRequest) -> PushResponse:
             for change in push.changes
         ]
     )
+    return response, find_echo_versions(changes, stored_cards)
 
 
-def _commit_batch(user_id: UUID, changes: Sequence[Change]) -> Mapping[UUID, PushResult]:
+def _commit_batch(
+    user_id: UUID, changes: Sequence[Change], cursor: str | None
+) -> tuple[Mapping[UUID, PushResult], Mapping[UUID, CardState]]:
+    """Returns the results by mutation id, and the committed cards by id."""
     user, (cards, roles_by_team) = _lock_batch(user_id, changes)
+    require_current_epoch(cursor, user.sync_epoch)
     team_roles = {
         team_id: roles[user_id] for team_id, roles in roles_by_team.items() if user_id in roles
     }
@@ -48,7 +51,7 @@ def _commit_batch(user_id: UUID, changes: Sequence[Change]) -> Mapping[UUID, Pus
     sender = Sender(user_id, user.display_name, has_paid_plan, team_roles)
     results = ChangeBatch(changes, sender, cards, roles_by_team).apply_changes(now)
     db.session.commit()
-    return results
+    return results, cards.states
 
 
 def _lock_batch(user_id: UUID, changes: Sequence[Change]) -> tuple[LockedUser, LockedCards]:

@@ -2,11 +2,11 @@ from dataclasses import dataclass
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field, PlainValidator, RootModel, StrictInt, ValidationError
+from pydantic import Field, PlainValidator, RootModel, StrictBool, StrictInt, ValidationError
 
 from scrubset import limits
 from scrubset.accounts.schemas import UserResponse
-from scrubset.cards.schemas import CardData, PulledCardData
+from scrubset.cards.schemas import CardData, CardEchoData, PulledCardData
 from scrubset.cases.schemas import CaseData, MilestoneData
 from scrubset.errors import convert_validation_error
 from scrubset.schemas import ApiModel, ErrorDetail, ErrorResponse, ShortText, Timestamp, is_none
@@ -85,6 +85,7 @@ ParsedChange = Annotated[
 class PushRequest(ApiModel):
     cursor: CursorText | None = Field(default_factory=lambda: None)
     changes: list[ParsedChange] = Field(max_length=limits.MAX_CHANGES_PER_PUSH, fail_fast=True)
+    include_page: StrictBool = Field(default_factory=lambda: False)
 
 
 class PushResult(ApiModel):
@@ -94,19 +95,6 @@ class PushResult(ApiModel):
     status: int
     version: int | None = Field(default_factory=lambda: None, exclude_if=is_none)
     error: ErrorDetail | None = Field(default_factory=lambda: None, exclude_if=is_none)
-
-
-class PushResponse(ApiModel):
-    results: list[PushResult]
-
-    @property
-    def http_status(self) -> int:
-        """The status of the first result that is not 200, or 200."""
-        return next((result.status for result in self.results if result.status != 200), 200)
-
-
-class PushValidationResponse(RootModel[PushResponse | ErrorResponse]):
-    """Has `results` if single changes are invalid, and `error` if the request itself is."""
 
 
 class PullQuery(ApiModel):
@@ -123,6 +111,13 @@ class RecordEnvelope(ApiModel):
 class CardRecord(RecordEnvelope):
     type: Literal["card"]
     data: PulledCardData
+
+
+class CardEcho(RecordEnvelope):
+    """A card whose content is that of its last change in the request."""
+
+    type: Literal["cardEcho"]
+    data: CardEchoData
 
 
 class CaseRecord(RecordEnvelope):
@@ -146,10 +141,37 @@ class Membership(ApiModel):
     role: TeamRole
 
 
-class PullResponse(ApiModel):
-    records: list[Annotated[CardRecord | CaseRecord | MilestoneRecord, Field(discriminator="type")]]
+class FeedPage(ApiModel):
     removals: list[Removal]
     cursor: str
     has_more: bool
     user: UserResponse
     memberships: list[Membership]
+
+
+class PullResponse(FeedPage):
+    records: list[Annotated[CardRecord | CaseRecord | MilestoneRecord, Field(discriminator="type")]]
+
+
+class PushPage(FeedPage):
+    """What a pull from the request's `cursor` returns after the push, but with echoes."""
+
+    records: list[
+        Annotated[CardRecord | CardEcho | CaseRecord | MilestoneRecord, Field(discriminator="type")]
+    ]
+
+
+class PushResponse(ApiModel):
+    """`page` is present only if the request has `includePage`."""
+
+    results: list[PushResult]
+    page: PushPage | None = Field(default_factory=lambda: None, exclude_if=is_none)
+
+    @property
+    def http_status(self) -> int:
+        """The status of the first result that is not 200, or 200."""
+        return next((result.status for result in self.results if result.status != 200), 200)
+
+
+class PushValidationResponse(RootModel[PushResponse | ErrorResponse]):
+    """Has `results` if single changes are invalid, and `error` if the request itself is."""

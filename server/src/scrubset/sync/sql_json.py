@@ -25,12 +25,9 @@ def build_json_object(**values: Expression) -> Expression:
     return func.json_build_object(*chain.from_iterable(pairs))
 
 
-def aggregate_json_array(element: Expression, condition: Expression | None = None) -> Expression:
-    """Aggregates the rows that match `condition`. No rows give `[]`, not NULL."""
-    array = func.json_agg(element)
-    return func.coalesce(
-        array if condition is None else array.filter(condition), func.json_build_array()
-    )
+def aggregate_json_array(element: Expression) -> Expression:
+    """No rows give `[]`, not NULL."""
+    return func.coalesce(func.json_agg(element), func.json_build_array())
 
 
 def get_schema_columns(model: type[Base], schema: type[ApiModel]) -> dict[str, Expression]:
