@@ -3,6 +3,7 @@ import type { AxiosInstance } from "axios";
 import { ApiError } from "./errors";
 import type {
   ErrorResponse,
+  PulledRecord,
   PullResponse,
   PushChange,
   PushResult,
@@ -21,14 +22,25 @@ export interface SerializedChange {
   json: string;
 }
 
+interface PushRequest {
+  changes: readonly SerializedChange[];
+  cursor: string | null;
+  includePage: boolean;
+}
+
+export interface PushResponse {
+  results: PushResult[];
+  /** What a pull from the push's cursor would have returned after it. */
+  page?: PullResponse;
+}
+
 export async function pushChanges(
   http: AxiosInstance,
-  changes: readonly SerializedChange[],
-  cursor: string | null,
+  { changes, cursor, includePage }: PushRequest,
   signal: AbortSignal,
-): Promise<PushResult[]> {
+): Promise<PushResponse> {
   const changesJson = changes.map(({ json }) => json).join(",");
-  const body = `{"cursor":${JSON.stringify(cursor)},"changes":[${changesJson}]}`;
+  const body = `{"cursor":${JSON.stringify(cursor)},"includePage":${includePage},"changes":[${changesJson}]}`;
   const { data, status } = await http.post<
     Partial<Schemas["PushResponse"] & ErrorResponse>
   >("/sync/push", body, {
@@ -39,13 +51,35 @@ export async function pushChanges(
     timeout: SYNC_TIMEOUT_MS,
     validateStatus: (status) => PUSH_RESULT_STATUSES.includes(status),
   });
-  if (data.results?.length === changes.length) return data.results;
+  const { results, page } = data;
+  if (results?.length === changes.length)
+    return { results, page: page ? expandEchoes(page, changes) : undefined };
   throw new ApiError({
     code: "invalid_response",
     message: "The push response does not have one result per change",
     ...data.error,
     status,
   });
+}
+
+/** Converts each echo to a whole card, with the content that its change carried. */
+function expandEchoes(
+  page: Schemas["PushPage"],
+  changes: readonly SerializedChange[],
+): PullResponse {
+  const pushedCards = new Map<string, Schemas["CardData"]>();
+  for (const { change } of changes)
+    if (change.type === "card") pushedCards.set(change.id, change.data);
+
+  const records = page.records.map((record): PulledRecord => {
+    if (record.type !== "cardEcho") return record;
+    const pushedCard = pushedCards.get(record.id);
+    if (!pushedCard)
+      throw new Error(`The push has no change for echoed card ${record.id}`);
+    const data = { ...pushedCard, ...record.data } as Schemas["PulledCardData"];
+    return { ...record, type: "card", data };
+  });
+  return { ...page, records };
 }
 
 export async function fetchFeedPage(

@@ -23,6 +23,7 @@ export class CheckpointTracker {
     return this.transientCheckpoint ?? readCheckpoint(this.store, this.userId);
   }
 
+  /** Call it after storing the records, so that a kill in between only repeats work. */
   async setCheckpoint(
     checkpoint: Checkpoint,
     hasSkippedKeys: boolean,

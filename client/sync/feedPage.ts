@@ -6,10 +6,11 @@ import { hasUnsyncedChange, type RecordEntry } from "@/storage/recordEntry";
 import type { WriteBatch } from "@/storage/writeBatch";
 
 export function buildPulledEntry(
-  { type, data, ...envelope }: PulledRecord,
+  { type, id, ownerId, version, updatedAt, data }: PulledRecord,
   receivedAt?: string,
 ): RecordEntry {
-  return { type, record: { ...envelope, ...data }, receivedAt } as RecordEntry;
+  const record = { id, ownerId, version, updatedAt, ...data };
+  return { type, record, receivedAt } as RecordEntry;
 }
 
 export function filterFeedPage(
@@ -25,27 +26,10 @@ export function filterFeedPage(
   };
 }
 
-/** Returns at least one page, each of at most `maxRecordCount` records. The first has the removals. */
-export function splitFeedPage(
-  page: PullResponse,
-  maxRecordCount: number,
-): PullResponse[] {
-  const chunks = [{ ...page, records: page.records.slice(0, maxRecordCount) }];
-  for (
-    let offset = maxRecordCount;
-    offset < page.records.length;
-    offset += maxRecordCount
-  ) {
-    const records = page.records.slice(offset, offset + maxRecordCount);
-    chunks.push({ ...page, records, removals: [] });
-  }
-  return chunks;
-}
-
 /** Skips records with an unsynced change: the server sends them again once it has answered it. */
 export function storeFeedPage(
   batch: WriteBatch,
-  page: PullResponse,
+  page: Pick<PullResponse, "records" | "removals">,
   now: Date,
 ): void {
   const timestamp = now.toISOString();

@@ -7,6 +7,9 @@ import { applyPushResult, buildPushChange, markAsSent } from "./changeQueue";
 
 export const MAX_CHANGES_PER_PUSH = 500;
 
+/** What the server commits at once. Larger batches would overlap less with the device's storage. */
+const MAX_CARDS_PER_PUSH = 100;
+
 /** At three bytes a character, this still fits the server's limit of 8 MB. */
 const MAX_PUSH_CHARACTERS = 2_500_000;
 
@@ -19,6 +22,7 @@ export function preparePush(
 ): SerializedChange[] {
   const changes: SerializedChange[] = [];
   let characterCount = 0;
+  let cardCount = 0;
   for (const entry of entries) {
     if (entry.invalidPaths !== undefined || !batch.canWrite(entry)) continue;
     const sentEntry = markAsSent(entry, createId);
@@ -29,7 +33,9 @@ export function preparePush(
 
     batch.putEntry(sentEntry);
     changes.push({ change, json });
-    if (changes.length === maxChangeCount) break;
+    if (entry.type === "card") cardCount += 1;
+    if (changes.length === maxChangeCount || cardCount === MAX_CARDS_PER_PUSH)
+      break;
   }
   return changes;
 }

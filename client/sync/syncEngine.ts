@@ -6,6 +6,7 @@ import type { RecordEntry } from "@/storage/recordEntry";
 import { RecordRepository } from "@/storage/recordRepository";
 import { TaskQueue } from "@/storage/taskQueue";
 
+import { CheckpointTracker } from "./checkpointTracker";
 import { buildPulledEntry } from "./feedPage";
 import {
   applyCardEdit,
@@ -37,11 +38,12 @@ export class SyncEngine {
         this.publishQueueStatus();
       },
     );
-    this.replicator = new Replicator(
-      options,
-      this.repository,
-      () => this.listeners,
-    );
+    this.replicator = new Replicator({
+      ...options,
+      repository: this.repository,
+      checkpoints: new CheckpointTracker(options.store, options.userId),
+      getListeners: () => this.listeners,
+    });
   }
 
   /** Loads the cards, then the cases and milestones. */

@@ -4,7 +4,9 @@ import type { Account } from "@/api/types";
 import type { KeyValueStore } from "@/services/types";
 import type { Collection } from "@/storage/keys";
 import type { EntryUpdate, RecordType } from "@/storage/recordEntry";
+import type { RecordRepository } from "@/storage/recordRepository";
 
+import type { CheckpointTracker } from "./checkpointTracker";
 import type { AnsweredChange } from "./pushBatch";
 
 /** A change that the server refused as invalid. It stays on the device until it is edited. */
@@ -42,4 +44,13 @@ export interface SyncEngineOptions {
   createId: () => string;
   getNow: () => Date;
   listeners?: SyncListeners;
+}
+
+export interface ReplicationContext extends Omit<
+  SyncEngineOptions,
+  "store" | "listeners"
+> {
+  repository: RecordRepository;
+  checkpoints: CheckpointTracker;
+  getListeners: () => SyncListeners;
 }

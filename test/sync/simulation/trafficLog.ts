@@ -34,11 +34,9 @@ export class TrafficLog {
   ): void {
     if (config.url === "/sync/pull") this.recordPull(device, JSON.parse(data));
     if (config.url === "/sync/push") {
-      this.recordPush(
-        device,
-        JSON.parse(config.data).changes,
-        JSON.parse(data).results,
-      );
+      const { results, page } = JSON.parse(data);
+      this.recordPush(device, JSON.parse(config.data).changes, results);
+      if (page) this.recordPull(device, page);
     }
   }
 
