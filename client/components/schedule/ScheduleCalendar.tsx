@@ -1,4 +1,4 @@
-import { Activity, type ReactElement, useState } from "react";
+import { Activity, type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 
@@ -36,9 +36,13 @@ export function ScheduleCalendar(props: DaySelectionProps): ReactElement {
   const unit = chosenUnit ?? (isShortScreen ? "week" : "month");
   const startKey = getPeriodStartKey(selectedDayKey, unit, firstWeekday);
   // React renders the adjacent periods while it is idle, so a page turn only reveals one.
-  const periodKeys = [-1, 0, 1].map((offset) =>
-    addPeriods(startKey, unit, offset),
+  const deferredStartKey = useDeferredValue(startKey);
+  const adjacentKeys = [-1, 0, 1].map((offset) =>
+    addPeriods(deferredStartKey, unit, offset),
   );
+  const periodKeys = adjacentKeys.includes(startKey)
+    ? adjacentKeys
+    : [startKey];
 
   const changePeriod = useStableCallback((offset: number) =>
     onSelectDay(selectDayInPeriod(startKey, unit, offset, todayKey)),

@@ -31,10 +31,9 @@ export function ScheduleScreen({
     setSelectedDayKey(route.params.dayKey);
   }
   const dayKey = selectedDayKey ?? todayKey;
-  const cases = useCasesAroundMonth(dayKey);
   // The calendar answers first, and the agenda follows it.
-  const agendaCases = useDeferredValue(cases);
   const agendaDayKey = useDeferredValue(dayKey);
+  const cases = useCasesAroundMonth(agendaDayKey);
 
   // Today is stored as no selection, so the screen follows the date past midnight.
   function selectDay(selectedKey: string): void {
@@ -66,7 +65,7 @@ export function ScheduleScreen({
             todayKey={todayKey}
             onSelectDay={selectDay}
           />
-          <DayAgenda cases={agendaCases} dayKey={agendaDayKey} />
+          <DayAgenda cases={cases} dayKey={agendaDayKey} />
         </AfterFirstFrame>
       </ScreenScrollView>
       <AddButton
