@@ -1,4 +1,5 @@
 import flask_migrate
+import pytest
 from alembic.autogenerate import compare_metadata
 from alembic.migration import MigrationContext
 from sqlalchemy import inspect
@@ -25,6 +26,17 @@ def test_migrations_downgrade_to_an_empty_database(create_configured_app):
         flask_migrate.downgrade(revision="base")
 
         assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+
+def test_upgrade_refuses_a_latin1_database(create_configured_app, caplog):
+    with (
+        create_temporary_database("ENCODING 'LATIN1' LOCALE 'C'") as database_url,
+        create_configured_app(database_url=database_url).app_context(),
+        pytest.raises(SystemExit),
+    ):
+        flask_migrate.upgrade()
+
+    assert "is LATIN1; expected UTF8" in caplog.text
 
 
 def test_lz4_migration_keeps_an_existing_card(app, client):

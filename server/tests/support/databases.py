@@ -20,10 +20,10 @@ def execute_admin_statement(template, database_name):
 
 
 @contextmanager
-def create_temporary_database():
+def create_temporary_database(options="ENCODING 'UTF8'"):
     """Yields the URL of an empty database on the server that DATABASE_URL names."""
     name = f"scrubset_test_{uuid4().hex}"
-    execute_admin_statement("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0", name)
+    execute_admin_statement(f"CREATE DATABASE {{}} {options} TEMPLATE template0", name)
     try:
         execute_admin_statement("ALTER DATABASE {} SET synchronous_commit = off", name)
         yield build_database_url(name)
