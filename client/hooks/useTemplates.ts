@@ -1,4 +1,4 @@
-import { useFocusEffect } from "@react-navigation/native";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import {
   type InfiniteData,
   keepPreviousData,
@@ -26,8 +26,9 @@ const STALE_TIME_MS = 30_000;
 
 export type TemplateListResult = UseInfiniteQueryResult<TemplateSummary[]>;
 
-/** Loads pages of templates, and reloads stale ones when the screen regains focus. */
+/** Loads pages of templates. A covered screen reloads stale ones when it regains focus. */
 export function useTemplateList(query: TemplateQuery): TemplateListResult {
+  const navigation = useNavigation();
   const queryClient = useQueryClient();
   useFocusEffect(
     useCallback(() => {
@@ -50,6 +51,8 @@ export function useTemplateList(query: TemplateQuery): TemplateListResult {
     select: flattenPages,
     placeholderData: keepPreviousData,
     staleTime: STALE_TIME_MS,
+    refetchOnWindowFocus: () => navigation.isFocused(),
+    refetchOnReconnect: () => navigation.isFocused(),
   });
 }
 

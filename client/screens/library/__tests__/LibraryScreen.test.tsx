@@ -43,6 +43,14 @@ async function renderPagedLibrary(secondPageResponses) {
   await selectTab("Library");
 }
 
+async function renderFailedLibrary() {
+  const app = await renderApp();
+  app.api.setRoute("GET /templates", buildErrorResponse(500, "internal_error"));
+  await selectTab("Library");
+  await screen.findByText("Couldn’t load templates");
+  return app;
+}
+
 it("lists a template with its size and download count", async () => {
   await renderLibrary();
 
@@ -128,10 +136,7 @@ it("announces a server error", async () => {
 });
 
 it("retries after a server error", async () => {
-  const { api } = await renderApp();
-  api.setRoute("GET /templates", buildErrorResponse(500, "internal_error"));
-  await selectTab("Library");
-  await screen.findByText("Couldn’t load templates");
+  const { api } = await renderFailedLibrary();
   serveTemplates(api, [appendectomy]);
 
   await pressButton("Try again");
@@ -153,6 +158,36 @@ it("loads by itself when the connection returns", async () => {
   await setIsOnline(true);
 
   expect(await screen.findByText("Appendectomy")).toBeOnTheScreen();
+});
+
+it("loads again when its tab is selected", async () => {
+  const { api } = await renderFailedLibrary();
+  await selectTab("Cards");
+  serveTemplates(api, [appendectomy]);
+
+  await selectTab("Library");
+
+  expect(await screen.findByText("Appendectomy")).toBeOnTheScreen();
+});
+
+it("does not load behind another tab when the app returns to the foreground", async () => {
+  const { api, services } = await renderFailedLibrary();
+  await selectTab("Cards");
+
+  await act(async () => services.appState.setIsForeground(false));
+  await act(async () => services.appState.setIsForeground(true));
+
+  expect(api.listRequestBodies("GET /templates")).toHaveLength(1);
+});
+
+it("does not load behind another tab when the connection returns", async () => {
+  const { api, services } = await renderFailedLibrary();
+  await selectTab("Cards");
+
+  await act(async () => services.connectivity.setIsOnline(false));
+  await act(async () => services.connectivity.setIsOnline(true));
+
+  expect(api.listRequestBodies("GET /templates")).toHaveLength(1);
 });
 
 it("lists only the user's own templates under My templates", async () => {
