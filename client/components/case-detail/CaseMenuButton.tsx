@@ -39,8 +39,9 @@ export function CaseMenuButton({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteCase(caseId);
+    // Leaving first keeps `MissingCaseScreen` out of the closing transition.
     navigation.goBack();
+    await deleteCase(caseId);
     showUndoToast("Case deleted", () => restoreCase(caseId));
   }
 

@@ -156,6 +156,19 @@ it("deletes a case after confirmation and restores it on Undo", async () => {
   expect(await findButton(/cholecystectomy/)).toHaveTextContent(/In progress/);
 });
 
+it("leaves a case before its deletion is stored", async () => {
+  const { services } = await renderCaseDetail(runningCase, { milestones });
+  await selectCaseAction("Delete case");
+  let finishWrites;
+  const pendingWrite = new Promise((resolve) => (finishWrites = resolve));
+  services.keyValueStore.onWrite = () => pendingWrite;
+
+  await pressButton("Delete");
+
+  expect(screen.getByRole("heading", { name: "Schedule" })).toBeOnTheScreen();
+  await act(async () => finishWrites());
+});
+
 it("shows the alert of the linked card", async () => {
   const card = buildCard({ alertText: "Latex-free" });
 
