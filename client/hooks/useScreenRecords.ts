@@ -22,7 +22,8 @@ export function useScreenRecords<Value>(
       const removeFocusListener = navigation.addListener("focus", flushChanges);
       const unsubscribeFromStore = useRecordStore.subscribe(() => {
         if (navigation.isFocused()) flushChanges();
-        else if (timer === undefined) timer = setTimeout(flushChanges, COVERED_UPDATE_DELAY_MS);
+        else if (timer === undefined)
+          timer = setTimeout(flushChanges, COVERED_UPDATE_DELAY_MS);
       });
       return () => {
         clearTimeout(timer);

@@ -7,17 +7,14 @@ import { startCaseNow } from "@/stores/caseActions";
 import { showDialog } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
 
-import { useAsyncAction } from "./useAsyncAction";
 import { useDateFormat } from "./useDateFormat";
+import { useExclusiveAction } from "./useExclusiveAction";
 
 /**
  * Returns an action that creates a case for `card` at the current time and opens it.
  * If the card has an active case today, the action offers that case first.
  */
-export function useStartCaseNow(card: Card): {
-  runAction: () => void;
-  isRunning: boolean;
-} {
+export function useStartCaseNow(card: Card): () => void {
   const navigation = useNavigation();
   const dateFormat = useDateFormat();
 
@@ -43,7 +40,7 @@ export function useStartCaseNow(card: Card): {
     return choice === "open" ? activeCase.id : startCaseNow(card);
   }
 
-  return useAsyncAction(async () => {
+  return useExclusiveAction(async () => {
     // The second tap of a double tap can arrive before the native transition blocks touches.
     if (!navigation.isFocused()) return;
     const caseId = await resolveCaseId();

@@ -31,7 +31,7 @@ export function CardHeaderActions({
         variant="pill"
         icon="play"
         label="Start now"
-        onPress={startCase.runAction}
+        onPress={startCase}
       />
       <IconButton
         icon="ellipsis"
