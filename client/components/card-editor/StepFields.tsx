@@ -7,6 +7,7 @@ import { FormTextField } from "@/components/FormTextField";
 import { IconButton } from "@/components/IconButton";
 import { announceMessage } from "@/hooks/useAnnouncement";
 import { useServices } from "@/hooks/useServices";
+import { useStableCallback } from "@/hooks/useStableCallback";
 import { STEP_LIMIT_MESSAGE, type WorkflowStep } from "@/lib/cards/cardSchema";
 import { LIMITS } from "@/lib/limits";
 import { showToast, showUndoToast } from "@/stores/overlayStore";
@@ -29,46 +30,36 @@ export function StepFields({ form }: CardFormProps): ReactElement {
     else showToast({ message: STEP_LIMIT_MESSAGE, isError: true });
   }
 
-  function addStep(index: number): void {
+  const addStep = useStableCallback((index: number) => {
     const id = createId();
     setAddedStepId(id);
     insertStep(index, { id, order: index, text: "" });
-  }
+  });
 
-  function moveStep(fromIndex: number, toIndex: number): void {
+  const moveStep = useStableCallback((fromIndex: number, toIndex: number) => {
     move(fromIndex, toIndex);
     announceMessage(`Now step ${toIndex + 1}`);
-  }
+  });
 
-  function removeStep(index: number): void {
+  const removeStep = useStableCallback((index: number) => {
     const step = { ...form.getValues(`steps.${index}`) };
     remove(index);
     if (step.text !== "")
       showUndoToast("Step removed", () => insertStep(index, step));
-  }
+  });
 
   return (
     <>
       {fields.map((step, index) => (
-        <FormTextField
+        <StepField
           key={step.key}
-          control={form.control}
-          name={`steps.${index}.text`}
-          label={`Step ${index + 1}`}
-          placeholder="What happens next?"
-          autoFocus={step.id === addedStepId}
-          multiline
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => addStep(index + 1)}
-          labelTrailing={
-            <StepButtons
-              index={index}
-              isLast={index === fields.length - 1}
-              onMove={moveStep}
-              onRemove={removeStep}
-            />
-          }
+          form={form}
+          index={index}
+          isLast={index === fields.length - 1}
+          isNew={step.id === addedStepId}
+          onAdd={addStep}
+          onMove={moveStep}
+          onRemove={removeStep}
         />
       ))}
       <Button
@@ -78,6 +69,43 @@ export function StepFields({ form }: CardFormProps): ReactElement {
         onPress={() => addStep(fields.length)}
       />
     </>
+  );
+}
+
+interface StepFieldProps extends CardFormProps, StepButtonsProps {
+  isNew: boolean;
+  onAdd: (index: number) => void;
+}
+
+function StepField({
+  form,
+  index,
+  isLast,
+  isNew,
+  onAdd,
+  onMove,
+  onRemove,
+}: StepFieldProps): ReactElement {
+  return (
+    <FormTextField
+      control={form.control}
+      name={`steps.${index}.text`}
+      label={`Step ${index + 1}`}
+      placeholder="What happens next?"
+      autoFocus={isNew}
+      multiline
+      enterKeyHint="next"
+      submitBehavior="submit"
+      onSubmitEditing={() => onAdd(index + 1)}
+      labelTrailing={
+        <StepButtons
+          index={index}
+          isLast={isLast}
+          onMove={onMove}
+          onRemove={onRemove}
+        />
+      }
+    />
   );
 }
 

@@ -5,6 +5,7 @@ import { BottomBar } from "@/components/BottomBar";
 import { Button } from "@/components/Button";
 import { ChipBar } from "@/components/ChipBar";
 import { FilterHeader } from "@/components/FilterHeader";
+import { useAfterPaint } from "@/hooks/useAfterPaint";
 import type { ItemAdditions } from "@/hooks/useItemAdditions";
 import { useSearchQuery } from "@/hooks/useSearchQuery";
 import { ITEM_KIND_LABELS } from "@/lib/cards/cardLabels";
@@ -53,12 +54,14 @@ export function LibraryBrowser({
   const query = useSearchQuery(searchText);
 
   const filter = selectedFilter ?? (recentIds.length > 0 ? "recent" : "suture");
+  // The tapped chip answers first, and the list follows it.
+  const appliedFilter = useAfterPaint(filter);
   const selectedCategory = LIBRARY_CATEGORIES.find(
     (category) => category === selectedFilter,
   );
   const sections =
     query === ""
-      ? buildBrowseSections(filter, recentIds)
+      ? buildBrowseSections(appliedFilter, recentIds)
       : buildSearchSections(query, selectedCategory);
 
   function changeSearchText(text: string): void {
@@ -103,7 +106,7 @@ export function LibraryBrowser({
       <ItemAdditionsContext value={{ ...additions, addItem }}>
         <LibraryList
           // A new list starts at its top, whatever the previous one was scrolling to.
-          key={query === "" ? filter : "search"}
+          key={query === "" ? appliedFilter : "search"}
           sections={sections}
           query={query}
         />
