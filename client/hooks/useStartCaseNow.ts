@@ -7,14 +7,17 @@ import { startCaseNow } from "@/stores/caseActions";
 import { showDialog } from "@/stores/overlayStore";
 import { useRecordStore } from "@/stores/recordStore";
 
+import { useAsyncAction } from "./useAsyncAction";
 import { useDateFormat } from "./useDateFormat";
-import { useExclusiveAction } from "./useExclusiveAction";
 
 /**
  * Returns an action that creates a case for `card` at the current time and opens it.
  * If the card has an active case today, the action offers that case first.
  */
-export function useStartCaseNow(card: Card): () => void {
+export function useStartCaseNow(card: Card): {
+  runAction: () => void;
+  isRunning: boolean;
+} {
   const navigation = useNavigation();
   const dateFormat = useDateFormat();
 
@@ -40,7 +43,7 @@ export function useStartCaseNow(card: Card): () => void {
     return choice === "open" ? activeCase.id : startCaseNow(card);
   }
 
-  return useExclusiveAction(async () => {
+  return useAsyncAction(async () => {
     // The second tap of a double tap can arrive before the native transition blocks touches.
     if (!navigation.isFocused()) return;
     const caseId = await resolveCaseId();

@@ -31,7 +31,8 @@ export function CardHeaderActions({
         variant="pill"
         icon="play"
         label="Start now"
-        onPress={startCase}
+        isLoading={startCase.isRunning}
+        onPress={startCase.runAction}
       />
       <IconButton
         icon="ellipsis"
