@@ -23,15 +23,10 @@ export function ListGroupCell({
 }: ListGroupCellProps): ReactElement {
   const styles = useStyles();
   return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.first,
-        isLast && [styles.last, styles.overhang],
-      ]}
-    >
+    <View style={[styles.cell, isFirst && styles.first, isLast && styles.last]}>
       {!isFirst && <Separator />}
       {children}
+      {isLast && <View style={styles.borderOffset} />}
     </View>
   );
 }
@@ -78,8 +73,9 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,
   },
-  // FlashList can ignore a difference of one point between rows, which would leave a gap.
-  overhang: { marginBottom: -1 },
+  // Cancels the bottom border's height. FlashList can ignore a difference of one point
+  // between rows, which would leave a gap.
+  borderOffset: { marginTop: -1 },
   separator: {
     height: 1,
     marginHorizontal: spacing.lg,
