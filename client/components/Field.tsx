@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 
@@ -50,7 +51,7 @@ export function Field({
 }
 
 const styles = StyleSheet.create({
-  field: { gap: 6 },
-  labelRow: { flexDirection: "row", alignItems: "center" },
+  field: { gap: spacing.sm },
+  labelRow: { flexDirection: "row", alignItems: "center", marginBottom: -2 },
   label: { flex: 1 },
 });

@@ -82,21 +82,21 @@ function SurgeonField({ value, onChangeText }: DetailFieldProps): ReactElement {
     listRecentCards(cards).map((card) => card.surgeonName),
   );
   return (
-    <>
-      <DictationTextField
-        label="Surgeon"
-        hint="For the rows that name no surgeon. You can also add one later."
-        autoCapitalize="words"
-        error={findDefaultError("surgeonName", value)}
-        value={value}
-        onChangeText={onChangeText}
-      />
-      <SuggestionChips
-        suggestions={surgeonNames}
-        text={value}
-        onSelect={onChangeText}
-      />
-    </>
+    <DictationTextField
+      label="Surgeon"
+      hint="For the rows that name no surgeon. You can also add one later."
+      autoCapitalize="words"
+      error={findDefaultError("surgeonName", value)}
+      value={value}
+      onChangeText={onChangeText}
+      footer={
+        <SuggestionChips
+          suggestions={surgeonNames}
+          text={value}
+          onSelect={onChangeText}
+        />
+      }
+    />
   );
 }
 
