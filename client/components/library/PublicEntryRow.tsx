@@ -19,23 +19,25 @@ export function PublicEntryRow({
   onPress,
 }: PublicEntryRowProps): ReactElement {
   const error = getEntryError(entry);
+  const isItem = entry.type === "item";
   return (
     <ListRow
       accessibilityHint="Edits what is published"
       trailing={
         <>
-          {entry.detail !== undefined && (
-            <AppText style={styles.detail}>{entry.detail}</AppText>
-          )}
+          {isItem && <AppText style={styles.detail}>{entry.detail}</AppText>}
           <Icon name="pencil" color="textMuted" size="sm" />
         </>
       }
       onPress={onPress}
     >
-      {entry.type !== "item" && (
+      {!isItem && (
         <AppText variant="label" color="textMuted">
           {entry.label}
         </AppText>
+      )}
+      {!isItem && entry.detail !== undefined && (
+        <AppText>{entry.detail}</AppText>
       )}
       {entry.texts
         .filter(({ value }) => value !== "")
