@@ -29,6 +29,12 @@ const WEB_BRANCH_SYNTAX = {
   message: "client/ has no web branches; pass a stand-in from dev/.",
 };
 
+const RAW_TEXT_SYNTAX = {
+  selector:
+    ":matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal[value=type(string)]",
+  message: "On a phone, a string must be inside a Text component.",
+};
+
 const THEME_SYNTAX = [
   {
     // Three-digit forms are excluded because they match blade sizes such as "#110".
@@ -66,7 +72,12 @@ exports.phoneConfigs = [
           message: HERMES_MESSAGE,
         })),
       ],
-      "no-restricted-syntax": ["error", WEB_BRANCH_SYNTAX, ...THEME_SYNTAX],
+      "no-restricted-syntax": [
+        "error",
+        WEB_BRANCH_SYNTAX,
+        RAW_TEXT_SYNTAX,
+        ...THEME_SYNTAX,
+      ],
     },
   },
   {

@@ -14,7 +14,6 @@ import type { CardFormProps } from "./types";
 export function DetailsFields({ form }: CardFormProps): ReactElement {
   return (
     <>
-      {" "}
       <FormTextField
         control={form.control}
         name="procedure"
@@ -25,7 +24,7 @@ export function DetailsFields({ form }: CardFormProps): ReactElement {
         submitBehavior="blurAndSubmit"
       />
       <AfterFirstFrame>
-        <SurgeonFields form={form} />{" "}
+        <SurgeonFields form={form} />
         <FormTextField
           control={form.control}
           name="alertText"
