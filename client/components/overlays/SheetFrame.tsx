@@ -87,7 +87,7 @@ export function SheetFrame({
   return (
     <Animated.View
       pointerEvents={isHidden ? hiddenPointerEvents : "auto"}
-      style={styles.layer}
+      style={[styles.layer, isHidden && !isClosing && styles.invisible]}
     >
       <Animated.View aria-hidden style={[styles.backdrop, backdropStyle]}>
         <Pressable
@@ -121,6 +121,8 @@ export function SheetFrame({
 const useStyles = createThemedStyles((colors) => ({
   backdrop: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
   layer: { position: "absolute", inset: 0, overflow: "hidden" },
+  // A disabled KeyboardAvoidingView keeps its last padding, which can hold the surface on screen.
+  invisible: { opacity: 0 },
   keyboardArea: { flex: 1, justifyContent: "flex-end" },
   surface: {
     flexShrink: 1,
