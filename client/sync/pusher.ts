@@ -29,10 +29,13 @@ interface AnsweredBatch {
 /** Sends the queued changes in batches, one request at a time. */
 export class Pusher {
   private readonly context: ReplicationContext;
-  private maxChangeCount = MAX_CHANGES_PER_PUSH;
+  private readonly maxChangesPerPush: number;
+  private maxChangeCount: number;
 
   constructor(context: ReplicationContext) {
     this.context = context;
+    this.maxChangesPerPush = context.maxChangesPerPush ?? MAX_CHANGES_PER_PUSH;
+    this.maxChangeCount = this.maxChangesPerPush;
   }
 
   /** During each request, stores the previous response and prepares the next batch. */
@@ -129,13 +132,13 @@ export class Pusher {
     signal: AbortSignal,
   ): Promise<PushResponse | null> {
     // After a timeout, the results must not also wait for the download of a page.
-    const includePage = this.maxChangeCount === MAX_CHANGES_PER_PUSH;
+    const includePage = this.maxChangeCount === this.maxChangesPerPush;
     const request = { changes, cursor, includePage };
     try {
       const response = await pushChanges(this.context.http, request, signal);
       this.maxChangeCount = Math.min(
         this.maxChangeCount * 2,
-        MAX_CHANGES_PER_PUSH,
+        this.maxChangesPerPush,
       );
       return response;
     } catch (error) {

@@ -43,6 +43,8 @@ export interface SyncEngineOptions {
   http: AxiosInstance;
   createId: () => string;
   getNow: () => Date;
+  /** Defaults to the server's limit. */
+  maxChangesPerPush?: number;
   listeners?: SyncListeners;
 }
 

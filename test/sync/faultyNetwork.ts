@@ -1,5 +1,6 @@
 import {
   type AxiosAdapter,
+  AxiosError,
   type AxiosResponse,
   getAdapter,
   type InternalAxiosRequestConfig,
@@ -10,6 +11,7 @@ import { createNetworkError } from "@test/fakes/fakeHttpAdapter";
 export const NETWORK_FAULTS = [
   "dropRequest",
   "dropResponse",
+  "timeOutResponse",
   "duplicateRequest",
   "delayRequest",
   "invalidateToken",
@@ -43,6 +45,8 @@ export class FaultyNetwork {
     const response = await this.sendRequest(request);
     await beforeResponse?.();
     if (fault === "dropResponse") throw createNetworkError(request);
+    if (fault === "timeOutResponse")
+      throw new AxiosError("Timeout", AxiosError.ETIMEDOUT, request);
     return response;
   };
 

@@ -18,6 +18,7 @@ import { FaultyStore } from "./faultyStore";
 /** The app's real API client, storage and sync engine, on a faulty network and a faulty store. */
 export class TestDevice {
   readonly account: TestAccount;
+  readonly maxChangesPerPush?: number;
   readonly storedValues = new Map<string, string>();
   readonly network = new FaultyNetwork();
   clockOffsetMs = 0;
@@ -26,8 +27,9 @@ export class TestDevice {
   store = new FaultyStore(this.storedValues);
   engine: SyncEngine;
 
-  constructor(account: TestAccount) {
+  constructor(account: TestAccount, maxChangesPerPush?: number) {
     this.account = account;
+    this.maxChangesPerPush = maxChangesPerPush;
     this.engine = this.createEngine();
   }
 
@@ -101,6 +103,7 @@ export class TestDevice {
       http,
       createId: randomUUID,
       getNow: () => new Date(Date.now() + this.clockOffsetMs),
+      maxChangesPerPush: this.maxChangesPerPush,
       listeners: { onStatusChanged: (update) => Object.assign(status, update) },
     });
   }

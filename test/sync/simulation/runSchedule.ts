@@ -80,7 +80,8 @@ async function performStep(
   await device.engine.hydrate();
   switch (step.kind) {
     case "edit":
-      return applyEdit(state, device, step.edit);
+      for (const edit of step.edits) await applyEdit(state, device, edit);
+      return;
     case "sync":
       return device.runSync(
         ...step.requests.map(({ fault, concurrentEdit }) => ({
@@ -112,7 +113,7 @@ async function tolerateInjectedFault(operation: Promise<void>): Promise<void> {
   } catch (error) {
     const isNetworkFault =
       error instanceof ApiError &&
-      (error.code === "network_error" || error.status === 401);
+      (error.status === null || error.status === 401);
     if (!isNetworkFault && !(error instanceof StorageError)) throw error;
   }
 }

@@ -61,7 +61,7 @@ const edit = fc.record({
 
 const storageFault = fc.record({
   kind: fc.constantFrom(...STORAGE_FAULT_KINDS),
-  successCount: fc.nat(5),
+  successCount: fc.nat(7),
 });
 
 const request = fc.record({
@@ -72,7 +72,7 @@ const request = fc.record({
 const editStep = fc.record({
   kind: fc.constant("edit"),
   deviceIndex,
-  edit,
+  edits: fc.array(edit, { minLength: 1, maxLength: 3 }),
   storageFault: makeRare(storageFault, 3),
 });
 
@@ -107,6 +107,8 @@ export const scheduleArbitrary = fc.record({
     minLength: DEVICE_COUNT,
     maxLength: DEVICE_COUNT,
   }),
+  /** A simulated queue is short, so only small batches make a push overlap with storage. */
+  maxChangesPerPush: fc.constantFrom(undefined, 2, 1),
   steps: fc.array(
     fc.oneof(
       { arbitrary: editStep, weight: 9 },

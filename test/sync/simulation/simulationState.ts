@@ -61,7 +61,7 @@ export async function createSimulationState(
   };
   const traffic = new TrafficLog(access);
   const devices = [owner, member, access[schedule.thirdDeviceUser]].map(
-    (account) => new TestDevice(account),
+    (account) => new TestDevice(account, schedule.maxChangesPerPush),
   );
   for (const [index, device] of devices.entries()) {
     device.clockOffsetMs = schedule.clockOffsetDays[index] * millisecondsInDay;
