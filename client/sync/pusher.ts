@@ -31,6 +31,7 @@ export class Pusher {
   private readonly context: ReplicationContext;
   private readonly maxChangesPerPush: number;
   private maxChangeCount: number;
+  private hasLastRequestFailed = false;
 
   constructor(context: ReplicationContext) {
     this.context = context;
@@ -131,17 +132,21 @@ export class Pusher {
     cursor: string | null,
     signal: AbortSignal,
   ): Promise<PushResponse | null> {
-    // After a timeout, the results must not also wait for the download of a page.
-    const includePage = this.maxChangeCount === this.maxChangesPerPush;
+    // A page that is slow or fails to download must not hold up the results again.
+    const includePage =
+      !this.hasLastRequestFailed &&
+      this.maxChangeCount === this.maxChangesPerPush;
     const request = { changes, cursor, includePage };
     try {
       const response = await pushChanges(this.context.http, request, signal);
+      this.hasLastRequestFailed = false;
       this.maxChangeCount = Math.min(
         this.maxChangeCount * 2,
         this.maxChangesPerPush,
       );
       return response;
     } catch (error) {
+      this.hasLastRequestFailed = true;
       if (!(error instanceof ApiError)) throw error;
       const isBodyRefused = hasErrorStatus(error, ...INVALID_BODY_STATUSES);
       if (isBodyRefused || error.code === "timeout")

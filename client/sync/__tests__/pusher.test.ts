@@ -7,7 +7,10 @@ import { hasUnsyncedChange } from "@/storage/recordEntry";
 import { buildCard } from "@test/factories/cards";
 import { buildCreateWrite } from "@test/factories/writes";
 import { createFakeApi } from "@test/fakes/fakeApi";
-import { NETWORK_FAILURE } from "@test/fakes/fakeHttpAdapter";
+import {
+  buildErrorResponse,
+  NETWORK_FAILURE,
+} from "@test/fakes/fakeHttpAdapter";
 import { createFakeKeyValueStore } from "@test/fakes/fakeKeyValueStore";
 
 import { SyncEngine } from "../syncEngine";
@@ -146,4 +149,35 @@ it("pulls separately after a push has timed out", async () => {
     { body: { includePage: false } },
     { route: "GET /sync/pull" },
   ]);
+});
+
+it.each([
+  ["the connection drops", NETWORK_FAILURE],
+  ["the server fails", buildErrorResponse(500, "internal_server_error")],
+])("gets its results although %s on every page", async (_name, failure) => {
+  const { engine, api, link } = await createEngineWithQueue(1);
+  link.onPush = ({ includePage }) => (includePage ? failure : undefined);
+  api.setRoute("GET /sync/pull", failure);
+  await expect(engine.runCycle()).rejects.toThrow();
+
+  await expect(engine.runCycle()).rejects.toThrow();
+
+  expect(countUnsyncedEntries(engine)).toBe(0);
+});
+
+it("isolates the changes whose body a proxy refuses, across several batches", async () => {
+  const { engine, link, cards } = await createEngineWithQueue(250);
+  const refusedIds = [cards[0].id, cards[120].id, cards[249].id];
+  link.onPush = ({ changes }) =>
+    changes.some(({ id }) => refusedIds.includes(id))
+      ? { status: 413 }
+      : undefined;
+
+  await engine.runCycle();
+
+  const unsyncedIds = engine
+    .listEntries()
+    .filter(hasUnsyncedChange)
+    .map(({ record }) => record.id);
+  expect(new Set(unsyncedIds)).toEqual(new Set(refusedIds));
 });
