@@ -54,6 +54,15 @@ def test_echo_and_pushed_content_make_the_pulled_card(editor, owner, shared_card
     assert card == editor.pull_record(change["id"])
 
 
+def test_echo_refers_to_the_last_valid_change_of_its_card(client, card):
+    changes = [build_edit(card, notes="Valid"), build_edit(card, notes="Invalid", procedure="")]
+
+    response = client.push_with_page(*changes)
+
+    assert list_record_types(response) == ["cardEcho"]
+    assert client.pull_record(card["id"])["data"]["notes"] == "Valid"
+
+
 def test_card_is_sent_whole_after_a_lost_conflict(client, card):
     winning_card = client.save_record(build_edit(card, notes="Later"))
 

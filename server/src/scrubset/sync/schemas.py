@@ -114,7 +114,7 @@ class CardRecord(RecordEnvelope):
 
 
 class CardEcho(RecordEnvelope):
-    """A card whose content is that of its last change in the request."""
+    """A card whose content is that of its last valid change in the request."""
 
     type: Literal["cardEcho"]
     data: CardEchoData
