@@ -121,18 +121,19 @@ function addAccountRoutes(api: FakeApi): void {
 }
 
 function addSyncRoutes(api: FakeApi): void {
-  api.setRoute("POST /sync/push", ({ body }) => ({
-    data: {
-      results: body.changes.map((change: PushChange) =>
-        api.feed.applyChange(change, api.user.id),
-      ),
-    },
-  }));
+  const readPage = (cursor: unknown) => ({
+    ...api.feed.readPage(cursor),
+    user: api.user,
+    memberships: api.memberships,
+  });
+  api.setRoute("POST /sync/push", ({ body }) => {
+    const results = body.changes.map((change: PushChange) =>
+      api.feed.applyChange(change, api.user.id),
+    );
+    const page = body.includePage ? readPage(body.cursor) : undefined;
+    return { data: { results, page } };
+  });
   api.setRoute("GET /sync/pull", ({ params }) => ({
-    data: {
-      ...api.feed.readPage(params.since),
-      user: api.user,
-      memberships: api.memberships,
-    },
+    data: readPage(params.since),
   }));
 }
