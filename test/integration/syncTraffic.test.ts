@@ -3,10 +3,10 @@ import { createDevicePair, listCardNotes } from "@test/sync/scenarios";
 
 const server = setUpDevServer();
 
-function recordResponses(device) {
-  const responses = [];
-  device.network.onServerResponse = (response) => responses.push(response);
-  return responses;
+function recordResponseBodies(device) {
+  const bodies = [];
+  device.network.onServerResponse = ({ data }) => bodies.push(data);
+  return bodies;
 }
 
 it("uploads an edit and downloads another device's in one request", async () => {
@@ -14,11 +14,11 @@ it("uploads an edit and downloads another device's in one request", async () => 
   await tablet.createCard({ notes: "Tablet" });
   await tablet.runSync();
   await phone.updateCard(cardId, { notes: "Phone" });
-  const responses = recordResponses(phone);
+  const bodies = recordResponseBodies(phone);
 
   await phone.runSync();
 
-  expect(responses).toHaveLength(1);
+  expect(bodies).toHaveLength(1);
   expect(listCardNotes(phone).originals).toEqual(["Phone", "Tablet"]);
 });
 
@@ -27,13 +27,11 @@ it("holds the server's card after a push without downloading its content", async
   // The server replaces a future `updatedAt`.
   phone.clockOffsetMs = 60_000;
   await phone.updateCard(cardId, { notes: "Pushed notes" });
-  const responses = recordResponses(phone);
+  const bodies = recordResponseBodies(phone);
 
   await phone.runSync();
   await tablet.runSync();
 
-  expect(responses.map(({ data }) => data).join()).not.toContain(
-    "Pushed notes",
-  );
+  expect(bodies.join()).not.toContain("Pushed notes");
   expect(phone.listRecords("card")).toEqual(tablet.listRecords("card"));
 });
