@@ -89,11 +89,13 @@ function escapeXml(text: string): string {
   return text.replace(/[&<"]/g, (character) => `&#${character.charCodeAt(0)};`);
 }
 
-/** Returns a header and `rowCount` item rows, 25 for each card. */
+export const ROWS_PER_CARD = 25;
+
+/** Returns a header and `rowCount` item rows. */
 export function buildItemRows(rowCount: number): (string | number)[][] {
   const rows = Array.from({ length: rowCount }, (_, index) => [
     `Dr. Surgeon ${Math.floor(index / 1000)}`,
-    `Procedure ${Math.floor(index / 25)}`,
+    `Procedure ${Math.floor(index / ROWS_PER_CARD)}`,
     `Sterile supply item ${index % 3000}`,
     1 + (index % 3),
     index % 2,
