@@ -42,34 +42,34 @@ export class Pusher {
   /** During each request, stores the previous response and prepares the next batch. */
   async pushQueue(feed: FeedReader, signal: AbortSignal): Promise<void> {
     let changes = await this.prepareBatch([]);
-    let answered: AnsweredBatch | null = null;
-    while (changes.length > 0 || answered) {
-      const [request, storage]: [
+    let answeredBatch: AnsweredBatch | null = null;
+    while (changes.length > 0 || answeredBatch) {
+      const [requestResult, storageResult]: [
         PromiseSettledResult<AnsweredBatch | null>,
         PromiseSettledResult<SerializedChange[]>,
       ] = await Promise.allSettled([
         changes.length > 0 ? this.sendBatch(changes, feed, signal) : null,
-        this.storeAndPrepare(answered, changes, feed),
+        this.storeAndPrepare(answeredBatch, changes, feed),
       ]);
-      if (request.status === "rejected") throw request.reason;
-      answered = request.value;
-      if (storage.status === "rejected") {
+      if (requestResult.status === "rejected") throw requestResult.reason;
+      answeredBatch = requestResult.value;
+      if (storageResult.status === "rejected") {
         // The page is dropped, because its cursor may cover a page that was not stored.
-        if (answered) await this.storeAnswers(answered.answers);
-        throw storage.reason;
+        if (answeredBatch) await this.storeAnswers(answeredBatch.answers);
+        throw storageResult.reason;
       }
-      changes = storage.value;
+      changes = storageResult.value;
     }
   }
 
   private async storeAndPrepare(
-    answered: AnsweredBatch | null,
+    answeredBatch: AnsweredBatch | null,
     changesInFlight: readonly SerializedChange[],
     feed: FeedReader,
   ): Promise<SerializedChange[]> {
     // Answers come first, because a page skips the records that have an unanswered change.
-    if (answered) await this.storeAnswers(answered.answers);
-    if (answered?.page) await feed.storePage(answered.page);
+    if (answeredBatch) await this.storeAnswers(answeredBatch.answers);
+    if (answeredBatch?.page) await feed.storePage(answeredBatch.page);
     return this.prepareBatch(changesInFlight);
   }
 

@@ -20,7 +20,7 @@ def apply_push(user_id: UUID, push: PushRequest) -> tuple[PushResponse, Versions
     results: dict[UUID, PushResult] = {}
     stored_cards: dict[UUID, CardState] = {}
     # Without a valid change, an empty batch checks the cursor and ends the transaction.
-    for offset in range(0, len(changes) or 1, MAX_RECORD_LOCKS):
+    for offset in range(0, max(len(changes), 1), MAX_RECORD_LOCKS):
         batch = changes[offset : offset + MAX_RECORD_LOCKS]
         batch_results, cards = _commit_batch(user_id, batch, push.cursor)
         results.update(batch_results)
