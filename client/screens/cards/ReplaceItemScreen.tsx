@@ -43,13 +43,13 @@ export function ReplaceItemScreen({
     <Screen>
       <ScreenHeader title="Replace item" />
       <AfterFirstFrame>
-        <ReplacementForm item={route.params.item} />
+        <ReplaceItemForm item={route.params.item} />
       </AfterFirstFrame>
     </Screen>
   );
 }
 
-function ReplacementForm({ item }: { item: CardItem }): ReactElement {
+function ReplaceItemForm({ item }: { item: CardItem }): ReactElement {
   const navigation = useNavigation();
   const { createId } = useServices();
   const access = useCardAccess();
